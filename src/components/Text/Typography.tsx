@@ -1,0 +1,53 @@
+import { Text, type TextProps } from 'react-native';
+
+import { palette, type PaletteColor } from '../../theme/tokens';
+
+const VARIANT_CLASSES = {
+  hero: 'font-display text-[52px] leading-[62px] tracking-[-1.5px]',
+  display: 'font-display text-[36px] leading-[44px] tracking-[-1px]',
+  title: 'font-display text-[26px] leading-[33px] tracking-[-0.5px]',
+  subtitle: 'font-display text-[20px] leading-[26px] tracking-[-0.3px]',
+  heading: 'font-display text-[17px] leading-[23px]',
+  button: 'font-display text-[16px] leading-[21px]',
+  figure: 'font-display text-[14px] leading-[19px]',
+  body: 'font-body text-[16px] leading-[24px]',
+  bodyStrong: 'font-bodyStrong text-[16px] leading-[22px]',
+  small: 'font-body text-[14px] leading-[20px]',
+  smallStrong: 'font-bodyStrong text-[14px] leading-[20px]',
+  caption: 'font-body text-[12.5px] leading-[17px]',
+  captionStrong: 'font-bodyStrong text-[12.5px] leading-[17px]',
+} as const;
+
+export type TypographyVariant = keyof typeof VARIANT_CLASSES;
+
+/** Text that is already large grows less, so that it still fits at the 200% system text size. */
+const MAX_FONT_SCALES: Partial<Record<TypographyVariant, number>> = {
+  hero: 1.1,
+  display: 1.2,
+  title: 1.4,
+};
+
+export interface TypographyProps extends TextProps {
+  variant?: TypographyVariant;
+  color?: PaletteColor;
+  /** Equal-width digits, for a number that changes in place. */
+  isTabular?: boolean;
+}
+
+export function Typography({
+  variant = 'small',
+  color = 'content',
+  isTabular = false,
+  className = '',
+  style,
+  ...textProps
+}: TypographyProps) {
+  return (
+    <Text
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[{ color: palette[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { NativeViews } from './nativeViews';
+
+export type Unsubscribe = () => void;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStore {
+  readTokens(): Promise<Tokens | null>;
+  writeTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  setString(key: string, value: string): void;
+  removeKey(key: string): void;
+  getAllKeys(): string[];
+}
+
+export interface Clock {
+  /** The phone's wall clock, in milliseconds since the Unix epoch. The user can change it. */
+  getEpochMs(): number;
+  /** Milliseconds since an arbitrary origin; unaffected by changes to the wall clock. */
+  getMonotonicMs(): number;
+}
+
+export interface Device {
+  getDeviceId(): Promise<string>;
+  getAppVersion(): string;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state, then after each change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Haptics {
+  triggerFeedback(kind: 'selection' | 'success' | 'error'): void;
+}
+
+export interface Clipboard {
+  copyText(text: string): void;
+}
+
+export interface ShareSheet {
+  /** Resolves to false when the user dismisses the sheet without sharing. */
+  shareText(message: string): Promise<boolean>;
+}
+
+/** Everything that the app needs from its host. The entry point builds it and hands it to App. */
+export interface Services {
+  /** Origin of the API, without a trailing slash. */
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  tokenStore: TokenStore;
+  keyValueStore: KeyValueStore;
+  clock: Clock;
+  device: Device;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  clipboard: Clipboard;
+  shareSheet: ShareSheet;
+  views: NativeViews;
+}

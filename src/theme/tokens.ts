@@ -1,0 +1,49 @@
+/** Design tokens. tailwind.config.js turns them into classes; code imports them for props. */
+
+export const palette = {
+  canvas: '#0F0318',
+  canvasDeep: '#05000A',
+  surface: '#1A0B2E',
+  surfaceRaised: '#2A1745',
+  outline: '#3A144E',
+  outlineStrong: '#7E4BA8',
+  brand: '#7A29AF',
+  brandBright: '#B366FF',
+  magenta: '#A63A84',
+  xp: '#FFB444',
+  onXp: '#2B1400',
+  ticket: '#FF8FD0',
+  success: '#45E0A5',
+  danger: '#FF7A7A',
+  content: '#FFFFFF',
+  contentMuted: '#B3A6C4',
+  silver: '#D5D9EE',
+  bronze: '#EFA070',
+} as const;
+
+export type PaletteColor = keyof typeof palette;
+
+export const gradients = {
+  brandButton: ['#9340D5', palette.brand],
+  xpButton: ['#FFC966', '#FFA826'],
+  violet: ['#7F2BB5', '#35105C'],
+  prize: ['#B23C86', palette.brand, '#3F1169'],
+  pink: ['#C4378B', palette.brand],
+  teal: ['#15915F', '#1D5A9E'],
+  blue: ['#2377CC', '#4C1FA8'],
+  orange: ['#D9730F', '#BB3660'],
+} as const;
+
+export type GradientName = keyof typeof gradients;
+
+/** PostScript names, which are also the file names in src/assets/fonts. */
+export const fonts = {
+  display: 'Sora-Bold',
+  body: 'Inter-Regular',
+  bodyMedium: 'Inter-Medium',
+  bodyStrong: 'Inter-SemiBold',
+} as const;
+
+export const radii = { input: 14, card: 20, feature: 24, sheet: 28 } as const;
+
+export const SCREEN_GUTTER = 20;
