@@ -1,0 +1,31 @@
+import type { Services } from '../types';
+import { getDevelopmentApiUrl, validateReleaseApiUrl } from './apiUrl';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { device } from './device';
+import { GameView } from './GameView';
+import { GradientView } from './GradientView';
+import { haptics } from './haptics';
+import { createKeyValueStore } from './keyValueStore';
+import { PagerView } from './PagerView';
+import releaseConfig from './releaseConfig.json';
+import { shareSheet } from './shareSheet';
+import { tokenStore } from './tokenStore';
+
+export function createPhoneServices(): Services {
+  return {
+    apiUrl: __DEV__ ? getDevelopmentApiUrl() : validateReleaseApiUrl(releaseConfig.apiUrl),
+    fetch: request => fetch(request),
+    tokenStore,
+    keyValueStore: createKeyValueStore(),
+    clock,
+    device,
+    connectivity: createConnectivity(),
+    haptics,
+    clipboard,
+    shareSheet,
+    views: { GradientView, PagerView, GameView, DateTimePicker },
+  };
+}
