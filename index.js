@@ -1,0 +1,16 @@
+import './global.css';
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createPhoneServices } from './src/services/phone/createPhoneServices';
+
+const services = createPhoneServices();
+
+function PhoneApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);
