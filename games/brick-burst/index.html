@@ -1,0 +1,11 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Brick Burst</title>
+    <link rel="icon" href="../../src/assets/images/logo-mark.png" />
+    <script type="module" src="./main.ts"></script>
+  </head>
+  <body></body>
+</html>
