@@ -1,0 +1,394 @@
+"""Create the tables"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "closed_weeks",
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("week_start", name=op.f("pk_closed_weeks")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "registration",
+                "passwordReset",
+                "deletion",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_digest", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
+        "email_verifications",
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "registration",
+                "passwordReset",
+                "deletion",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("token_digest", name=op.f("pk_email_verifications")),
+    )
+    op.create_table(
+        "failed_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("password", "code", name="attemptkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_failed_attempts")),
+    )
+    op.create_index(
+        op.f("ix_failed_attempts_email_digest"), "failed_attempts", ["email_digest"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("display_name_key", sa.Text(), nullable=True),
+        sa.Column(
+            "avatar_key",
+            sa.Enum(
+                "avatar-01",
+                "avatar-02",
+                "avatar-03",
+                "avatar-04",
+                "avatar-05",
+                "avatar-06",
+                "avatar-07",
+                "avatar-08",
+                "avatar-09",
+                "avatar-10",
+                "avatar-11",
+                "avatar-12",
+                name="avatarkey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("player", "operator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "suspended",
+                "deletionPending",
+                "erased",
+                name="userstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("referral_code", sa.Text(), nullable=True),
+        sa.Column("referred_by_id", sa.Uuid(), nullable=True),
+        sa.Column("xp_balance", sa.BigInteger(), nullable=False),
+        sa.Column("ticket_balance", sa.BigInteger(), nullable=False),
+        sa.Column("streak_day", sa.Integer(), nullable=False),
+        sa.Column("last_streak_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("erases_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "ticket_balance >= 0", name=op.f("ck_users_ticket_balance_not_negative")
+        ),
+        sa.CheckConstraint("xp_balance >= 0", name=op.f("ck_users_xp_balance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["referred_by_id"], ["users.id"], name=op.f("fk_users_referred_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("display_name_key", name=op.f("uq_users_display_name_key")),
+        sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
+    )
+    op.create_index(op.f("ix_users_erases_at"), "users", ["erases_at"], unique=False)
+    op.create_index(
+        "ix_users_operators",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("role = 'operator'"),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["users.id"], name=op.f("fk_audit_entries_operator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False
+    )
+    op.create_table(
+        "device_links",
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_links_user_id")),
+        sa.PrimaryKeyConstraint("device_id", "user_id", name=op.f("pk_device_links")),
+    )
+    op.create_index(op.f("ix_device_links_user_id"), "device_links", ["user_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=False),
+        sa.Column("result_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum("xp", "ticket", name="currency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("balance_after", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "game",
+                "task",
+                "mining",
+                "streak",
+                "drop",
+                "draw",
+                "arena",
+                "referral",
+                "referralPerk",
+                "redemption",
+                "refund",
+                "adjustment",
+                name="ledgersource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("event_key", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_ledger_entries_amount_not_zero")),
+        sa.CheckConstraint(
+            "balance_after >= 0", name=op.f("ck_ledger_entries_balance_after_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint(
+            "user_id",
+            "currency",
+            "event_key",
+            name=op.f("uq_ledger_entries_user_id_currency_event_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_user_id_created_at_sequence_number"),
+        "ledger_entries",
+        ["user_id", "created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "mining_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rate_per_hour", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "running", "claimable", "claimed", name="miningstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mining_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mining_sessions")),
+    )
+    op.create_index(
+        "ix_mining_sessions_running",
+        "mining_sessions",
+        ["ends_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'running'"),
+    )
+    op.create_index(
+        "uq_mining_sessions_unclaimed",
+        "mining_sessions",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "drawResult",
+                "redemptionChanged",
+                "ticketReply",
+                "referralBonus",
+                "weeklyReward",
+                "operatorRedemption",
+                "operatorTicket",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_sequence_number"),
+        "notifications",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "referrals",
+        sa.Column("referee_id", sa.Uuid(), nullable=False),
+        sa.Column("referrer_id", sa.Uuid(), nullable=False),
+        sa.Column("progress_xp", sa.Integer(), nullable=False),
+        sa.Column("referrer_xp", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["referee_id"], ["users.id"], name=op.f("fk_referrals_referee_id")),
+        sa.ForeignKeyConstraint(
+            ["referrer_id"], ["users.id"], name=op.f("fk_referrals_referrer_id")
+        ),
+        sa.PrimaryKeyConstraint("referee_id", name=op.f("pk_referrals")),
+    )
+    op.create_index(
+        op.f("ix_referrals_referrer_id_created_at_referee_id"),
+        "referrals",
+        ["referrer_id", "created_at", "referee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sign_ins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_ins")),
+    )
+    op.create_index(op.f("ix_sign_ins_refreshed_at"), "sign_ins", ["refreshed_at"], unique=False)
+    op.create_index(op.f("ix_sign_ins_user_id"), "sign_ins", ["user_id"], unique=False)
+    op.create_table(
+        "weekly_scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("xp_earned", sa.Integer(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_weekly_scores_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_scores")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("weekly_scores")
+    op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
+    op.drop_index(op.f("ix_sign_ins_refreshed_at"), table_name="sign_ins")
+    op.drop_table("sign_ins")
+    op.drop_index(op.f("ix_referrals_referrer_id_created_at_referee_id"), table_name="referrals")
+    op.drop_table("referrals")
+    op.drop_index(op.f("ix_notifications_user_id_sequence_number"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(
+        "uq_mining_sessions_unclaimed",
+        table_name="mining_sessions",
+        postgresql_where=sa.text("claimed_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_mining_sessions_running",
+        table_name="mining_sessions",
+        postgresql_where=sa.text("state = 'running'"),
+    )
+    op.drop_table("mining_sessions")
+    op.drop_index(
+        op.f("ix_ledger_entries_user_id_created_at_sequence_number"), table_name="ledger_entries"
+    )
+    op.drop_table("ledger_entries")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_device_links_user_id"), table_name="device_links")
+    op.drop_table("device_links")
+    op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_users_operators", table_name="users", postgresql_where=sa.text("role = 'operator'")
+    )
+    op.drop_index(op.f("ix_users_erases_at"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_failed_attempts_email_digest"), table_name="failed_attempts")
+    op.drop_table("failed_attempts")
+    op.drop_table("email_verifications")
+    op.drop_table("email_codes")
+    op.drop_table("closed_weeks")

@@ -1,0 +1,69 @@
+"""Authentication of requests. PostgreSQL is asked each time, so a change applies at once."""
+
+from dataclasses import dataclass
+from typing import ClassVar
+from uuid import UUID
+
+from flask import g, request
+from sqlalchemy import bindparam, select
+
+from playlode.accounts.models import Role, SignIn, User
+from playlode.accounts.tokens import verify_token
+from playlode.core.database import db
+from playlode.core.error_codes import ErrorCode
+from playlode.core.errors import UnauthorizedError
+from playlode.core.router import Router
+
+_PRINCIPAL_SELECT = (
+    select(User.id, User.role).join(SignIn).where(SignIn.id == bindparam("sign_in_id"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    user_id: UUID
+    sign_in_id: UUID
+    role: Role
+
+
+class UserRouter(Router):
+    """Routes for any signed-in user. Services check suspension, under the user's lock."""
+
+    security: ClassVar[list[dict[str, list[str]]]] = [{"bearerToken": []}]
+
+    def __init__(self, name: str) -> None:
+        super().__init__(name)
+        self.blueprint.before_request(self._guard_request)
+
+    def authorize_principal(self, principal: Principal) -> None:
+        """Raise if `principal` may not use these routes. Subclasses can restrict it."""
+
+    def _guard_request(self) -> None:
+        # Flask answers OPTIONS itself, without calling the handler.
+        if request.method != "OPTIONS":
+            g.principal = authenticate_token(get_bearer_token())
+            self.authorize_principal(g.principal)
+
+
+def get_bearer_token() -> str:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError(ErrorCode.TOKEN_INVALID, "Authorization has no bearer token")
+    return authorization.token
+
+
+def authenticate_token(access_token: str) -> Principal:
+    sign_in_id = verify_token(access_token, "access").sign_in_id
+    row = db.session.execute(_PRINCIPAL_SELECT, {"sign_in_id": sign_in_id}).first()
+    if row is None:
+        raise UnauthorizedError(ErrorCode.TOKEN_INVALID, f"sign_in_id={sign_in_id} ended")
+    return Principal(user_id=row.id, sign_in_id=sign_in_id, role=row.role)
+
+
+def get_principal() -> Principal:
+    principal: Principal = g.principal
+    return principal
+
+
+def get_current_user_id() -> UUID:
+    return get_principal().user_id

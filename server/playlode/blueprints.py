@@ -1,0 +1,23 @@
+"""Every group of routes. Importing this module also imports every model."""
+
+from flask_openapi3.blueprint import APIBlueprint
+
+import playlode.accounts.routes
+import playlode.audit.models
+import playlode.auth.routes
+import playlode.core.idempotency
+import playlode.home.routes
+import playlode.ledger.routes
+import playlode.mining.routes
+import playlode.service_info.routes
+import playlode.streaks.routes
+
+BLUEPRINTS: list[APIBlueprint] = [
+    playlode.accounts.routes.router.blueprint,
+    playlode.auth.routes.router.blueprint,
+    playlode.home.routes.router.blueprint,
+    playlode.ledger.routes.router.blueprint,
+    playlode.mining.routes.router.blueprint,
+    playlode.service_info.routes.router.blueprint,
+    playlode.streaks.routes.router.blueprint,
+]

@@ -1,0 +1,33 @@
+from collections.abc import Callable
+
+from celery import Celery
+from flask import Flask
+
+from playlode.core.dependencies import get_settings
+from playlode.schedule import PERIODIC_JOBS
+
+
+def create_celery_app(app: Flask) -> Celery:
+    with app.app_context():
+        settings = get_settings()
+    celery_app = Celery("playlode", broker=settings.redis_url)
+    celery_app.conf.update(
+        broker_connection_max_retries=None,
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+    )
+    for job in PERIODIC_JOBS:
+        task = celery_app.task(name=job.run.__name__)(_bind_app_context(app, job.run))
+        # Each run handles everything overdue, so a run that waited past the next one is dropped.
+        interval_seconds = job.interval.total_seconds()
+        celery_app.add_periodic_task(interval_seconds, task.s(), expires=interval_seconds)
+    return celery_app
+
+
+def _bind_app_context(app: Flask, run_job: Callable[[], None]) -> Callable[[], None]:
+    def run_in_app_context() -> None:
+        with app.app_context():
+            run_job()
+
+    return run_in_app_context

@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from playlode.core.errors import NotFoundError
+
+
+def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_list_enum_values),
+    }
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+ModelT = TypeVar("ModelT", bound=Base)
+
+
+def get_row(model: type[ModelT], row_id: UUID) -> ModelT:
+    row = db.session.get(model, row_id)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} id={row_id} does not exist")
+    return row
+
+
+def lock_row(model: type[ModelT], row_id: UUID) -> ModelT:
+    """Lock a row FOR NO KEY UPDATE and return its current values. Lock users first."""
+    row = db.session.get(model, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} id={row_id} does not exist")
+    return row
+
+
+def acquire_advisory_lock(lock_name: str, *, is_shared: bool = False) -> None:
+    """Serialize transactions on something that has no row to lock, until the transaction ends."""
+    lock_function = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
+    db.session.execute(select(lock_function(func.hashtextextended(lock_name, 0))))

@@ -1,0 +1,35 @@
+"""What an entry point hands to `create_app`, and its accessors."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Protocol
+
+from flask import current_app
+
+from playlode.core.clock import Clock
+from playlode.core.settings import Settings
+
+
+class Mailer(Protocol):
+    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        """Send a plain-text mail without waiting for the mail server."""
+
+
+@dataclass(frozen=True)
+class Dependencies:
+    settings: Settings
+    clock: Clock
+    mailer: Mailer
+
+
+def get_dependencies() -> Dependencies:
+    dependencies: Dependencies = current_app.extensions["playlode"]
+    return dependencies
+
+
+def get_settings() -> Settings:
+    return get_dependencies().settings
+
+
+def get_current_time() -> datetime:
+    return get_dependencies().clock.get_time()

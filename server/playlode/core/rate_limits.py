@@ -1,0 +1,26 @@
+from flask import Blueprint, Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+from playlode.core.dependencies import get_settings
+from playlode.core.settings import Settings
+from playlode.core.sockets import REDIS_TIMEOUT_SECONDS
+
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_KEY_PREFIX=settings.redis_namespace,
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    limiter.init_app(app)
+
+
+def limit_by_address(blueprint: Blueprint) -> None:
+    """Apply AUTH_RATE_LIMIT to each route of `blueprint`, per client address."""
+    limiter.limit(lambda: get_settings().auth_rate_limit)(blueprint)

@@ -1,0 +1,43 @@
+"""Parts for selects that are built once, at import, and that Home combines into one statement."""
+
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Date,
+    DateTime,
+    Result,
+    Select,
+    Uuid,
+    bindparam,
+    func,
+    select,
+)
+
+from playlode.core.database import db
+
+AnySelect = Select[*tuple[Any, ...]]
+
+USER_ID: BindParameter[UUID] = bindparam("user_id", type_=Uuid)
+NOW: BindParameter[datetime] = bindparam("now", type_=DateTime(timezone=True))
+TODAY: BindParameter[date] = bindparam("today", type_=Date)
+
+
+def execute_for_user(
+    statement: AnySelect, user_id: UUID, now: datetime
+) -> Result[*tuple[Any, ...]]:
+    """Execute a select that uses `USER_ID`, `NOW` or `TODAY`."""
+    return db.session.execute(statement, {"user_id": user_id, "now": now, "today": now.date()})
+
+
+def select_json_object(statement: AnySelect) -> ColumnElement[Any]:
+    """Wrap a select of at most one row as a column that holds a JSON object, or null."""
+    return select(func.to_json(statement.subquery().table_valued())).scalar_subquery()
+
+
+def select_json_array(statement: AnySelect) -> ColumnElement[Any]:
+    """Wrap a select as a column that holds a JSON array of its rows, in their order."""
+    return func.to_json(func.array(select_json_object(statement)))

@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from playlode.accounts.schemas import Account
+from playlode.core.schemas import ApiModel
+from playlode.mining.schemas import Mining
+from playlode.streaks.schemas import Streak
+
+
+class Home(ApiModel):
+    server_time: datetime
+    user: Account
+    streak: Streak
+    mining: Mining

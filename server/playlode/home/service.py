@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from playlode.accounts.queries import ACCOUNT_SELECT
+from playlode.accounts.schemas import Account
+from playlode.core.dependencies import get_current_time
+from playlode.core.statements import execute_for_user, select_json_object
+from playlode.home.schemas import Home
+from playlode.mining.queries import UNCLAIMED_RUN_SELECT
+from playlode.mining.service import describe_mining
+from playlode.streaks.service import describe_streak
+
+# One statement, because round trips dominate the cost of the most frequent request.
+_HOME_SELECT = select(
+    select_json_object(ACCOUNT_SELECT).label("user"),
+    select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
+)
+
+
+def get_home(user_id: UUID) -> Home:
+    now = get_current_time()
+    row = execute_for_user(_HOME_SELECT, user_id, now).one()
+    user = Account.model_validate(row.user)
+    return Home(
+        server_time=now,
+        user=user,
+        streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
+        mining=describe_mining(row.mining_run),
+    )

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from playlode.core.database import db
+from playlode.core.errors import NotFoundError
+from playlode.core.pagination import fetch_page
+from playlode.ledger.models import LedgerEntry
+from playlode.ledger.schemas import LedgerItem, LedgerPage, LedgerQuery
+
+_ITEM_SELECT = select(*(getattr(LedgerEntry, name) for name in LedgerItem.model_fields))
+
+
+def list_entries(user_id: UUID, query: LedgerQuery) -> LedgerPage:
+    statement = _ITEM_SELECT.where(LedgerEntry.user_id == user_id)
+    if query.currency is not None:
+        statement = statement.where(LedgerEntry.currency == query.currency)
+    if query.direction is not None:
+        is_credit = query.direction == "credit"
+        statement = statement.where(LedgerEntry.amount > 0 if is_credit else LedgerEntry.amount < 0)
+    sort_columns = [LedgerEntry.created_at, LedgerEntry.sequence_number]
+    return LedgerPage.model_validate(fetch_page(statement, sort_columns, query))
+
+
+def get_entry(user_id: UUID, entry_id: UUID) -> LedgerItem:
+    row = db.session.execute(
+        _ITEM_SELECT.where(LedgerEntry.id == entry_id, LedgerEntry.user_id == user_id)
+    ).first()
+    if row is None:
+        raise NotFoundError(f"LedgerEntry id={entry_id} does not exist")
+    return LedgerItem.model_validate(row)

@@ -1,0 +1,25 @@
+from sqlalchemy import select, update
+
+from playlode.core.database import db
+from playlode.core.dependencies import get_current_time
+from playlode.core.transactions import run_transaction
+from playlode.mining.models import MiningSession, MiningState
+
+
+def complete_due_mining_sessions() -> None:
+    """Mark finished sessions claimable, skipping any that a claim holds locked."""
+    with run_transaction():
+        due_ids = (
+            select(MiningSession.id)
+            .where(
+                MiningSession.state == MiningState.RUNNING,
+                MiningSession.ends_at <= get_current_time(),
+            )
+            .with_for_update(skip_locked=True)
+        )
+        db.session.execute(
+            update(MiningSession)
+            .where(MiningSession.id.in_(due_ids))
+            .values(state=MiningState.CLAIMABLE)
+            .execution_options(synchronize_session=False)
+        )

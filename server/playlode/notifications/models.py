@@ -1,0 +1,35 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from playlode.core.database import Base, UuidPrimaryKey
+
+
+class NotificationKind(StrEnum):
+    """Decides which screen a tap opens, and what `ref_id` identifies."""
+
+    DRAW_RESULT = "drawResult"
+    REDEMPTION_CHANGED = "redemptionChanged"
+    TICKET_REPLY = "ticketReply"
+    REFERRAL_BONUS = "referralBonus"
+    WEEKLY_REWARD = "weeklyReward"
+    OPERATOR_REDEMPTION = "operatorRedemption"
+    OPERATOR_TICKET = "operatorTicket"
+
+
+class Notification(Base):
+    __tablename__ = "notifications"
+    __table_args__ = (Index(None, "user_id", "sequence_number"),)
+
+    id: Mapped[UuidPrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[NotificationKind]
+    title: Mapped[str]
+    body: Mapped[str]
+    ref_id: Mapped[UUID | None]
+    is_read: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]

@@ -1,0 +1,38 @@
+from dataclasses import asdict, dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from playlode.accounts.models import Role, User, UserStatus
+from playlode.accounts.sockets import emit_to_user
+from playlode.core.database import db
+from playlode.core.sockets import SocketEvent
+from playlode.notifications.models import Notification, NotificationKind
+from playlode.notifications.schemas import InboxItem
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationContent:
+    """`title` and `body` hold no name, destination or reason: erasure could not find the copy."""
+
+    kind: NotificationKind
+    title: str
+    body: str
+    ref_id: UUID | None = None
+
+
+def notify_user(user_id: UUID, content: NotificationContent, now: datetime) -> None:
+    """Store a notification in the inbox, and send it over the socket after the commit."""
+    notification = Notification(user_id=user_id, created_at=now, **asdict(content))
+    db.session.add(notification)
+    db.session.flush()
+    emit_to_user(user_id, SocketEvent.NOTIFICATION_CREATED, InboxItem.model_validate(notification))
+
+
+def notify_operators(content: NotificationContent, now: datetime) -> None:
+    operator_ids = db.session.scalars(
+        select(User.id).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
+    ).all()
+    for operator_id in operator_ids:
+        notify_user(operator_id, content, now)

@@ -1,0 +1,78 @@
+import os
+
+import pytest
+from sqlalchemy import text
+
+from dev.clocks import ManualClock
+from dev.databases import create_database_if_missing, drop_database, migrate_database
+from dev.settings import create_suffixed_settings
+from playlode.app import create_app
+from playlode.core.database import Base, db
+from playlode.core.dependencies import Dependencies
+from playlode.core.rate_limits import limiter
+from playlode.core.sockets import socketio
+from playlode.ledger.verification import list_balance_mismatches
+from tests.support import context
+from tests.support.clients import ApiClient
+from tests.support.context import START_TIME, open_transaction
+from tests.support.recorders import EventRecorder, MailRecorder
+
+
+@pytest.fixture(scope="session")
+def dependencies():
+    settings = create_suffixed_settings(f"test_{os.getpid()}")
+    settings.database_pool_size = 8
+    create_database_if_missing(settings)
+    migrate_database(settings)
+    yield Dependencies(settings=settings, clock=ManualClock(START_TIME), mailer=MailRecorder())
+    drop_database(settings)
+
+
+@pytest.fixture(scope="session")
+def app(dependencies):
+    context.app = create_app(dependencies)
+    return context.app
+
+
+@pytest.fixture(autouse=True)
+def isolate_test(app, dependencies):
+    dependencies.clock.time = START_TIME
+    dependencies.mailer.mails.clear()
+    limiter.reset()
+    yield
+    with open_transaction():
+        balance_mismatches = list_balance_mismatches()
+        delete_all_rows()
+    assert balance_mismatches == []
+
+
+@pytest.fixture(autouse=True)
+def events(monkeypatch):
+    recorder = EventRecorder()
+    monkeypatch.setattr(socketio, "emit", recorder.record_event)
+    return recorder
+
+
+@pytest.fixture
+def clock(dependencies):
+    return dependencies.clock
+
+
+@pytest.fixture
+def mailer(dependencies):
+    return dependencies.mailer
+
+
+@pytest.fixture
+def guest():
+    return ApiClient()
+
+
+def delete_all_rows():
+    """DELETE, because TRUNCATE takes far longer on tables this small."""
+    statements = [
+        "ALTER TABLE ledger_entries DISABLE TRIGGER USER",
+        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
+        "ALTER TABLE ledger_entries ENABLE TRIGGER USER",
+    ]
+    db.session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))

@@ -1,0 +1,46 @@
+from datetime import date
+
+from sqlalchemy import select
+
+from playlode.leaderboards.models import ClosedWeek, WeeklyScore
+from tests.support.context import START_TIME, open_transaction
+from tests.support.factories import create_player, earn_xp
+
+CURRENT_WEEK = date(2027, 1, 4)
+PREVIOUS_WEEK = date(2026, 12, 28)
+
+
+def list_scores():
+    with open_transaction() as session:
+        return session.execute(select(WeeklyScore.week_start, WeeklyScore.xp_earned)).all()
+
+
+def test_earned_xp_accumulates_in_the_current_week():
+    player = create_player()
+
+    earn_xp(player, 10)
+    earn_xp(player, 15)
+
+    assert list_scores() == [(CURRENT_WEEK, 25)]
+
+
+def test_adjustment_adds_no_score():
+    create_player(xp_balance=500)
+
+    assert list_scores() == []
+
+
+def test_score_goes_to_the_week_of_the_score_date():
+    earn_xp(create_player(), 10, score_date=date(2027, 1, 3))
+
+    assert list_scores() == [(PREVIOUS_WEEK, 10)]
+
+
+def test_closed_week_pays_xp_without_score():
+    player = create_player()
+    with open_transaction() as session:
+        session.add(ClosedWeek(week_start=PREVIOUS_WEEK, closed_at=START_TIME))
+
+    earn_xp(player, 10, score_date=PREVIOUS_WEEK)
+
+    assert (player.get_xp_balance(), list_scores()) == (10, [])

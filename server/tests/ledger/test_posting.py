@@ -1,0 +1,95 @@
+from contextlib import suppress
+from functools import partial
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import delete, update
+from sqlalchemy.exc import IntegrityError
+
+from playlode.accounts.users import lock_user
+from playlode.ledger.models import LedgerEntry, LedgerSource
+from playlode.ledger.service import InsufficientBalanceError, Posting, post_entry
+from playlode.ledger.verification import list_balance_mismatches
+from tests.support.context import START_TIME, open_transaction, run_in_parallel
+from tests.support.factories import create_player, update_user
+
+
+def post_xp(player, amount, event_key=None):
+    posting = Posting(
+        amount=amount,
+        source=LedgerSource.ADJUSTMENT,
+        event_key=event_key or str(uuid4()),
+        description="Test",
+    )
+    with open_transaction():
+        return post_entry(lock_user(player.id), posting, START_TIME)
+
+
+def test_entry_carries_the_balance_after_it():
+    assert post_xp(create_player(xp_balance=100), -30).balance_after == 70
+
+
+def test_debit_above_the_balance_is_refused():
+    with pytest.raises(InsufficientBalanceError, match="xp_balance=100 is below cost=101"):
+        post_xp(create_player(xp_balance=100), -101)
+
+
+def test_50_parallel_credits_and_debits_keep_the_balance_equal_to_the_ledger_sum():
+    player = create_player()
+
+    def attempt_posting(amount):
+        with suppress(InsufficientBalanceError):
+            post_xp(player, amount)
+
+    run_in_parallel([partial(attempt_posting, amount) for amount in [10, -15] * 25])
+
+    amounts = [item["amount"] for item in player.get("/ledger?limit=100").json["items"]]
+    assert amounts.count(10) == 25
+    assert player.get_xp_balance() == sum(amounts) >= 0
+
+
+def test_database_refuses_a_repeated_event_key():
+    player = create_player()
+    post_xp(player, 10, "streak:2027-01-06")
+
+    with pytest.raises(IntegrityError, match="event_key"):
+        post_xp(player, 10, "streak:2027-01-06")
+
+
+def test_database_refuses_a_negative_balance():
+    with pytest.raises(IntegrityError, match="xp_balance_not_negative"):
+        update_user(create_player(), xp_balance=-1)
+
+
+@pytest.mark.parametrize("statement", [update(LedgerEntry).values(amount=1), delete(LedgerEntry)])
+def test_database_refuses_to_change_an_entry(statement):
+    create_player(xp_balance=100)
+
+    with pytest.raises(IntegrityError, match="append-only"), open_transaction() as session:
+        session.execute(statement)
+
+
+def test_verification_finds_a_balance_without_entries():
+    player = create_player()
+
+    with open_transaction() as session:
+        lock_user(player.id).xp_balance = 5
+        mismatches = list_balance_mismatches()
+        session.rollback()
+
+    assert [mismatch.user_id for mismatch in mismatches] == [player.id]
+
+
+def test_posting_emits_the_new_balances(events):
+    post_xp(create_player(), 10)
+
+    assert events.list_payloads("balanceChanged") == [{"xpBalance": 10, "ticketBalance": 0}]
+
+
+def test_ended_sign_in_receives_no_balance_event(events):
+    player = create_player()
+    player.post("/auth/sign-out")
+
+    post_xp(player, 10)
+
+    assert events.list_payloads("balanceChanged") == []
