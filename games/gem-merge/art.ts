@@ -43,8 +43,8 @@ export function getCellCenter({ column, row }: Cell): Point {
 
 export function addBoard(scene: Phaser.Scene): void {
   addSparkles(scene, [
-    { x: 268, y: -34 },
-    { x: 44, y: -18 },
+    { x: 268, y: -56 },
+    { x: 122, y: -42 },
     { x: 30, y: 486 },
     { x: 326, y: 512 },
   ]);

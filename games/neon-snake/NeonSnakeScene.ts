@@ -27,6 +27,9 @@ import {
 import { advanceMovement, createMovement, requestTurn } from './movement';
 import { createSnakeState, getLevel, type SnakeState } from './rules';
 
+/** Above the field, where it hides nothing that the player steers by. */
+const POINTS_POSITION = { x: WORLD_SIZE.width / 2, y: 18 };
+
 export class NeonSnakeScene extends RoundScene {
   protected readonly worldSize = WORLD_SIZE;
   private movement = createMovement(createSnakeState(), Math.random);
@@ -43,14 +46,14 @@ export class NeonSnakeScene extends RoundScene {
     this.gemView = drawCollectible(this.add.graphics(), hues.pink);
     pulseObject(this.gemView, 1.18, 500);
     this.bonusView = this.add.graphics();
-    this.snakeView = this.add.graphics();
+    this.snakeView = this.add.graphics().setDepth(depths.aboveEffects);
     this.levelProgressView = this.add.graphics();
     this.levelLabel = addLabel(this, '', { x: FIELD.x + 4, y: 12, fontSize: 16 }).setOrigin(0, 0.5);
     this.prompt = addLabel(this, 'Swipe to move', {
       x: WORLD_SIZE.width / 2,
       y: 136,
       fontSize: 18,
-    }).setDepth(depths.messages);
+    }).setDepth(depths.aboveEffects);
     this.renderField();
     this.renderSnake();
     addDirectionInput(this, {
@@ -93,7 +96,7 @@ export class NeonSnakeScene extends RoundScene {
         headPosition,
         state.gemCount > previousState.gemCount ? hues.pink : hues.amber,
       );
-      showPoints(this, headPosition, state.score - previousState.score);
+      showPoints(this, POINTS_POSITION, state.score - previousState.score);
     }
     for (const spike of state.spikes.slice(previousState.spikes.length)) {
       scaleInObject(drawSpike(this.add.graphics(getCellCenter(spike))));

@@ -1,5 +1,6 @@
 import Phaser from 'phaser';
 
+import { palette } from '../../../src/theme/tokens';
 import { type Hue, INK, WHITE } from '../art/hues';
 import { drawGem, drawSparkle } from '../art/shapes';
 import type { Point } from '../rules/geometry';
@@ -11,6 +12,7 @@ export const depths = { particles: 1, messages: 2, aboveEffects: 3 };
 const SHARD_TEXTURE_SIZE = 64;
 const REDUCED_PARTICLE_COUNT = 2;
 const SHAKE_DISTANCE = 4;
+const POINTS_LABEL_NAME = 'points';
 
 export function prefersReducedMotion(): boolean {
   return window.matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -78,10 +80,12 @@ export function pulseObject(
   tweens.add({ targets: target, scale, duration, yoyo: true, repeat: -1, ease: 'Sine.easeInOut' });
 }
 
+/** Replaces the previous points label, so that quick scores do not overlap. */
 export function showPoints(scene: Phaser.Scene, position: Point, points: number): void {
+  scene.children.getByName(POINTS_LABEL_NAME)?.destroy();
   const label = addLabel(scene, `+${points}`, { ...position, fontSize: 18 });
-  label.setStroke(Phaser.Display.Color.IntegerToColor(INK).rgba, 3).setDepth(depths.messages);
-  fadeOutObject(label, { y: position.y - 36, duration: 700, ease: 'Quad.easeIn' });
+  label.setName(POINTS_LABEL_NAME).setStroke(palette.surface, 3).setDepth(depths.messages);
+  fadeOutObject(label, { y: position.y - 24, duration: 700, ease: 'Quad.easeIn' });
 }
 
 export function showBanner(scene: Phaser.Scene, { x, y }: Point, text: string): void {
