@@ -16,6 +16,8 @@ function getAssetFileName({ names }) {
 export default defineConfig({
   root,
   base: './',
+  // The default directory belongs to the app's preview, which can run at the same time.
+  cacheDir: '../node_modules/.vite-games',
   build: {
     target: ['safari15', 'chrome90'],
     // Phaser is one chunk, which all games share.

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Gem Merge</title>
-    <link rel="icon" href="../../src/assets/images/logo-mark.png" />
+    <link rel="icon" href="data:," />
     <script type="module" src="./main.ts"></script>
   </head>
   <body></body>
