@@ -342,6 +342,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sign_ins_refreshed_at"), "sign_ins", ["refreshed_at"], unique=False)
     op.create_index(op.f("ix_sign_ins_user_id"), "sign_ins", ["user_id"], unique=False)
     op.create_table(
+        "task_activities",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "playMinutes",
+                "mineOnce",
+                "enterDraw",
+                "share",
+                name="taskkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_activities_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "day", "kind", name=op.f("pk_task_activities")),
+    )
+    op.create_table(
         "weekly_scores",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -354,6 +375,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("weekly_scores")
+    op.drop_table("task_activities")
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
     op.drop_index(op.f("ix_sign_ins_refreshed_at"), table_name="sign_ins")
     op.drop_table("sign_ins")

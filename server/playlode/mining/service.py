@@ -7,6 +7,8 @@ from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
+from playlode.daily_tasks.activity import record_task_activity
+from playlode.daily_tasks.models import TaskKind
 from playlode.earnings.schemas import XpGrant
 from playlode.earnings.service import grant_earned_xp, lock_earner
 from playlode.ledger.models import LedgerSource
@@ -34,6 +36,7 @@ def start_mining(user_id: UUID) -> MiningRun:
         state=MiningState.RUNNING,
     )
     db.session.add(session)
+    record_task_activity(user_id, now.date(), TaskKind.MINE_ONCE)
     return MiningRun.model_validate(session)
 
 

@@ -1,0 +1,7 @@
+import os
+
+wsgi_app = "dev.app:create_dev_app()"
+bind = os.environ.get("API_BIND", "127.0.0.1:8000")
+worker_class = "gevent"
+graceful_timeout = 1
+control_socket_disable = True
