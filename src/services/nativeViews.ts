@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 interface UnitPoint {
@@ -46,6 +46,7 @@ export interface DateTimePickerProps {
 }
 
 export interface NativeViews {
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   GradientView: ComponentType<GradientViewProps>;
   PagerView: ComponentType<PagerViewProps>;
   GameView: ComponentType<GameViewProps>;

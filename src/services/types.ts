@@ -13,6 +13,26 @@ export interface TokenStore {
   clearTokens(): Promise<void>;
 }
 
+export type RefreshOutcome = 'refreshed' | 'rejected' | 'unavailable';
+
+/** Holds the tokens of the current sign-in in memory and in the TokenStore. */
+export interface TokenManager {
+  /** Resolves to whether the TokenStore held tokens. */
+  loadTokens(): Promise<boolean>;
+  saveTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+  getAccessToken(): string | undefined;
+  /** Replaces `rejectedToken`. Concurrent callers share one request. */
+  refreshAccessToken(rejectedToken: string | undefined): Promise<RefreshOutcome>;
+}
+
+export interface LiveSocket {
+  connect(): void;
+  disconnect(): void;
+  /** `Payload` is the generated response type that the server sends with `eventName`. */
+  subscribe<Payload>(eventName: string, listener: (payload: Payload) => void): Unsubscribe;
+}
+
 export interface KeyValueStore {
   getString(key: string): string | undefined;
   setString(key: string, value: string): void;
@@ -37,6 +57,11 @@ export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface BackButton {
+  /** Until unsubscribed, Android Back calls `listener` instead of leaving the screen. */
+  interceptPresses(listener: () => void): Unsubscribe;
+}
+
 export interface Haptics {
   triggerFeedback(kind: 'selection' | 'success' | 'error'): void;
 }
@@ -55,11 +80,13 @@ export interface Services {
   /** Origin of the API, without a trailing slash. */
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
-  tokenStore: TokenStore;
+  tokenManager: TokenManager;
+  liveSocket: LiveSocket;
   keyValueStore: KeyValueStore;
   clock: Clock;
   device: Device;
   connectivity: Connectivity;
+  backButton: BackButton;
   haptics: Haptics;
   clipboard: Clipboard;
   shareSheet: ShareSheet;

@@ -9,6 +9,7 @@ export const palette = {
   outlineStrong: '#7E4BA8',
   brand: '#7A29AF',
   brandBright: '#B366FF',
+  brandPale: '#DDB8FF',
   magenta: '#A63A84',
   xp: '#FFB444',
   onXp: '#2B1400',
@@ -17,6 +18,7 @@ export const palette = {
   danger: '#FF7A7A',
   content: '#FFFFFF',
   contentMuted: '#B3A6C4',
+  contentFaint: '#8B7D9E',
   silver: '#D5D9EE',
   bronze: '#EFA070',
 } as const;

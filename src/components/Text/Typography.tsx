@@ -16,15 +16,17 @@ const VARIANT_CLASSES = {
   smallStrong: 'font-bodyStrong text-[14px] leading-[20px]',
   caption: 'font-body text-[12.5px] leading-[17px]',
   captionStrong: 'font-bodyStrong text-[12.5px] leading-[17px]',
+  micro: 'font-bodyStrong text-[11px] leading-[15px]',
 } as const;
 
 export type TypographyVariant = keyof typeof VARIANT_CLASSES;
 
-/** Text that is already large grows less, so that it still fits at the 200% system text size. */
+/** Large text, and labels inside fixed shapes, grow less so that they fit at 200% text size. */
 const MAX_FONT_SCALES: Partial<Record<TypographyVariant, number>> = {
   hero: 1.1,
   display: 1.2,
   title: 1.4,
+  micro: 1.25,
 };
 
 export interface TypographyProps extends TextProps {

@@ -1,5 +1,9 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createApiServices } from '../apiServices';
 import type { Services } from '../types';
 import { getDevelopmentApiUrl, validateReleaseApiUrl } from './apiUrl';
+import { backButton } from './backButton';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { createConnectivity } from './connectivity';
@@ -15,17 +19,17 @@ import { shareSheet } from './shareSheet';
 import { tokenStore } from './tokenStore';
 
 export function createPhoneServices(): Services {
+  const apiUrl = __DEV__ ? getDevelopmentApiUrl() : validateReleaseApiUrl(releaseConfig.apiUrl);
   return {
-    apiUrl: __DEV__ ? getDevelopmentApiUrl() : validateReleaseApiUrl(releaseConfig.apiUrl),
-    fetch: request => fetch(request),
-    tokenStore,
+    ...createApiServices(apiUrl, request => fetch(request), tokenStore),
     keyValueStore: createKeyValueStore(),
     clock,
     device,
     connectivity: createConnectivity(),
+    backButton,
     haptics,
     clipboard,
     shareSheet,
-    views: { GradientView, PagerView, GameView, DateTimePicker },
+    views: { SafeAreaProvider, GradientView, PagerView, GameView, DateTimePicker },
   };
 }

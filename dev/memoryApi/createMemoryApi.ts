@@ -1,0 +1,62 @@
+import type { Clock, Services } from '../../src/services/types';
+import type { Home, LedgerPage, ServiceInfo } from '../../src/store/api/generatedApi';
+import { buildHome } from './home';
+import { createMiningHandlers } from './mining';
+import { createRefusal, type MemoryRequest, type RouteHandlers } from './routes';
+import { getTimestamp, type MemoryState } from './state';
+import { createStreakHandlers } from './streak';
+
+export interface MemoryApi extends MemoryState {
+  fetch: Services['fetch'];
+  /** A test adds or replaces a route by assigning to it. */
+  handlers: RouteHandlers;
+  requests: MemoryRequest[];
+  listRequests(route: string): MemoryRequest[];
+}
+
+/** The API of the Jest tests: an in-memory ledger on an injected clock. */
+export function createMemoryApi(clock: Clock): MemoryApi {
+  const state: MemoryState = { clock, home: buildHome(clock), ledger: [] };
+  const requests: MemoryRequest[] = [];
+  const handlers: RouteHandlers = {
+    'GET /home': (): Home => ({ ...state.home, serverTime: getTimestamp(clock) }),
+    'GET /ledger': (): LedgerPage => ({ items: state.ledger, nextCursor: null }),
+    'GET /service-info': (): ServiceInfo => ({
+      supportEmail: 'support@playlode.example',
+      sponsorName: 'Playlode',
+      codeResendSeconds: 60,
+    }),
+    'POST /auth/sign-out': () => ({}),
+    ...createStreakHandlers(state),
+    ...createMiningHandlers(state),
+  };
+
+  async function handleRequest(request: Request): Promise<Response> {
+    const { pathname, searchParams } = new URL(request.url);
+    for (const [route, handleRoute] of Object.entries(handlers)) {
+      const match = `${request.method} ${pathname}`.match(`^${route.replace(':id', '([^/]+)')}$`);
+      if (match !== null) {
+        const body = JSON.parse((await request.text()) || '{}');
+        const memoryRequest = {
+          route,
+          id: match[1],
+          query: searchParams,
+          headers: request.headers,
+          body,
+        };
+        requests.push(memoryRequest);
+        const result = await handleRoute(memoryRequest);
+        return result instanceof Response ? result : Response.json(result);
+      }
+    }
+    return createRefusal(404, 'not_found');
+  }
+
+  return {
+    ...state,
+    fetch: handleRequest,
+    handlers,
+    requests,
+    listRequests: route => requests.filter(request => request.route === route),
+  };
+}

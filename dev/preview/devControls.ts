@@ -1,0 +1,59 @@
+import type { Session } from '../../src/store/api/generatedApi';
+import { persistSession } from '../../src/store/session';
+import { callDevApi } from './devApi';
+import { createPreviewPhone, type PreviewPhone } from './previewPhone';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+export interface TestLogin {
+  email: string;
+  password: string;
+  deviceId: string;
+}
+
+/** What the dev panel and the end-to-end tests can do to the simulated phone. */
+export interface DevControls {
+  phone: PreviewPhone;
+  /** Takes effect when the phone's page is reloaded, as does `selectNewDevice`. */
+  selectLogin(login: TestLogin): Promise<void>;
+  selectNewDevice(): void;
+  advanceClocks(seconds: number): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    devControls: DevControls;
+  }
+}
+
+/** Each browser tab simulates its own device. */
+export function getSelectedDeviceId(): string {
+  return sessionStorage.getItem(DEVICE_ID_KEY) ?? selectNewDevice();
+}
+
+function selectNewDevice(): string {
+  const deviceId = `device-${crypto.randomUUID()}`;
+  sessionStorage.setItem(DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}
+
+async function selectLogin({ email, password, deviceId }: TestLogin): Promise<void> {
+  const session = await callDevApi<Session>('/auth/session', { email, password, deviceId });
+  await persistSession(createPreviewPhone(deviceId).services, session);
+  sessionStorage.setItem(DEVICE_ID_KEY, deviceId);
+}
+
+export function createDevControls(phone: PreviewPhone): DevControls {
+  /** The phone is offline meanwhile, so that it never sees one clock moved without the other. */
+  async function advanceClocks(seconds: number): Promise<void> {
+    const wasAirplaneMode = phone.network.isAirplaneMode();
+    await phone.network.waitForRequests();
+    phone.network.setAirplaneMode(true);
+    await phone.network.waitForRequests();
+    await callDevApi('/dev/clock', { advanceSeconds: seconds });
+    phone.clock.advanceTime(seconds);
+    phone.network.setAirplaneMode(wasAirplaneMode);
+  }
+
+  return { phone, selectLogin, selectNewDevice, advanceClocks };
+}

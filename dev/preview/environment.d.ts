@@ -1,0 +1,4 @@
+/** Defined by vite.config.mjs. */
+declare const PREVIEW_API_URL: string;
+
+declare module '*.css';

@@ -1,0 +1,16 @@
+@font-face {
+  font-family: Sora-Bold;
+  src: url('../../src/assets/fonts/Sora-Bold.ttf');
+}
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}

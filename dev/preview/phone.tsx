@@ -1,0 +1,19 @@
+/** The dev entry: the phone app, with stand-ins for the phone's services. */
+import '../../global.css';
+import './fonts.css';
+import './phone.css';
+
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+
+import { App } from '../../App';
+import { createDevControls, getSelectedDeviceId } from './devControls';
+import { createPreviewPhone } from './previewPhone';
+
+// BottomSheetTextInput calls this method, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const phone = createPreviewPhone(getSelectedDeviceId());
+window.devControls = createDevControls(phone);
+
+createRoot(document.getElementById('root')!).render(<App services={phone.services} />);

@@ -1,0 +1,41 @@
+import { Pressable, View } from 'react-native';
+
+import { Typography } from '../Text/Typography';
+
+export interface ChoiceProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <View role="tablist" className="flex-row rounded-full border border-outline bg-surface px-1">
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="flex-1 py-1 active:opacity-70"
+          >
+            <View
+              className={`min-h-9 items-center justify-center rounded-full px-1 ${isSelected ? 'bg-brand' : 'bg-surface'}`}
+            >
+              <Typography
+                variant="smallStrong"
+                color={isSelected ? 'content' : 'contentMuted'}
+                maxFontSizeMultiplier={1.25}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

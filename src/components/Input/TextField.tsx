@@ -1,0 +1,84 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+
+import { fonts, palette } from '../../theme/tokens';
+import { SheetContext } from '../Sheet/SheetContext';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+const INPUT_STYLE: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 54,
+  padding: 0,
+  color: palette.content,
+  fontFamily: fonts.body,
+  fontSize: 16,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+const MULTILINE_STYLE: TextStyle = {
+  minHeight: 120,
+  paddingVertical: 16,
+  textAlignVertical: 'top',
+};
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'children'>, Omit<FieldFrameProps, 'children'> {
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  hintColor,
+  icon: Icon,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = useContext(SheetContext)
+    ? (BottomSheetTextInput as unknown as typeof TextInput)
+    : TextInput;
+  const idleBorderClass = isFocused ? 'border-brandBright' : 'border-outlineStrong';
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint} hintColor={hintColor}>
+      <View
+        className={`flex-row items-center gap-3 rounded-input border bg-canvasDeep px-4 ${error ? 'border-danger' : idleBorderClass}`}
+      >
+        {Icon && (
+          <View className={inputProps.multiline ? 'self-start pt-4' : 'self-center'}>
+            <Icon size={20} color={palette.contentMuted} />
+          </View>
+        )}
+        <Input
+          aria-label={label}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.contentFaint}
+          selectionColor={palette.brandBright}
+          style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, style]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing && <View>{trailing}</View>}
+      </View>
+    </FieldFrame>
+  );
+}

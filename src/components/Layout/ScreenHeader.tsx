@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../Button/IconButton';
+import { Typography } from '../Text/Typography';
+
+interface ScreenHeaderProps {
+  title?: string;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, trailing }: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 px-gutter pb-3.5 pt-2">
+      <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+      <View className="flex-1">
+        {title !== undefined && (
+          <Typography role="heading" variant="heading" color="brandBright" numberOfLines={2}>
+            {title}
+          </Typography>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import type { Currency } from '../../store/api/generatedApi';
+import { Amount } from './Amount';
+
+interface BalanceChipProps {
+  currency: Currency;
+  value: number;
+  suffix?: string;
+}
+
+export function BalanceChip(amountProps: BalanceChipProps) {
+  return (
+    <View className="min-h-9 justify-center rounded-full border border-outline bg-surface px-2.5">
+      <Amount {...amountProps} />
+    </View>
+  );
+}

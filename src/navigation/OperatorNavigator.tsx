@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { ConsoleScreen } from '../screens/Console/ConsoleScreen';
+import type { OperatorStackParams } from '../types/operatorStack';
+import { STACK_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator<OperatorStackParams>();
+
+export function OperatorNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Console" component={ConsoleScreen} />
+    </Stack.Navigator>
+  );
+}

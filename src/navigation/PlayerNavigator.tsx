@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useAccount } from '../hooks/useHome';
+import { MiningScreen } from '../screens/Mining/MiningScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import type { PlayerStackParams } from '../types/playerStack';
+import { LazyOperatorNavigator } from './LazyOperatorNavigator';
+import { PlayerTabs } from './PlayerTabs';
+import { STACK_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator<PlayerStackParams>();
+
+export function PlayerNavigator() {
+  const { role } = useAccount();
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={PlayerTabs} />
+      <Stack.Screen name="Mining" component={MiningScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
+    </Stack.Navigator>
+  );
+}

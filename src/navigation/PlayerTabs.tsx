@@ -1,0 +1,19 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import type { PlayerTabParams } from '../types/playerStack';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<PlayerTabParams>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
+export function PlayerTabs() {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

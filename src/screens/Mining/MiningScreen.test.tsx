@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { createRefusal } from '../../../dev/memoryApi/routes';
+import { applyChange, createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+
+async function startMining(phone) {
+  await launchApp(phone);
+  await pressControl('Open mining');
+  await pressControl('Start mining');
+}
+
+async function mineForHours(hours) {
+  const phone = await createSignedInPhone();
+  await startMining(phone);
+  await applyChange(() => phone.clock.advanceTime(hours * 3600));
+  return phone;
+}
+
+test('a new run counts down from 8:00:00', async () => {
+  await startMining(await createSignedInPhone());
+
+  expect(screen.getByText('8:00:00')).toBeOnTheScreen();
+});
+
+test("the countdown ignores the phone's clock", async () => {
+  const phone = await createSignedInPhone();
+  phone.services.clock = { ...phone.clock, getEpochMs: () => Date.now() + 5 * 3_600_000 };
+
+  await startMining(phone);
+
+  expect(screen.getByText('8:00:00')).toBeOnTheScreen();
+});
+
+test('gathered XP follows the elapsed time', async () => {
+  await mineForHours(2.75);
+
+  expect(screen.getByText('27 XP')).toBeOnTheScreen();
+});
+
+test('claiming a finished run announces 80 XP', async () => {
+  await mineForHours(8);
+
+  await pressControl('Claim 80 XP');
+
+  expect(screen.getByText('Mined: +80 XP')).toBeOnTheScreen();
+});
+
+test('a run claimed on another device shows as claimed, not as an error', async () => {
+  const phone = await mineForHours(8);
+  phone.api.home.mining.run = null;
+
+  await pressControl('Claim 80 XP');
+
+  expect(screen.getByRole('button', { name: 'Start mining' })).toBeEnabled();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a start that got a 5xx asks to try again', async () => {
+  const phone = await createSignedInPhone();
+  phone.api.handlers['POST /mining/start'] = () => createRefusal(500, 'internal_error');
+
+  await startMining(phone);
+
+  expect(screen.getByText('Something went wrong on our side. Try again.')).toBeOnTheScreen();
+});

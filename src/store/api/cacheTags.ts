@@ -1,0 +1,22 @@
+/**
+ * By default a query provides, and a mutation invalidates, the tag of its server feature. This file
+ * declares the mutations whose effect reaches other features.
+ */
+import { generatedApi, type Home } from './generatedApi';
+
+/** Everything that shows a balance or is derived from the ledger. */
+export const BALANCE_TAGS = ['home', 'ledger'] as const;
+
+/** Shows a known change on Home before the refetch has confirmed it. */
+export function updateHome(changeHome: (home: Home) => void) {
+  return generatedApi.util.updateQueryData('getHome', undefined, changeHome);
+}
+
+export const api = generatedApi.enhanceEndpoints({
+  endpoints: {
+    claimStreak: { invalidatesTags: BALANCE_TAGS },
+    updateAccount: { invalidatesTags: ['home'] },
+    claimMining: { invalidatesTags: BALANCE_TAGS },
+    startMining: { invalidatesTags: ['home'] },
+  },
+});

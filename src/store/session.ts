@@ -1,0 +1,58 @@
+/** Starting, restoring and ending the sign-in on this phone. */
+import type { Services } from '../services/types';
+import { api } from './api/cacheTags';
+import type { Session } from './api/generatedApi';
+import { clearResponses, restoreResponses } from './responseCache';
+import type { StartListening, StoreThunk } from './rootReducer';
+import { endSession, startSession } from './slices/sessionSlice';
+
+const USER_ID_KEY = 'sessionUserId';
+
+export async function persistSession(
+  { keyValueStore, tokenManager }: Pick<Services, 'keyValueStore' | 'tokenManager'>,
+  session: Session,
+): Promise<void> {
+  await tokenManager.saveTokens(session);
+  keyValueStore.setString(USER_ID_KEY, session.user.id);
+}
+
+export function acceptSession(session: Session): StoreThunk<Promise<void>> {
+  return async (dispatch, _getState, services) => {
+    await persistSession(services, session);
+    dispatch(startSession(session.user.id));
+  };
+}
+
+export function restoreSession(): StoreThunk<Promise<void>> {
+  return async (dispatch, _getState, { keyValueStore, tokenManager }) => {
+    // The iOS keychain survives a reinstall and MMKV does not, so tokens alone are no session.
+    const userId = keyValueStore.getString(USER_ID_KEY);
+    const hasTokens = await tokenManager.loadTokens().catch(() => false);
+    if (userId === undefined || !hasTokens) {
+      dispatch(endSession(null));
+      return;
+    }
+    dispatch(restoreResponses(userId));
+    dispatch(startSession(userId));
+  };
+}
+
+/** Signs out on this phone even when the server cannot be told. */
+export function signOutUser(): StoreThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.endCurrentSignIn.initiate());
+    dispatch(endSession(null));
+  };
+}
+
+export function listenForSessionEnd(startListening: StartListening): void {
+  startListening({
+    actionCreator: endSession,
+    effect: async (_action, { dispatch, extra: { keyValueStore, tokenManager } }) => {
+      keyValueStore.removeKey(USER_ID_KEY);
+      clearResponses(keyValueStore);
+      dispatch(api.util.resetApiState());
+      await tokenManager.clearTokens();
+    },
+  });
+}

@@ -1,0 +1,24 @@
+/** The app's text is English, so its numbers are grouped the English way. */
+const LOCALE = 'en-US';
+
+const integerFormat = new Intl.NumberFormat(LOCALE);
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+export function formatSignedInteger(value: number): string {
+  return `${value < 0 ? '−' : '+'}${formatInteger(Math.abs(value))}`;
+}
+
+export function formatXp(amount: number): string {
+  return `${formatInteger(amount)} XP`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatAmount(amount: number, currency: 'xp' | 'ticket'): string {
+  return currency === 'xp' ? formatXp(amount) : formatCount(amount, 'ticket');
+}

@@ -1,0 +1,99 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { App } from '../App';
+import { createMemoryApi } from '../dev/memoryApi/createMemoryApi';
+import { createManualBackButton } from '../dev/standIns/backButton';
+import { createAdjustableClock } from '../dev/standIns/clock';
+import { createMemoryKeyValueStore } from '../dev/standIns/keyValueStore';
+import { createManualLiveSocket } from '../dev/standIns/liveSocket';
+import { createSimulatedNetwork } from '../dev/standIns/network';
+import { createTokenStore } from '../dev/standIns/tokenStore';
+import { GradientView } from '../dev/standIns/views/GradientView';
+import { PagerView } from '../dev/standIns/views/PagerView';
+import { SafeAreaProvider } from '../dev/standIns/views/SafeAreaProvider';
+import { createTokenManager } from '../src/services/tokenManager';
+import type { Services } from '../src/services/types';
+import { persistSession } from '../src/store/session';
+
+const API_URL = 'https://api.playlode.example';
+
+/** A phone whose storage outlives a launch of the app, connected to the in-memory API. */
+export function createTestPhone() {
+  const systemStore = createMemoryKeyValueStore();
+  const clock = createAdjustableClock(systemStore);
+  const api = createMemoryApi(clock);
+  const network = createSimulatedNetwork(systemStore, api.fetch);
+  const tokenStore = createTokenStore(systemStore);
+  const socket = createManualLiveSocket();
+  const backButton = createManualBackButton();
+  const services: Services = {
+    apiUrl: API_URL,
+    fetch: network.fetch,
+    tokenManager: createTokenManager(API_URL, network.fetch, tokenStore),
+    liveSocket: socket,
+    keyValueStore: createMemoryKeyValueStore(),
+    clock,
+    device: { getDeviceId: async () => 'test-device', getAppVersion: () => '1.0.0' },
+    connectivity: network,
+    backButton,
+    haptics: { triggerFeedback: jest.fn() },
+    clipboard: { copyText: jest.fn() },
+    shareSheet: { shareText: jest.fn(async () => true) },
+    views: {
+      SafeAreaProvider,
+      GradientView,
+      PagerView,
+      GameView: props => <View testID="game-view" {...props} />,
+      DateTimePicker: props => props.isOpen && <View testID="date-time-picker" {...props} />,
+    },
+  };
+  return { services, api, clock, network, socket, tokenStore, backButton };
+}
+
+export async function createSignedInPhone() {
+  const phone = createTestPhone();
+  await persistSession(phone.services, {
+    accessToken: 'access-1',
+    refreshToken: 'refresh-1',
+    user: phone.api.home.user,
+  });
+  return phone;
+}
+
+export async function launchApp(phone: { services: Services }) {
+  render(<App services={phone.services} />);
+  await advanceTimers();
+}
+
+export async function relaunchApp(phone: { services: Services }) {
+  screen.unmount();
+  await launchApp(phone);
+}
+
+/** Lets responses, renders and the timers within `durationMs` complete. */
+export async function advanceTimers(durationMs = 300) {
+  // React commits when act() ends, and what a commit starts needs another round.
+  const roundCount = 6;
+  for (let round = 0; round < roundCount; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs / roundCount));
+  }
+}
+
+/** Runs something that happens to the phone, such as a socket event, and lets the app react. */
+export async function applyChange(change: () => unknown) {
+  await act(async () => {
+    change();
+  });
+  await advanceTimers();
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  await applyChange(() => fireEvent.press(control));
+}
+
+export async function fillField(label: string, text: string) {
+  const field = screen.getByLabelText(label);
+  await applyChange(() => fireEvent.changeText(field, text));
+}
