@@ -12,6 +12,7 @@ from playlode.core.errors import ErrorBody
 from playlode.core.mail import init_mail
 from playlode.core.rate_limits import init_rate_limits
 from playlode.core.sockets import init_sockets, socketio
+from playlode.ledger.commands import ledger_commands
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -52,4 +53,5 @@ def create_app(dependencies: Dependencies) -> OpenAPI:
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_api(blueprint)
+    app.cli.add_command(ledger_commands)
     return app

@@ -16,6 +16,7 @@ def create_celery_app(app: Flask) -> Celery:
         broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
         task_ignore_result=True,
         worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
     )
     for job in PERIODIC_JOBS:
         task = celery_app.task(name=job.run.__name__)(_bind_app_context(app, job.run))

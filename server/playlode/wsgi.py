@@ -3,7 +3,13 @@
 from playlode.app import create_app
 from playlode.core.clock import SystemClock
 from playlode.core.dependencies import Dependencies
+from playlode.core.https import enforce_https
+from playlode.core.logs import configure_logging, log_requests
 from playlode.core.mail import SmtpMailer
 from playlode.core.settings import Settings
 
-app = create_app(Dependencies(settings=Settings(), clock=SystemClock(), mailer=SmtpMailer()))
+configure_logging()
+settings = Settings()
+app = create_app(Dependencies(settings=settings, clock=SystemClock(), mailer=SmtpMailer()))
+enforce_https(app, settings.trusted_proxy_count)
+log_requests(app)

@@ -32,4 +32,5 @@ class Settings(DatabaseSettings):
     games_directory: Path
     support_email: str
     sponsor_name: str
+    trusted_proxy_count: int = Field(default=1, ge=1)
     auth_rate_limit: str = "30/minute"
