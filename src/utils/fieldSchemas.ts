@@ -12,3 +12,14 @@ export const reasonSchema = z
   .trim()
   .min(3, 'Give a reason of at least 3 characters.')
   .max(500, 'Keep it under 500 characters.');
+
+/** A display or team name. Spreading counts code points, as the server does. */
+export const nicknameSchema = z
+  .string()
+  .trim()
+  .refine(name => [...name].length >= 3, 'Use at least 3 characters.')
+  .refine(name => [...name].length <= 20, 'Use at most 20 characters.');
+
+/** For a name that passes `nicknameSchema` and that the server answers with `validation_failed`. */
+export const NICKNAME_REFUSAL_MESSAGE =
+  "That name isn't allowed. Avoid hidden characters and names that look like our staff.";
