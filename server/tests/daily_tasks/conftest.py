@@ -1,0 +1,11 @@
+import pytest
+
+from tests.support.factories import create_player
+
+
+@pytest.fixture
+def sharer():
+    """A player who has shared once today, which completes the default task of `create_task`."""
+    player = create_player()
+    player.post("/tasks/share")
+    return player
