@@ -1,0 +1,13 @@
+import pytest
+
+from tests.support.factories import create_player
+
+
+@pytest.fixture
+def referrer():
+    return create_player()
+
+
+@pytest.fixture
+def referee(referrer):
+    return create_player(referrer=referrer)
