@@ -24,5 +24,7 @@ export function buildHome(clock: Clock): Home {
     },
     streak: buildStreak(clock, 1, true),
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
+    tasks: [],
+    referralBonusXp: 200,
   };
 }

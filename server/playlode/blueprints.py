@@ -6,18 +6,24 @@ import playlode.accounts.routes
 import playlode.audit.models
 import playlode.auth.routes
 import playlode.core.idempotency
+import playlode.daily_tasks.operator_routes
+import playlode.daily_tasks.routes
 import playlode.home.routes
 import playlode.ledger.routes
 import playlode.mining.routes
+import playlode.referrals.routes
 import playlode.service_info.routes
 import playlode.streaks.routes
 
 BLUEPRINTS: list[APIBlueprint] = [
     playlode.accounts.routes.router.blueprint,
     playlode.auth.routes.router.blueprint,
+    playlode.daily_tasks.operator_routes.router.blueprint,
+    playlode.daily_tasks.routes.router.blueprint,
     playlode.home.routes.router.blueprint,
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
+    playlode.referrals.routes.router.blueprint,
     playlode.service_info.routes.router.blueprint,
     playlode.streaks.routes.router.blueprint,
 ]

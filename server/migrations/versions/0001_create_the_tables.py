@@ -70,6 +70,34 @@ def upgrade() -> None:
         op.f("ix_failed_attempts_email_digest"), "failed_attempts", ["email_digest"], unique=False
     )
     op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "playMinutes",
+                "mineOnce",
+                "enterDraw",
+                "share",
+                name="taskkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.Column("xp_reward", sa.Integer(), nullable=False),
+        sa.Column("ticket_reward", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("target > 0", name=op.f("ck_tasks_target_positive")),
+        sa.CheckConstraint("ticket_reward >= 0", name=op.f("ck_tasks_ticket_reward_not_negative")),
+        sa.CheckConstraint("xp_reward > 0", name=op.f("ck_tasks_xp_reward_positive")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(op.f("ix_tasks_date"), "tasks", ["date"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=True),
@@ -363,6 +391,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "day", "kind", name=op.f("pk_task_activities")),
     )
     op.create_table(
+        "task_claims",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_task_claims_task_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_claims_user_id")),
+        sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_claims")),
+    )
+    op.create_table(
         "weekly_scores",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -375,6 +412,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("weekly_scores")
+    op.drop_table("task_claims")
     op.drop_table("task_activities")
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
     op.drop_index(op.f("ix_sign_ins_refreshed_at"), table_name="sign_ins")
@@ -409,6 +447,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_users_erases_at"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
+    op.drop_table("tasks")
     op.drop_index(op.f("ix_failed_attempts_email_digest"), table_name="failed_attempts")
     op.drop_table("failed_attempts")
     op.drop_table("email_verifications")

@@ -2,6 +2,7 @@ from datetime import datetime
 
 from playlode.accounts.schemas import Account
 from playlode.core.schemas import ApiModel
+from playlode.daily_tasks.schemas import DailyTask
 from playlode.mining.schemas import Mining
 from playlode.streaks.schemas import Streak
 
@@ -11,3 +12,5 @@ class Home(ApiModel):
     user: Account
     streak: Streak
     mining: Mining
+    tasks: list[DailyTask]
+    referral_bonus_xp: int

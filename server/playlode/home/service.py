@@ -5,16 +5,19 @@ from sqlalchemy import select
 from playlode.accounts.queries import ACCOUNT_SELECT
 from playlode.accounts.schemas import Account
 from playlode.core.dependencies import get_current_time
-from playlode.core.statements import execute_for_user, select_json_object
+from playlode.core.statements import execute_for_user, select_json_array, select_json_object
+from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
 from playlode.home.schemas import Home
 from playlode.mining.queries import UNCLAIMED_RUN_SELECT
 from playlode.mining.service import describe_mining
+from playlode.referrals.rules import BONUS_XP
 from playlode.streaks.service import describe_streak
 
 # One statement, because round trips dominate the cost of the most frequent request.
 _HOME_SELECT = select(
     select_json_object(ACCOUNT_SELECT).label("user"),
     select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
+    select_json_array(LISTED_TASKS_SELECT).label("tasks"),
 )
 
 
@@ -27,4 +30,6 @@ def get_home(user_id: UUID) -> Home:
         user=user,
         streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
         mining=describe_mining(row.mining_run),
+        tasks=row.tasks,
+        referral_bonus_xp=BONUS_XP,
     )

@@ -2,9 +2,11 @@ import { apiClient as api } from './apiClient';
 export const addTagTypes = [
   'accounts',
   'auth',
+  'tasks',
   'home',
   'ledger',
   'mining',
+  'referrals',
   'serviceInfo',
   'streaks',
 ] as const;
@@ -82,6 +84,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['auth'],
       }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks`,
+          method: 'POST',
+          body: queryArg.taskRequest,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: () => ({ url: `/tasks` }),
+        providesTags: ['tasks'],
+      }),
+      claimTask: build.mutation<ClaimTaskApiResponse, ClaimTaskApiArg>({
+        query: queryArg => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}/claim`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      reportShare: build.mutation<ReportShareApiResponse, ReportShareApiArg>({
+        query: () => ({ url: `/tasks/share`, method: 'POST' }),
+        invalidatesTags: ['tasks'],
+      }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ['home'],
@@ -111,6 +136,20 @@ const injectedRtkApi = api
       claimMining: build.mutation<ClaimMiningApiResponse, ClaimMiningApiArg>({
         query: () => ({ url: `/mining/claim`, method: 'POST' }),
         invalidatesTags: ['mining'],
+      }),
+      getReferralSummary: build.query<GetReferralSummaryApiResponse, GetReferralSummaryApiArg>({
+        query: () => ({ url: `/referrals` }),
+        providesTags: ['referrals'],
+      }),
+      listReferredFriends: build.query<ListReferredFriendsApiResponse, ListReferredFriendsApiArg>({
+        query: queryArg => ({
+          url: `/referrals/friends`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['referrals'],
       }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -162,6 +201,18 @@ export type CheckReferralCodeApiResponse = /** status 200 OK */ ReferralOffer;
 export type CheckReferralCodeApiArg = {
   referralCodeCheck: ReferralCodeCheck;
 };
+export type CreateTaskApiResponse = /** status 201 Created */ TaskDefinition;
+export type CreateTaskApiArg = {
+  taskRequest: TaskRequest;
+};
+export type ListTasksApiResponse = /** status 200 OK */ DailyTaskList;
+export type ListTasksApiArg = void;
+export type ClaimTaskApiResponse = /** status 200 OK */ TaskGrant;
+export type ClaimTaskApiArg = {
+  id: string;
+};
+export type ReportShareApiResponse = /** status 200 OK */ Acknowledgement;
+export type ReportShareApiArg = void;
 export type GetHomeApiResponse = /** status 200 OK */ Home;
 export type GetHomeApiArg = void;
 export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPage;
@@ -179,6 +230,13 @@ export type StartMiningApiResponse = /** status 200 OK */ MiningRun;
 export type StartMiningApiArg = void;
 export type ClaimMiningApiResponse = /** status 200 OK */ XpGrant;
 export type ClaimMiningApiArg = void;
+export type GetReferralSummaryApiResponse = /** status 200 OK */ ReferralSummary;
+export type GetReferralSummaryApiArg = void;
+export type ListReferredFriendsApiResponse = /** status 200 OK */ ReferredFriendPage;
+export type ListReferredFriendsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type CheckHealthApiResponse = /** status 200 OK */ Acknowledgement;
 export type CheckHealthApiArg = void;
 export type GetServiceInfoApiResponse = /** status 200 OK */ ServiceInfo;
@@ -338,6 +396,55 @@ export type ReferralCodeCheck = {
   referralCode: string;
   deviceId: string;
 };
+export type TaskKind = 'playMinutes' | 'mineOnce' | 'enterDraw' | 'share';
+export type TaskDefinition = {
+  id: string;
+  title: string;
+  kind: TaskKind;
+  target: number;
+  xpReward: number;
+  ticketReward: number;
+  date: string;
+};
+export type TaskRequest = {
+  title: string;
+  kind: TaskKind;
+  /** Minutes for `playMinutes`; a number of times for the other kinds. */
+  target: number;
+  xpReward: number;
+  ticketReward?: number;
+  date: string;
+};
+export type DailyTask = {
+  id: string;
+  title: string;
+  kind: TaskKind;
+  target: number;
+  xpReward: number;
+  ticketReward: number;
+  date: string;
+  /** In the unit of `target`, and never above it. */
+  progress: number;
+  claimed: boolean;
+  /** When a completed task stops being claimable. */
+  expiresAt: string;
+};
+export type DailyTaskList = {
+  /** Today's tasks, then the completed tasks of earlier days, newest day first. */
+  items: DailyTask[];
+  today: string;
+  resetsAt: string;
+  graceDayCount: number;
+};
+export type Balances = {
+  xpBalance: number;
+  ticketBalance: number;
+};
+export type TaskGrant = {
+  xpGranted: number;
+  balances: Balances;
+  ticketsGranted: number;
+};
 export type StreakStep = {
   day: number;
   bonusXp: number;
@@ -370,6 +477,8 @@ export type Home = {
   user: Account;
   streak: Streak;
   mining: Mining;
+  tasks: DailyTask[];
+  referralBonusXp: number;
 };
 export type Currency = 'xp' | 'ticket';
 export type LedgerSource =
@@ -400,13 +509,35 @@ export type LedgerPage = {
   items: LedgerItem[];
   nextCursor: string | null;
 };
-export type Balances = {
-  xpBalance: number;
-  ticketBalance: number;
-};
 export type XpGrant = {
   xpGranted: number;
   balances: Balances;
+};
+export type ReferralSummary = {
+  referralCode: string;
+  friendCount: number;
+  /** The bonuses and perks that the user's friends have brought in. */
+  xpEarned: number;
+  /** The user's progress to `thresholdXp`, if they signed up with a code. */
+  ownProgressXp: number | null;
+  thresholdXp: number;
+  bonusXp: number;
+  perkPercent: number;
+};
+export type ReferredFriend = {
+  id: string;
+  displayName: string;
+  avatarKey: AvatarKey;
+  isDeleted: boolean;
+  /** The friend's earned XP, up to the bonus threshold. */
+  progressXp: number;
+  /** The bonus and perks that this friend has brought in. */
+  referrerXp: number;
+  createdAt: string;
+};
+export type ReferredFriendPage = {
+  items: ReferredFriend[];
+  nextCursor: string | null;
 };
 export type ServiceInfo = {
   supportEmail: string;
@@ -429,11 +560,17 @@ export const {
   useRefreshTokensMutation,
   useCheckDisplayNameMutation,
   useCheckReferralCodeMutation,
+  useCreateTaskMutation,
+  useListTasksQuery,
+  useClaimTaskMutation,
+  useReportShareMutation,
   useGetHomeQuery,
   useListLedgerEntriesQuery,
   useGetLedgerEntryQuery,
   useStartMiningMutation,
   useClaimMiningMutation,
+  useGetReferralSummaryQuery,
+  useListReferredFriendsQuery,
   useCheckHealthQuery,
   useGetServiceInfoQuery,
   useClaimStreakMutation,
