@@ -22,6 +22,7 @@ export function buildHome(clock: Clock): Home {
       lastStreakDate: getTimestamp(clock).slice(0, 10),
       createdAt: getTimestamp(clock),
     },
+    goal: null,
     streak: buildStreak(clock, 1, true),
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
     tasks: [],

@@ -11,6 +11,8 @@ import playlode.daily_tasks.routes
 import playlode.home.routes
 import playlode.ledger.routes
 import playlode.mining.routes
+import playlode.redemptions.operator_routes
+import playlode.redemptions.routes
 import playlode.referrals.routes
 import playlode.service_info.routes
 import playlode.streaks.routes
@@ -24,6 +26,8 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
     playlode.referrals.routes.router.blueprint,
+    playlode.redemptions.operator_routes.router.blueprint,
+    playlode.redemptions.routes.router.blueprint,
     playlode.service_info.routes.router.blueprint,
     playlode.streaks.routes.router.blueprint,
 ]

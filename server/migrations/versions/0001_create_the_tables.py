@@ -9,6 +9,24 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "catalogue_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "payment", "giftCard", "topUp", name="rewardtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("value_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("xp_cost", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_catalogue_items")),
+    )
+    op.create_table(
         "closed_weeks",
         sa.Column("week_start", sa.Date(), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
@@ -164,6 +182,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
         sa.UniqueConstraint("display_name_key", name=op.f("uq_users_display_name_key")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
+    )
+    op.create_index(
+        op.f("ix_users_display_name_key"),
+        "users",
+        ["display_name_key"],
+        unique=False,
+        postgresql_ops={"display_name_key": "text_pattern_ops"},
     )
     op.create_index(op.f("ix_users_erases_at"), "users", ["erases_at"], unique=False)
     op.create_index(
@@ -339,6 +364,99 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pinned_goals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalogue_items.id"], name=op.f("fk_pinned_goals_item_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pinned_goals_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pinned_goals")),
+    )
+    op.create_table(
+        "redemptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("destination", sa.Text(), nullable=True),
+        sa.Column(
+            "destination_key",
+            sa.Text(collation="C"),
+            sa.Computed("lower(destination)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "approved",
+                "paid",
+                "rejected",
+                "cancelled",
+                name="redemptionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("encrypted_reference", sa.Text(), nullable=True),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "payment", "giftCard", "topUp", name="rewardtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("value_cents", sa.Integer(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("xp_cost", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalogue_items.id"], name=op.f("fk_redemptions_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["users.id"], name=op.f("fk_redemptions_operator_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_redemptions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_redemptions")),
+    )
+    op.create_index(
+        op.f("ix_redemptions_closed_at_sequence_number"),
+        "redemptions",
+        ["closed_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_redemptions_destination_key"), "redemptions", ["destination_key"], unique=False
+    )
+    op.create_index(
+        "ix_redemptions_open",
+        "redemptions",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_redemptions_user_id_sequence_number"),
+        "redemptions",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_redemptions_pending",
+        "redemptions",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_table(
         "referrals",
         sa.Column("referee_id", sa.Uuid(), nullable=False),
         sa.Column("referrer_id", sa.Uuid(), nullable=False),
@@ -419,6 +537,21 @@ def downgrade() -> None:
     op.drop_table("sign_ins")
     op.drop_index(op.f("ix_referrals_referrer_id_created_at_referee_id"), table_name="referrals")
     op.drop_table("referrals")
+    op.drop_index(
+        "uq_redemptions_pending",
+        table_name="redemptions",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_index(op.f("ix_redemptions_user_id_sequence_number"), table_name="redemptions")
+    op.drop_index(
+        "ix_redemptions_open",
+        table_name="redemptions",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_redemptions_destination_key"), table_name="redemptions")
+    op.drop_index(op.f("ix_redemptions_closed_at_sequence_number"), table_name="redemptions")
+    op.drop_table("redemptions")
+    op.drop_table("pinned_goals")
     op.drop_index(op.f("ix_notifications_user_id_sequence_number"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(
@@ -446,6 +579,11 @@ def downgrade() -> None:
         "ix_users_operators", table_name="users", postgresql_where=sa.text("role = 'operator'")
     )
     op.drop_index(op.f("ix_users_erases_at"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_display_name_key"),
+        table_name="users",
+        postgresql_ops={"display_name_key": "text_pattern_ops"},
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
     op.drop_table("tasks")
@@ -454,3 +592,4 @@ def downgrade() -> None:
     op.drop_table("email_verifications")
     op.drop_table("email_codes")
     op.drop_table("closed_weeks")
+    op.drop_table("catalogue_items")

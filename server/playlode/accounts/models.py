@@ -53,6 +53,7 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("xp_balance >= 0", name="xp_balance_not_negative"),
         CheckConstraint("ticket_balance >= 0", name="ticket_balance_not_negative"),
+        Index(None, "display_name_key", postgresql_ops={"display_name_key": "text_pattern_ops"}),
         Index("ix_users_operators", "id", postgresql_where=text("role = 'operator'")),
     )
 

@@ -4,12 +4,14 @@ from playlode.accounts.schemas import Account
 from playlode.core.schemas import ApiModel
 from playlode.daily_tasks.schemas import DailyTask
 from playlode.mining.schemas import Mining
+from playlode.redemptions.schemas import Goal
 from playlode.streaks.schemas import Streak
 
 
 class Home(ApiModel):
     server_time: datetime
     user: Account
+    goal: Goal | None
     streak: Streak
     mining: Mining
     tasks: list[DailyTask]

@@ -10,12 +10,15 @@ from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
 from playlode.home.schemas import Home
 from playlode.mining.queries import UNCLAIMED_RUN_SELECT
 from playlode.mining.service import describe_mining
+from playlode.redemptions.progress import describe_goal
+from playlode.redemptions.queries import GOAL_SELECT
 from playlode.referrals.rules import BONUS_XP
 from playlode.streaks.service import describe_streak
 
 # One statement, because round trips dominate the cost of the most frequent request.
 _HOME_SELECT = select(
     select_json_object(ACCOUNT_SELECT).label("user"),
+    select_json_object(GOAL_SELECT).label("goal"),
     select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
     select_json_array(LISTED_TASKS_SELECT).label("tasks"),
 )
@@ -28,6 +31,7 @@ def get_home(user_id: UUID) -> Home:
     return Home(
         server_time=now,
         user=user,
+        goal=describe_goal(row.goal, user.created_at.date(), now.date()),
         streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
         mining=describe_mining(row.mining_run),
         tasks=row.tasks,

@@ -7,6 +7,7 @@ export const addTagTypes = [
   'ledger',
   'mining',
   'referrals',
+  'redemptions',
   'serviceInfo',
   'streaks',
 ] as const;
@@ -151,6 +152,139 @@ const injectedRtkApi = api
         }),
         providesTags: ['referrals'],
       }),
+      createCatalogueItem: build.mutation<
+        CreateCatalogueItemApiResponse,
+        CreateCatalogueItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/catalogue`,
+          method: 'POST',
+          body: queryArg.rewardInput,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      listRedemptionQueue: build.query<ListRedemptionQueueApiResponse, ListRedemptionQueueApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            stage: queryArg.stage,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['redemptions'],
+      }),
+      getRedemptionTotals: build.query<GetRedemptionTotalsApiResponse, GetRedemptionTotalsApiArg>({
+        query: () => ({ url: `/operator/redemptions/totals` }),
+        providesTags: ['redemptions'],
+      }),
+      getRedemptionReview: build.query<GetRedemptionReviewApiResponse, GetRedemptionReviewApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['redemptions'],
+      }),
+      approveRedemption: build.mutation<ApproveRedemptionApiResponse, ApproveRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      takeOverRedemption: build.mutation<TakeOverRedemptionApiResponse, TakeOverRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}/take-over`,
+          method: 'POST',
+          body: queryArg.redemptionTakeover,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      rejectRedemption: build.mutation<RejectRedemptionApiResponse, RejectRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}/reject`,
+          method: 'POST',
+          body: queryArg.redemptionRejection,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      payRedemption: build.mutation<PayRedemptionApiResponse, PayRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}/pay`,
+          method: 'POST',
+          body: queryArg.redemptionFulfilment,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      correctRedemptionReference: build.mutation<
+        CorrectRedemptionReferenceApiResponse,
+        CorrectRedemptionReferenceApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/redemptions/${encodeURIComponent(String(queryArg.id))}/reference`,
+          method: 'PUT',
+          body: queryArg.redemptionFulfilment,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
+        query: () => ({ url: `/catalogue` }),
+        providesTags: ['redemptions'],
+      }),
+      pinGoal: build.mutation<PinGoalApiResponse, PinGoalApiArg>({
+        query: queryArg => ({
+          url: `/goal`,
+          method: 'PUT',
+          body: queryArg.goalRequest,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      getXpChart: build.query<GetXpChartApiResponse, GetXpChartApiArg>({
+        query: () => ({ url: `/xp-chart` }),
+        providesTags: ['redemptions'],
+      }),
+      checkDestination: build.mutation<CheckDestinationApiResponse, CheckDestinationApiArg>({
+        query: queryArg => ({
+          url: `/redemptions/destination/check`,
+          method: 'POST',
+          body: queryArg.destinationCheckRequest,
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      listRedemptions: build.query<ListRedemptionsApiResponse, ListRedemptionsApiArg>({
+        query: queryArg => ({
+          url: `/redemptions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['redemptions'],
+      }),
+      createRedemption: build.mutation<CreateRedemptionApiResponse, CreateRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/redemptions`,
+          method: 'POST',
+          body: queryArg.redemptionRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      getRedemption: build.query<GetRedemptionApiResponse, GetRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/redemptions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['redemptions'],
+      }),
+      cancelRedemption: build.mutation<CancelRedemptionApiResponse, CancelRedemptionApiArg>({
+        query: queryArg => ({
+          url: `/redemptions/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['serviceInfo'],
@@ -236,6 +370,78 @@ export type ListReferredFriendsApiResponse = /** status 200 OK */ ReferredFriend
 export type ListReferredFriendsApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type CreateCatalogueItemApiResponse = /** status 201 Created */ Reward;
+export type CreateCatalogueItemApiArg = {
+  rewardInput: RewardInput;
+};
+export type ListRedemptionQueueApiResponse = /** status 200 OK */ RedemptionQueuePage;
+export type ListRedemptionQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  stage?: 'pending' | 'approved' | 'closed';
+  /** The start of a display name or of a destination. */
+  search?: string | null;
+};
+export type GetRedemptionTotalsApiResponse = /** status 200 OK */ RedemptionTotals;
+export type GetRedemptionTotalsApiArg = void;
+export type GetRedemptionReviewApiResponse = /** status 200 OK */ RedemptionReview;
+export type GetRedemptionReviewApiArg = {
+  id: string;
+};
+export type ApproveRedemptionApiResponse = /** status 200 OK */ RedemptionSummary;
+export type ApproveRedemptionApiArg = {
+  id: string;
+};
+export type TakeOverRedemptionApiResponse = /** status 200 OK */ RedemptionSummary;
+export type TakeOverRedemptionApiArg = {
+  id: string;
+  redemptionTakeover: RedemptionTakeover;
+};
+export type RejectRedemptionApiResponse = /** status 200 OK */ RedemptionSummary;
+export type RejectRedemptionApiArg = {
+  id: string;
+  redemptionRejection: RedemptionRejection;
+};
+export type PayRedemptionApiResponse = /** status 200 OK */ RedemptionSummary;
+export type PayRedemptionApiArg = {
+  id: string;
+  redemptionFulfilment: RedemptionFulfilment;
+};
+export type CorrectRedemptionReferenceApiResponse = /** status 200 OK */ RedemptionSummary;
+export type CorrectRedemptionReferenceApiArg = {
+  id: string;
+  redemptionFulfilment: RedemptionFulfilment;
+};
+export type GetCatalogueApiResponse = /** status 200 OK */ Catalogue;
+export type GetCatalogueApiArg = void;
+export type PinGoalApiResponse = /** status 200 OK */ Reward;
+export type PinGoalApiArg = {
+  goalRequest: GoalRequest;
+};
+export type GetXpChartApiResponse = /** status 200 OK */ XpChart;
+export type GetXpChartApiArg = void;
+export type CheckDestinationApiResponse = /** status 200 OK */ DestinationCheck;
+export type CheckDestinationApiArg = {
+  destinationCheckRequest: DestinationCheckRequest;
+};
+export type ListRedemptionsApiResponse = /** status 200 OK */ RedemptionPage;
+export type ListRedemptionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateRedemptionApiResponse = /** status 201 Created */ RedemptionSummary;
+export type CreateRedemptionApiArg = {
+  'Idempotency-Key': string;
+  redemptionRequest: RedemptionRequest;
+};
+export type GetRedemptionApiResponse = /** status 200 OK */ RedemptionDetail;
+export type GetRedemptionApiArg = {
+  id: string;
+};
+export type CancelRedemptionApiResponse = /** status 200 OK */ RedemptionSummary;
+export type CancelRedemptionApiArg = {
+  id: string;
 };
 export type CheckHealthApiResponse = /** status 200 OK */ Acknowledgement;
 export type CheckHealthApiArg = void;
@@ -445,6 +651,19 @@ export type TaskGrant = {
   balances: Balances;
   ticketsGranted: number;
 };
+export type RewardType = 'payment' | 'giftCard' | 'topUp';
+export type Goal = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  active: boolean;
+  /** The pace of the last 7 days; null until there is a history. */
+  xpPerDay: number | null;
+};
 export type StreakStep = {
   day: number;
   bonusXp: number;
@@ -475,6 +694,7 @@ export type Mining = {
 export type Home = {
   serverTime: string;
   user: Account;
+  goal: Goal | null;
   streak: Streak;
   mining: Mining;
   tasks: DailyTask[];
@@ -539,6 +759,186 @@ export type ReferredFriendPage = {
   items: ReferredFriend[];
   nextCursor: string | null;
 };
+export type Reward = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  active: boolean;
+};
+export type RewardInput = {
+  type: RewardType;
+  name: string;
+  valueCents: number;
+  /** An ISO 4217 code. */
+  currency: string;
+  xpCost: number;
+  active?: boolean;
+};
+export type RedemptionState = 'pending' | 'approved' | 'paid' | 'rejected' | 'cancelled';
+export type RedemptionPlayer = {
+  /** Null after erasure. */
+  displayName: string | null;
+  avatarKey: AvatarKey;
+  status: UserStatus;
+  xpBalance: number;
+  createdAt: string;
+};
+export type RiskFlagKind = 'sharedDestination' | 'sharedDevice' | 'newAccount' | 'unearnedXp';
+export type RiskFlag = {
+  kind: RiskFlagKind;
+  /** A count of accounts, an age in days for `newAccount`, or a percentage for `unearnedXp`. */
+  value: number;
+};
+export type RedemptionQueueItem = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  userId: string;
+  itemId: string;
+  destination: string | null;
+  state: RedemptionState;
+  reason: string | null;
+  createdAt: string;
+  approvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+  player: RedemptionPlayer;
+  operatorId: string | null;
+  operatorName: string | null;
+  earlierPaidCount: number;
+  riskFlags: RiskFlag[];
+};
+export type RedemptionQueuePage = {
+  items: RedemptionQueueItem[];
+  nextCursor: string | null;
+};
+export type MoneyTotal = {
+  currency: string;
+  valueCents: number;
+};
+export type RedemptionTotals = {
+  openCount: number;
+  oldestCreatedAt: string | null;
+  amountsDue: MoneyTotal[];
+};
+export type SourceXp = {
+  source: LedgerSource;
+  xp: number;
+};
+export type RedemptionReview = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  userId: string;
+  itemId: string;
+  destination: string | null;
+  state: RedemptionState;
+  reason: string | null;
+  createdAt: string;
+  approvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+  player: RedemptionPlayer;
+  operatorId: string | null;
+  operatorName: string | null;
+  earlierPaidCount: number;
+  riskFlags: RiskFlag[];
+  fulfilmentReference: string | null;
+  xpBySource: SourceXp[];
+};
+export type RedemptionSummary = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  userId: string;
+  itemId: string;
+  destination: string | null;
+  state: RedemptionState;
+  reason: string | null;
+  createdAt: string;
+  approvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+};
+export type RedemptionTakeover = {
+  expectedOperatorId: string;
+};
+export type RedemptionRejection = {
+  reason: string;
+};
+export type RedemptionFulfilment = {
+  /** The gift code, or the reference of the payment or top-up. */
+  fulfilmentReference: string;
+};
+export type Catalogue = {
+  items: Reward[];
+  minimumXpCost: number;
+  /** While the user has one, they cannot redeem another item. */
+  pendingRedemption: RedemptionSummary | null;
+};
+export type GoalRequest = {
+  itemId: string;
+};
+export type XpChartDay = {
+  date: string;
+  xpGained: number;
+};
+export type XpChart = {
+  /** The last 7 UTC days, ending today. */
+  days: XpChartDay[];
+};
+export type DestinationCheck = {
+  /** As it would be stored. */
+  destination: string;
+};
+export type DestinationCheckRequest = {
+  type: RewardType;
+  destination: string;
+};
+export type RedemptionPage = {
+  items: RedemptionSummary[];
+  nextCursor: string | null;
+};
+export type RedemptionRequest = {
+  itemId: string;
+  destination: string;
+  expectedXpCost: number;
+};
+export type RedemptionDetail = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  userId: string;
+  itemId: string;
+  destination: string | null;
+  state: RedemptionState;
+  reason: string | null;
+  createdAt: string;
+  approvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+  fulfilmentReference: string | null;
+};
 export type ServiceInfo = {
   supportEmail: string;
   sponsorName: string;
@@ -571,6 +971,23 @@ export const {
   useClaimMiningMutation,
   useGetReferralSummaryQuery,
   useListReferredFriendsQuery,
+  useCreateCatalogueItemMutation,
+  useListRedemptionQueueQuery,
+  useGetRedemptionTotalsQuery,
+  useGetRedemptionReviewQuery,
+  useApproveRedemptionMutation,
+  useTakeOverRedemptionMutation,
+  useRejectRedemptionMutation,
+  usePayRedemptionMutation,
+  useCorrectRedemptionReferenceMutation,
+  useGetCatalogueQuery,
+  usePinGoalMutation,
+  useGetXpChartQuery,
+  useCheckDestinationMutation,
+  useListRedemptionsQuery,
+  useCreateRedemptionMutation,
+  useGetRedemptionQuery,
+  useCancelRedemptionMutation,
   useCheckHealthQuery,
   useGetServiceInfoQuery,
   useClaimStreakMutation,
