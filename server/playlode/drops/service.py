@@ -1,0 +1,91 @@
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from playlode.accounts.users import require_eligible_player
+from playlode.core.database import db, lock_row
+from playlode.core.dependencies import get_current_time
+from playlode.core.error_codes import ErrorCode
+from playlode.core.errors import ConflictError
+from playlode.core.periods import validate_period
+from playlode.core.sockets import SocketEvent, emit_to_all
+from playlode.drops.models import Drop, DropClaim
+from playlode.drops.queries import LISTING_LEAD_TIME
+from playlode.drops.schemas import DropGrant, DropRequest, PlayerDrop, PublicDrop
+from playlode.earnings.service import Earner, grant_earned_xp, lock_earner
+from playlode.ledger.models import Currency, LedgerSource
+from playlode.ledger.schemas import Balances
+from playlode.ledger.service import Posting, post_entry
+
+MIN_BROADCAST_INTERVAL = timedelta(milliseconds=500)
+
+
+def create_drop(request: DropRequest) -> Drop:
+    now = get_current_time()
+    validate_period(request.opens_at, request.closes_at, now)
+    drop = Drop(id=uuid4(), remaining=request.quantity, **dict(request))
+    db.session.add(drop)
+    if drop.opens_at <= now + LISTING_LEAD_TIME:
+        broadcast_drop(drop)
+    return drop
+
+
+def grab_drop(user_id: UUID, drop_id: UUID) -> DropGrant:
+    earner = lock_earner(user_id)
+    require_eligible_player(earner.user)
+    drop = lock_row(Drop, drop_id)
+    now = get_current_time()
+    _require_grabbable(drop, user_id, now)
+
+    drop.remaining -= 1
+    _broadcast_throttled(drop, now)
+    db.session.add(DropClaim(drop_id=drop_id, user_id=user_id, created_at=now))
+    _pay_drop(earner, drop, now)
+    return DropGrant(
+        xp_granted=drop.amount if drop.currency is Currency.XP else 0,
+        tickets_granted=drop.amount if drop.currency is Currency.TICKET else 0,
+        balances=Balances.model_validate(earner.user),
+        drop=PlayerDrop(**dict(PublicDrop.model_validate(drop)), is_grabbed=True),
+    )
+
+
+def broadcast_drop(locked_drop: Drop) -> None:
+    locked_drop.is_broadcast_pending = False
+    emit_to_all(SocketEvent.DROP_CHANGED, PublicDrop.model_validate(locked_drop))
+
+
+def _require_grabbable(drop: Drop, user_id: UUID, now: datetime) -> None:
+    if db.session.get(DropClaim, (drop.id, user_id)) is not None:
+        raise ConflictError(
+            ErrorCode.ALREADY_CLAIMED, f"user_id={user_id} has grabbed drop_id={drop.id}"
+        )
+    if not drop.opens_at <= now < drop.closes_at:
+        raise ConflictError(
+            ErrorCode.DROP_NOT_LIVE, f"now={now} is outside {drop.opens_at}..{drop.closes_at}"
+        )
+    if drop.remaining == 0:
+        raise ConflictError(ErrorCode.DROP_EXHAUSTED, f"drop_id={drop.id} has remaining=0")
+
+
+def _broadcast_throttled(locked_drop: Drop, now: datetime) -> None:
+    """Send the new count, or leave it to `broadcast_pending_drops`. A count of 0 is always sent."""
+    last_time = locked_drop.broadcast_at
+    if locked_drop.remaining == 0 or last_time is None or now - last_time >= MIN_BROADCAST_INTERVAL:
+        locked_drop.broadcast_at = now
+        broadcast_drop(locked_drop)
+    else:
+        locked_drop.is_broadcast_pending = True
+
+
+def _pay_drop(earner: Earner, drop: Drop, now: datetime) -> None:
+    posting = Posting(
+        amount=drop.amount,
+        currency=drop.currency,
+        source=LedgerSource.DROP,
+        event_key=f"drop:{drop.id}",
+        description=drop.title,
+        ref_id=drop.id,
+    )
+    if drop.currency is Currency.XP:
+        grant_earned_xp(earner, posting, now)
+    else:
+        post_entry(earner.user, posting, now)
