@@ -27,5 +27,7 @@ export function buildHome(clock: Clock): Home {
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
     tasks: [],
     referralBonusXp: 200,
+    drops: [],
+    enteredDraws: [],
   };
 }

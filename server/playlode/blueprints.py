@@ -8,6 +8,10 @@ import playlode.auth.routes
 import playlode.core.idempotency
 import playlode.daily_tasks.operator_routes
 import playlode.daily_tasks.routes
+import playlode.draws.operator_routes
+import playlode.draws.routes
+import playlode.drops.operator_routes
+import playlode.drops.routes
 import playlode.home.routes
 import playlode.ledger.routes
 import playlode.mining.routes
@@ -22,6 +26,10 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.auth.routes.router.blueprint,
     playlode.daily_tasks.operator_routes.router.blueprint,
     playlode.daily_tasks.routes.router.blueprint,
+    playlode.draws.operator_routes.router.blueprint,
+    playlode.draws.routes.router.blueprint,
+    playlode.drops.operator_routes.router.blueprint,
+    playlode.drops.routes.router.blueprint,
     playlode.home.routes.router.blueprint,
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,

@@ -5,9 +5,16 @@ from datetime import timedelta
 from playlode.accounts.jobs import purge_expired_credentials
 from playlode.core.idempotency import purge_idempotency_records
 from playlode.core.jobs import PeriodicJob
+from playlode.draws.jobs import close_due_draws, notify_draw_entrants, refund_cancelled_entries
+from playlode.drops.jobs import broadcast_pending_drops, expire_due_drops
 from playlode.mining.jobs import complete_due_mining_sessions
 
 PERIODIC_JOBS = [
+    PeriodicJob(close_due_draws, timedelta(seconds=10)),
+    PeriodicJob(notify_draw_entrants, timedelta(seconds=5)),
+    PeriodicJob(refund_cancelled_entries, timedelta(seconds=5)),
+    PeriodicJob(broadcast_pending_drops, timedelta(seconds=5)),
+    PeriodicJob(expire_due_drops, timedelta(minutes=1)),
     PeriodicJob(complete_due_mining_sessions, timedelta(minutes=1)),
     PeriodicJob(purge_expired_credentials, timedelta(hours=1)),
     PeriodicJob(purge_idempotency_records, timedelta(hours=1)),

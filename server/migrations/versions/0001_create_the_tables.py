@@ -33,6 +33,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("week_start", name=op.f("pk_closed_weeks")),
     )
     op.create_table(
+        "drops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum("xp", "ticket", name="currency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("remaining", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_expired", sa.Boolean(), nullable=False),
+        sa.Column("broadcast_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_broadcast_pending", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "remaining BETWEEN 0 AND quantity", name=op.f("ck_drops_remaining_within_quantity")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drops")),
+    )
+    op.create_index(
+        "ix_drops_unexpired",
+        "drops",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_expired"),
+    )
+    op.create_table(
         "email_codes",
         sa.Column("email_digest", sa.Text(), nullable=False),
         sa.Column(
@@ -222,6 +251,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("device_id", "user_id", name=op.f("pk_device_links")),
     )
     op.create_index(op.f("ix_device_links_user_id"), "device_links", ["user_id"], unique=False)
+    op.create_table(
+        "draws",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("prize_title", sa.Text(), nullable=False),
+        sa.Column("prize_xp", sa.Integer(), nullable=True),
+        sa.Column("prize_tickets", sa.Integer(), nullable=True),
+        sa.Column("ticket_cost", sa.Integer(), nullable=False),
+        sa.Column("max_entries_per_user", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "closed",
+                "drawn",
+                "cancelled",
+                name="drawstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("seed", sa.LargeBinary(), nullable=False),
+        sa.Column("total_entry_count", sa.BigInteger(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("winning_number", sa.BigInteger(), nullable=True),
+        sa.Column("winner_id", sa.Uuid(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["winner_id"], ["users.id"], name=op.f("fk_draws_winner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_draws")),
+    )
+    op.create_index(op.f("ix_draws_ended_at_id"), "draws", ["ended_at", "id"], unique=False)
+    op.create_table(
+        "drop_claims",
+        sa.Column("drop_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["drop_id"], ["drops.id"], name=op.f("fk_drop_claims_drop_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_drop_claims_user_id")),
+        sa.PrimaryKeyConstraint("drop_id", "user_id", name=op.f("pk_drop_claims")),
+    )
     op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -526,9 +597,66 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_weekly_scores_user_id")),
         sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_scores")),
     )
+    op.create_table(
+        "draw_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("draw_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("is_settled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["draw_id"], ["draws.id"], name=op.f("fk_draw_entries_draw_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_draw_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_draw_entries")),
+        sa.UniqueConstraint("user_id", "draw_id", name=op.f("uq_draw_entries_user_id_draw_id")),
+    )
+    op.create_index(
+        "ix_draw_entries_unsettled",
+        "draw_entries",
+        ["draw_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_settled"),
+    )
+    op.create_table(
+        "draw_number_ranges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("draw_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_number", sa.BigInteger(), nullable=False),
+        sa.Column("last_number", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "first_number BETWEEN 1 AND last_number",
+            name=op.f("ck_draw_number_ranges_numbers_ascending"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["draw_id"], ["draws.id"], name=op.f("fk_draw_number_ranges_draw_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_draw_number_ranges_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_draw_number_ranges")),
+        sa.UniqueConstraint(
+            "draw_id", "first_number", name=op.f("uq_draw_number_ranges_draw_id_first_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_draw_number_ranges_user_id_draw_id_first_number"),
+        "draw_number_ranges",
+        ["user_id", "draw_id", "first_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_draw_number_ranges_user_id_draw_id_first_number"), table_name="draw_number_ranges"
+    )
+    op.drop_table("draw_number_ranges")
+    op.drop_index(
+        "ix_draw_entries_unsettled",
+        table_name="draw_entries",
+        postgresql_where=sa.text("NOT is_settled"),
+    )
+    op.drop_table("draw_entries")
     op.drop_table("weekly_scores")
     op.drop_table("task_claims")
     op.drop_table("task_activities")
@@ -571,6 +699,9 @@ def downgrade() -> None:
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_table("drop_claims")
+    op.drop_index(op.f("ix_draws_ended_at_id"), table_name="draws")
+    op.drop_table("draws")
     op.drop_index(op.f("ix_device_links_user_id"), table_name="device_links")
     op.drop_table("device_links")
     op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
@@ -591,5 +722,9 @@ def downgrade() -> None:
     op.drop_table("failed_attempts")
     op.drop_table("email_verifications")
     op.drop_table("email_codes")
+    op.drop_index(
+        "ix_drops_unexpired", table_name="drops", postgresql_where=sa.text("NOT is_expired")
+    )
+    op.drop_table("drops")
     op.drop_table("closed_weeks")
     op.drop_table("catalogue_items")

@@ -3,6 +3,8 @@ from datetime import datetime
 from playlode.accounts.schemas import Account
 from playlode.core.schemas import ApiModel
 from playlode.daily_tasks.schemas import DailyTask
+from playlode.draws.schemas import EnteredDraw
+from playlode.drops.schemas import PlayerDrop
 from playlode.mining.schemas import Mining
 from playlode.redemptions.schemas import Goal
 from playlode.streaks.schemas import Streak
@@ -16,3 +18,5 @@ class Home(ApiModel):
     mining: Mining
     tasks: list[DailyTask]
     referral_bonus_xp: int
+    drops: list[PlayerDrop]
+    entered_draws: list[EnteredDraw]

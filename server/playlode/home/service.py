@@ -7,6 +7,8 @@ from playlode.accounts.schemas import Account
 from playlode.core.dependencies import get_current_time
 from playlode.core.statements import execute_for_user, select_json_array, select_json_object
 from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
+from playlode.draws.queries import ENTERED_DRAWS_SELECT
+from playlode.drops.queries import LISTED_DROPS_SELECT
 from playlode.home.schemas import Home
 from playlode.mining.queries import UNCLAIMED_RUN_SELECT
 from playlode.mining.service import describe_mining
@@ -21,6 +23,8 @@ _HOME_SELECT = select(
     select_json_object(GOAL_SELECT).label("goal"),
     select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
     select_json_array(LISTED_TASKS_SELECT).label("tasks"),
+    select_json_array(LISTED_DROPS_SELECT).label("drops"),
+    select_json_array(ENTERED_DRAWS_SELECT).label("entered_draws"),
 )
 
 
@@ -36,4 +40,6 @@ def get_home(user_id: UUID) -> Home:
         mining=describe_mining(row.mining_run),
         tasks=row.tasks,
         referral_bonus_xp=BONUS_XP,
+        drops=row.drops,
+        entered_draws=row.entered_draws,
     )

@@ -3,6 +3,8 @@ export const addTagTypes = [
   'accounts',
   'auth',
   'tasks',
+  'draws',
+  'drops',
   'home',
   'ledger',
   'mining',
@@ -107,6 +109,71 @@ const injectedRtkApi = api
       reportShare: build.mutation<ReportShareApiResponse, ReportShareApiArg>({
         query: () => ({ url: `/tasks/share`, method: 'POST' }),
         invalidatesTags: ['tasks'],
+      }),
+      createDraw: build.mutation<CreateDrawApiResponse, CreateDrawApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws`,
+          method: 'POST',
+          body: queryArg.drawRequest,
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      cancelDraw: build.mutation<CancelDrawApiResponse, CancelDrawApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      listDraws: build.query<ListDrawsApiResponse, ListDrawsApiArg>({
+        query: () => ({ url: `/draws` }),
+        providesTags: ['draws'],
+      }),
+      listPastDraws: build.query<ListPastDrawsApiResponse, ListPastDrawsApiArg>({
+        query: queryArg => ({
+          url: `/draws/past`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['draws'],
+      }),
+      getDraw: build.query<GetDrawApiResponse, GetDrawApiArg>({
+        query: queryArg => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['draws'],
+      }),
+      enterDraw: build.mutation<EnterDrawApiResponse, EnterDrawApiArg>({
+        query: queryArg => ({
+          url: `/draws/${encodeURIComponent(String(queryArg.id))}/enter`,
+          method: 'POST',
+          body: queryArg.drawEntryRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      createDrop: build.mutation<CreateDropApiResponse, CreateDropApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops`,
+          method: 'POST',
+          body: queryArg.dropRequest,
+        }),
+        invalidatesTags: ['drops'],
+      }),
+      listDrops: build.query<ListDropsApiResponse, ListDropsApiArg>({
+        query: () => ({ url: `/drops` }),
+        providesTags: ['drops'],
+      }),
+      grabDrop: build.mutation<GrabDropApiResponse, GrabDropApiArg>({
+        query: queryArg => ({
+          url: `/drops/${encodeURIComponent(String(queryArg.id))}/grab`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['drops'],
       }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
@@ -347,6 +414,41 @@ export type ClaimTaskApiArg = {
 };
 export type ReportShareApiResponse = /** status 200 OK */ Acknowledgement;
 export type ReportShareApiArg = void;
+export type CreateDrawApiResponse = /** status 200 OK */ PublicDraw;
+export type CreateDrawApiArg = {
+  drawRequest: DrawRequest;
+};
+export type CancelDrawApiResponse = /** status 200 OK */ PublicDraw;
+export type CancelDrawApiArg = {
+  id: string;
+};
+export type ListDrawsApiResponse = /** status 200 OK */ PlayerDrawList;
+export type ListDrawsApiArg = void;
+export type ListPastDrawsApiResponse = /** status 200 OK */ PlayerDrawPage;
+export type ListPastDrawsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetDrawApiResponse = /** status 200 OK */ PlayerDraw;
+export type GetDrawApiArg = {
+  id: string;
+};
+export type EnterDrawApiResponse = /** status 200 OK */ DrawEntryReceipt;
+export type EnterDrawApiArg = {
+  'Idempotency-Key': string;
+  id: string;
+  drawEntryRequest: DrawEntryRequest;
+};
+export type CreateDropApiResponse = /** status 200 OK */ PublicDrop;
+export type CreateDropApiArg = {
+  dropRequest: DropRequest;
+};
+export type ListDropsApiResponse = /** status 200 OK */ PlayerDropList;
+export type ListDropsApiArg = void;
+export type GrabDropApiResponse = /** status 200 OK */ DropGrant;
+export type GrabDropApiArg = {
+  id: string;
+};
 export type GetHomeApiResponse = /** status 200 OK */ Home;
 export type GetHomeApiArg = void;
 export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPage;
@@ -651,6 +753,146 @@ export type TaskGrant = {
   balances: Balances;
   ticketsGranted: number;
 };
+export type DrawState = 'open' | 'closed' | 'drawn' | 'cancelled';
+export type DrawWinner = {
+  displayName: string;
+  avatarKey: AvatarKey;
+};
+export type PublicDraw = {
+  id: string;
+  prizeTitle: string;
+  prizeXp: number | null;
+  prizeTickets: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  opensAt: string;
+  closesAt: string;
+  endedAt: string | null;
+  state: DrawState;
+  totalEntryCount: number;
+  /** The SHA-256 of the seed, in hex. */
+  seedHash: string;
+  /** In hex. Null until `state` is `drawn`. */
+  seed: string | null;
+  /** How many numbers were drawn: the last won, and the others' owners were not eligible. */
+  attemptCount: number;
+  winningNumber: number | null;
+  winnerId: string | null;
+  winner: DrawWinner | null;
+};
+export type DrawRequest = {
+  prizeTitle: string;
+  prizeXp?: number | null;
+  prizeTickets?: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  /** Defaults to the current time. */
+  opensAt?: string | null;
+  closesAt: string;
+};
+export type NumberRange = {
+  firstNumber: number;
+  lastNumber: number;
+};
+export type PlayerDraw = {
+  id: string;
+  prizeTitle: string;
+  prizeXp: number | null;
+  prizeTickets: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  opensAt: string;
+  closesAt: string;
+  endedAt: string | null;
+  state: DrawState;
+  totalEntryCount: number;
+  /** The SHA-256 of the seed, in hex. */
+  seedHash: string;
+  /** In hex. Null until `state` is `drawn`. */
+  seed: string | null;
+  /** How many numbers were drawn: the last won, and the others' owners were not eligible. */
+  attemptCount: number;
+  winningNumber: number | null;
+  winnerId: string | null;
+  winner: DrawWinner | null;
+  ownEntryCount: number;
+  ownNumbers: NumberRange[];
+};
+export type PlayerDrawList = {
+  items: PlayerDraw[];
+};
+export type PlayerDrawPage = {
+  items: PlayerDraw[];
+  nextCursor: string | null;
+};
+export type DrawEntryReceipt = {
+  id: string;
+  prizeTitle: string;
+  prizeXp: number | null;
+  prizeTickets: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  opensAt: string;
+  closesAt: string;
+  endedAt: string | null;
+  state: DrawState;
+  totalEntryCount: number;
+  /** The SHA-256 of the seed, in hex. */
+  seedHash: string;
+  /** In hex. Null until `state` is `drawn`. */
+  seed: string | null;
+  /** How many numbers were drawn: the last won, and the others' owners were not eligible. */
+  attemptCount: number;
+  winningNumber: number | null;
+  winnerId: string | null;
+  winner: DrawWinner | null;
+  ownEntryCount: number;
+  ownNumbers: NumberRange[];
+  newNumbers: NumberRange;
+  balances: Balances;
+};
+export type DrawEntryRequest = {
+  entryCount: number;
+};
+export type Currency = 'xp' | 'ticket';
+export type PublicDrop = {
+  id: string;
+  title: string;
+  currency: Currency;
+  amount: number;
+  quantity: number;
+  remaining: number;
+  opensAt: string;
+  closesAt: string;
+};
+export type DropRequest = {
+  title: string;
+  currency: Currency;
+  amount: number;
+  quantity: number;
+  opensAt: string;
+  closesAt: string;
+};
+export type PlayerDrop = {
+  id: string;
+  title: string;
+  currency: Currency;
+  amount: number;
+  quantity: number;
+  remaining: number;
+  opensAt: string;
+  closesAt: string;
+  isGrabbed: boolean;
+};
+export type PlayerDropList = {
+  items: PlayerDrop[];
+};
+export type DropGrant = {
+  xpGranted: number;
+  balances: Balances;
+  ticketsGranted: number;
+  drop: PlayerDrop;
+};
 export type RewardType = 'payment' | 'giftCard' | 'topUp';
 export type Goal = {
   type: RewardType;
@@ -691,6 +933,11 @@ export type Mining = {
   durationSeconds: number;
   run: MiningRun | null;
 };
+export type EnteredDraw = {
+  id: string;
+  prizeTitle: string;
+  closesAt: string;
+};
 export type Home = {
   serverTime: string;
   user: Account;
@@ -699,8 +946,9 @@ export type Home = {
   mining: Mining;
   tasks: DailyTask[];
   referralBonusXp: number;
+  drops: PlayerDrop[];
+  enteredDraws: EnteredDraw[];
 };
-export type Currency = 'xp' | 'ticket';
 export type LedgerSource =
   | 'game'
   | 'task'
@@ -964,6 +1212,15 @@ export const {
   useListTasksQuery,
   useClaimTaskMutation,
   useReportShareMutation,
+  useCreateDrawMutation,
+  useCancelDrawMutation,
+  useListDrawsQuery,
+  useListPastDrawsQuery,
+  useGetDrawQuery,
+  useEnterDrawMutation,
+  useCreateDropMutation,
+  useListDropsQuery,
+  useGrabDropMutation,
   useGetHomeQuery,
   useListLedgerEntriesQuery,
   useGetLedgerEntryQuery,
