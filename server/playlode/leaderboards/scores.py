@@ -22,7 +22,7 @@ def add_weekly_score(user_id: UUID, week_start: date, xp_amount: int, now: datet
     is_past_week = week_start < get_week_start(now.date())
     if is_past_week:
         lock_week(week_start, is_shared=True)
-        if db.session.get(ClosedWeek, week_start) is not None:
+        if is_week_closed(week_start):
             return
     db.session.execute(
         _SCORE_UPSERT,
@@ -33,3 +33,7 @@ def add_weekly_score(user_id: UUID, week_start: date, xp_amount: int, now: datet
 def lock_week(week_start: date, *, is_shared: bool) -> None:
     """Late scores hold this lock shared and the close exclusively, so none lands in between."""
     acquire_advisory_lock(f"week:{week_start}", is_shared=is_shared)
+
+
+def is_week_closed(week_start: date) -> bool:
+    return db.session.get(ClosedWeek, week_start) is not None

@@ -1,0 +1,125 @@
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from playlode.accounts.models import AvatarKey
+from playlode.arenas.rules import MAX_TEAM_SIZE
+from playlode.core.fields import Nickname
+from playlode.core.pagination import Page, PageQuery
+from playlode.core.schemas import ApiModel, RequestModel
+from playlode.leaderboards.schemas import PlayerScore, WeekStart
+
+
+class WeekState(StrEnum):
+    """A week and its arenas are `closed` from the week's end until its rewards exist."""
+
+    OPEN = "open"
+    CLOSED = "closed"
+    REWARDED = "rewarded"
+
+
+class WeeklyRewardState(StrEnum):
+    CLAIMABLE = "claimable"
+    CLAIMED = "claimed"
+    EXPIRED = "expired"
+
+
+class ArenaRequest(RequestModel):
+    name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    week_start: WeekStart
+    team_size: int = Field(ge=1, le=MAX_TEAM_SIZE)
+
+
+class ArenaRecord(ApiModel):
+    id: UUID
+    name: str
+    week_start: date
+    ends_at: datetime
+    team_size: int
+    team_count: int
+    reward_xp: int
+    """What each member of the top team wins."""
+    state: WeekState
+
+
+class TeamRequest(RequestModel):
+    arena_id: UUID
+    name: Nickname
+
+
+class TeamListQuery(PageQuery):
+    arena_id: UUID
+    availability: Literal["open", "full"] = "open"
+
+
+class TeamLeaderboardQuery(PageQuery):
+    arena_id: UUID
+
+
+class TeamSummary(ApiModel):
+    id: UUID
+    name: str
+    member_count: int
+    score: int
+
+
+class TeamListItem(TeamSummary):
+    avatar_keys: list[AvatarKey]
+    """Of the first few members."""
+
+
+class TeamPage(Page[TeamListItem]):
+    pass
+
+
+class RankedTeam(TeamSummary):
+    rank: int
+
+
+class TeamLeaderboard(Page[RankedTeam]):
+    own_entry: RankedTeam | None
+
+
+class OwnTeam(RankedTeam):
+    """Its score is live, and its rank compares that score with the other teams' standings."""
+
+    members: list[PlayerScore]
+    team_ahead: RankedTeam | None
+
+
+class CurrentArena(ArenaRecord):
+    own_team: OwnTeam | None
+
+
+class CurrentArenaList(ApiModel):
+    items: list[CurrentArena]
+
+
+class WeeklyRewardSummary(ApiModel):
+    week_start: date
+    player_rank: int | None
+    player_xp: int
+    team_xp: int
+    total_xp: int
+    expires_at: datetime
+    state: WeeklyRewardState
+
+
+class WeeklyRewardClaim(RequestModel):
+    week_start: WeekStart
+
+
+class LeaderboardWeek(ApiModel):
+    week_start: date
+    ends_at: datetime
+    state: WeekState
+    arenas: list[ArenaRecord]
+    reward: WeeklyRewardSummary | None
+
+
+class LeaderboardWeekList(ApiModel):
+    items: list[LeaderboardWeek]
+    """The latest weeks, from the current one."""

@@ -1,0 +1,179 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from playlode.notifications.models import Notification
+from tests.support.arenas import (
+    CLOSE_TIME,
+    WEEK_END,
+    close_week,
+    create_arena,
+    create_scorer,
+    create_team,
+    get_leaderboard,
+    insert_rivals,
+)
+from tests.support.context import START_TIME, open_transaction, run_in_parallel, run_jobs
+from tests.support.factories import create_player, earn_xp, suspend_user
+
+
+def list_rewards(player, field_name="totalXp"):
+    return [reward[field_name] for reward in player.get("/home").json["weeklyRewards"]]
+
+
+def list_week_states(player):
+    return [week["state"] for week in player.get("/leaderboard/weeks").json["items"]]
+
+
+def list_notifications():
+    with open_transaction() as session:
+        return session.execute(select(Notification.title, Notification.body)).all()
+
+
+def test_top_10_win_500_300_200_and_then_100(clock):
+    players = [create_scorer(score) for score in range(11, 0, -1)]
+
+    close_week(clock)
+
+    assert list(map(list_rewards, players)) == [[500], [300], [200], *[[100]] * 7, []]
+
+
+def test_list_own_rank_and_payout_agree_on_a_tie_between_ranks_10_and_11(clock):
+    insert_rivals([90] * 9)
+    earlier_player = create_scorer(50)
+    clock.advance_time(seconds=1)
+    players = [earlier_player, create_scorer(50)]
+    live_items = get_leaderboard(earlier_player)["items"]
+
+    close_week(clock)
+
+    assert get_leaderboard(earlier_player)["items"] == live_items
+    assert [get_leaderboard(player)["ownEntry"] for player in players] == live_items[9:]
+    assert list(map(list_rewards, players)) == [[100], []]
+
+
+def test_suspended_player_passes_the_reward_to_the_next(clock):
+    players = [create_scorer(20), create_scorer(10)]
+    suspend_user(players[0])
+
+    close_week(clock)
+
+    assert list(map(list_rewards, players)) == [[], [500]]
+
+
+def test_every_member_of_only_the_top_team_wins_100(clock):
+    arena_id = create_arena()
+    rival, scorer, idle_member = create_scorer(10), create_scorer(20), create_player()
+    create_team(arena_id, [rival], "Rivals")
+    create_team(arena_id, [scorer, idle_member])
+
+    close_week(clock)
+
+    team_rewards = [list_rewards(player, "teamXp") for player in (scorer, idle_member, rival)]
+    assert team_rewards == [[100], [100], [0]]
+
+
+def test_each_arena_pays_its_top_team(clock):
+    player = create_scorer(10)
+    create_team(create_arena(), [player])
+    create_team(create_arena(), [player])
+
+    close_week(clock)
+
+    assert list_rewards(player, "teamXp") == [200]
+
+
+def test_team_with_a_score_of_0_wins_nothing(clock):
+    player = create_player()
+    create_team(create_arena(), [player])
+
+    close_week(clock)
+
+    assert list_rewards(player) == []
+
+
+def test_suspended_member_of_the_top_team_wins_nothing(clock):
+    member = create_player()
+    create_team(create_arena(), [create_scorer(10), member])
+    suspend_user(member)
+
+    close_week(clock)
+
+    assert list_rewards(member) == []
+
+
+def test_week_is_not_rewarded_before_monday_00_05(clock):
+    player = create_scorer(10)
+    clock.time = CLOSE_TIME - timedelta(seconds=1)
+
+    run_jobs()
+
+    assert list_week_states(player)[:2] == ["open", "closed"]
+
+
+def test_week_is_rewarded_from_monday_00_05(clock):
+    player = create_scorer(10)
+
+    close_week(clock)
+
+    assert list_week_states(player) == ["open", "rewarded"]
+
+
+def test_late_score_counts_until_the_close(clock):
+    insert_rivals([20])
+    player = create_scorer(10)
+    clock.time = WEEK_END
+    earn_xp(player, 15, score_date=START_TIME.date())
+
+    close_week(clock)
+
+    assert list_rewards(player) == [500]
+
+
+def test_winner_is_notified_once_of_both_rewards(clock):
+    create_team(create_arena(), [create_scorer(10)])
+
+    close_week(clock)
+
+    assert list_notifications() == [
+        ("You won a weekly reward of 600 XP", "Rank 1 and top team! Claim it within 14 days.")
+    ]
+
+
+def test_parallel_closes_reward_once(clock):
+    player = create_scorer(10)
+    create_team(create_arena(), [player])
+    clock.time = CLOSE_TIME
+
+    run_in_parallel([run_jobs] * 4)
+
+    assert (list_rewards(player), len(list_notifications())) == ([600], 1)
+
+
+def test_late_job_closes_every_overdue_week(clock):
+    player = create_scorer(10)
+    clock.time = WEEK_END
+    earn_xp(player, 10)
+    clock.advance_time(days=8)
+
+    run_jobs()
+
+    assert list_rewards(player, "weekStart") == ["2027-01-04", "2027-01-11"]
+
+
+def test_claim_period_starts_when_the_close_runs(clock):
+    player = create_scorer(10)
+    clock.time = WEEK_END + timedelta(days=8)
+
+    run_jobs()
+
+    assert list_rewards(player, "expiresAt") == ["2027-02-02T00:00:00Z"]
+
+
+def test_latest_12_weeks_are_listed(clock):
+    player = create_scorer(10)
+    clock.advance_time(weeks=15)
+
+    run_jobs()
+
+    assert list_week_states(player) == ["open"] + ["rewarded"] * 11
