@@ -23,6 +23,7 @@ export function buildHome(clock: Clock): Home {
       createdAt: getTimestamp(clock),
     },
     goal: null,
+    weeklyRewards: [],
     streak: buildStreak(clock, 1, true),
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
     tasks: [],

@@ -3,6 +3,8 @@
 from flask_openapi3.blueprint import APIBlueprint
 
 import playlode.accounts.routes
+import playlode.arenas.operator_routes
+import playlode.arenas.routes
 import playlode.audit.models
 import playlode.auth.routes
 import playlode.core.idempotency
@@ -13,6 +15,7 @@ import playlode.draws.routes
 import playlode.drops.operator_routes
 import playlode.drops.routes
 import playlode.home.routes
+import playlode.leaderboards.routes
 import playlode.ledger.routes
 import playlode.mining.routes
 import playlode.redemptions.operator_routes
@@ -23,6 +26,8 @@ import playlode.streaks.routes
 
 BLUEPRINTS: list[APIBlueprint] = [
     playlode.accounts.routes.router.blueprint,
+    playlode.arenas.operator_routes.router.blueprint,
+    playlode.arenas.routes.router.blueprint,
     playlode.auth.routes.router.blueprint,
     playlode.daily_tasks.operator_routes.router.blueprint,
     playlode.daily_tasks.routes.router.blueprint,
@@ -31,6 +36,7 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.drops.operator_routes.router.blueprint,
     playlode.drops.routes.router.blueprint,
     playlode.home.routes.router.blueprint,
+    playlode.leaderboards.routes.router.blueprint,
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
     playlode.referrals.routes.router.blueprint,

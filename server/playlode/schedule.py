@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from playlode.accounts.jobs import purge_expired_credentials
+from playlode.arenas.jobs import close_due_weeks, refresh_rankings
 from playlode.core.idempotency import purge_idempotency_records
 from playlode.core.jobs import PeriodicJob
 from playlode.draws.jobs import close_due_draws, notify_draw_entrants, refund_cancelled_entries
@@ -16,6 +17,8 @@ PERIODIC_JOBS = [
     PeriodicJob(broadcast_pending_drops, timedelta(seconds=5)),
     PeriodicJob(expire_due_drops, timedelta(minutes=1)),
     PeriodicJob(complete_due_mining_sessions, timedelta(minutes=1)),
+    PeriodicJob(close_due_weeks, timedelta(minutes=1)),
+    PeriodicJob(refresh_rankings, timedelta(minutes=1)),
     PeriodicJob(purge_expired_credentials, timedelta(hours=1)),
     PeriodicJob(purge_idempotency_records, timedelta(hours=1)),
 ]

@@ -8,6 +8,7 @@ from sqlalchemy import exists, select
 
 from dev.clocks import ManualClock
 from dev.demo.accounts import create_demo_accounts
+from dev.demo.arenas import simulate_arenas
 from dev.demo.mining import simulate_mining
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
 from dev.demo.streaks import simulate_streaks
@@ -22,6 +23,7 @@ from playlode.core.database import db
 from playlode.core.dependencies import Dependencies
 
 FEATURE_STEPS: list[Callable[[Simulation], None]] = [
+    simulate_arenas,
     simulate_streaks,
     simulate_mining,
 ]

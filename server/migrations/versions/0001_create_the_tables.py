@@ -9,6 +9,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "arenas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("team_size", sa.Integer(), nullable=False),
+        sa.Column("team_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_arenas")),
+    )
+    op.create_index(op.f("ix_arenas_week_start"), "arenas", ["week_start"], unique=False)
+    op.create_table(
         "catalogue_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
@@ -115,6 +126,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_failed_attempts_email_digest"), "failed_attempts", ["email_digest"], unique=False
+    )
+    op.create_table(
+        "score_buckets",
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("xp_earned", sa.Integer(), nullable=False),
+        sa.Column("cumulative_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("week_start", "xp_earned", name=op.f("pk_score_buckets")),
     )
     op.create_table(
         "tasks",
@@ -292,6 +310,15 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["drop_id"], ["drops.id"], name=op.f("fk_drop_claims_drop_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_drop_claims_user_id")),
         sa.PrimaryKeyConstraint("drop_id", "user_id", name=op.f("pk_drop_claims")),
+    )
+    op.create_table(
+        "final_ranks",
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("xp_earned", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_final_ranks_user_id")),
+        sa.PrimaryKeyConstraint("week_start", "rank", name=op.f("pk_final_ranks")),
     )
     op.create_table(
         "idempotency_records",
@@ -589,6 +616,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_claims")),
     )
     op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("arena_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("named_by_id", sa.Uuid(), nullable=True),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("seniority", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["arena_id"], ["arenas.id"], name=op.f("fk_teams_arena_id")),
+        sa.ForeignKeyConstraint(["named_by_id"], ["users.id"], name=op.f("fk_teams_named_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("arena_id", "name_key", name=op.f("uq_teams_arena_id_name_key")),
+    )
+    op.create_index(
+        op.f("ix_teams_arena_id_member_count_seniority"),
+        "teams",
+        ["arena_id", "member_count", "seniority"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_teams_named_by_id"), "teams", ["named_by_id"], unique=False)
+    op.create_table(
+        "weekly_rewards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("player_rank", sa.Integer(), nullable=True),
+        sa.Column("player_xp", sa.Integer(), nullable=False),
+        sa.Column("team_xp", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_weekly_rewards_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_rewards")),
+    )
+    op.create_table(
         "weekly_scores",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=False),
@@ -596,6 +656,12 @@ def upgrade() -> None:
         sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_weekly_scores_user_id")),
         sa.PrimaryKeyConstraint("user_id", "week_start", name=op.f("pk_weekly_scores")),
+    )
+    op.create_index(
+        "ix_weekly_scores_player_order",
+        "weekly_scores",
+        ["week_start", sa.literal_column("xp_earned DESC"), "reached_at", "user_id"],
+        unique=False,
     )
     op.create_table(
         "draw_entries",
@@ -644,9 +710,46 @@ def upgrade() -> None:
         ["user_id", "draw_id", "first_number"],
         unique=False,
     )
+    op.create_table(
+        "team_members",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("arena_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["arena_id"], ["arenas.id"], name=op.f("fk_team_members_arena_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_team_members_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_team_members_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "arena_id", name=op.f("pk_team_members")),
+    )
+    op.create_index(op.f("ix_team_members_arena_id"), "team_members", ["arena_id"], unique=False)
+    op.create_index(op.f("ix_team_members_team_id"), "team_members", ["team_id"], unique=False)
+    op.create_table(
+        "team_standings",
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("arena_id", sa.Uuid(), nullable=False),
+        sa.Column("score", sa.BigInteger(), nullable=False),
+        sa.Column("seniority", sa.Integer(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["arena_id"], ["arenas.id"], name=op.f("fk_team_standings_arena_id")
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_team_standings_team_id")),
+        sa.PrimaryKeyConstraint("team_id", name=op.f("pk_team_standings")),
+    )
+    op.create_index(
+        op.f("ix_team_standings_arena_id_score_seniority"),
+        "team_standings",
+        ["arena_id", "score", "seniority"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_team_standings_arena_id_score_seniority"), table_name="team_standings")
+    op.drop_table("team_standings")
+    op.drop_index(op.f("ix_team_members_team_id"), table_name="team_members")
+    op.drop_index(op.f("ix_team_members_arena_id"), table_name="team_members")
+    op.drop_table("team_members")
     op.drop_index(
         op.f("ix_draw_number_ranges_user_id_draw_id_first_number"), table_name="draw_number_ranges"
     )
@@ -657,7 +760,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_settled"),
     )
     op.drop_table("draw_entries")
+    op.drop_index("ix_weekly_scores_player_order", table_name="weekly_scores")
     op.drop_table("weekly_scores")
+    op.drop_table("weekly_rewards")
+    op.drop_index(op.f("ix_teams_named_by_id"), table_name="teams")
+    op.drop_index(op.f("ix_teams_arena_id_member_count_seniority"), table_name="teams")
+    op.drop_table("teams")
     op.drop_table("task_claims")
     op.drop_table("task_activities")
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
@@ -699,6 +807,7 @@ def downgrade() -> None:
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_table("final_ranks")
     op.drop_table("drop_claims")
     op.drop_index(op.f("ix_draws_ended_at_id"), table_name="draws")
     op.drop_table("draws")
@@ -718,6 +827,7 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_table("score_buckets")
     op.drop_index(op.f("ix_failed_attempts_email_digest"), table_name="failed_attempts")
     op.drop_table("failed_attempts")
     op.drop_table("email_verifications")
@@ -728,3 +838,5 @@ def downgrade() -> None:
     op.drop_table("drops")
     op.drop_table("closed_weeks")
     op.drop_table("catalogue_items")
+    op.drop_index(op.f("ix_arenas_week_start"), table_name="arenas")
+    op.drop_table("arenas")

@@ -9,11 +9,13 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Integer,
     Result,
     Select,
     Uuid,
     bindparam,
     func,
+    literal_column,
     select,
 )
 
@@ -31,6 +33,11 @@ def execute_for_user(
 ) -> Result[*tuple[Any, ...]]:
     """Execute a select that uses `USER_ID`, `NOW` or `TODAY`."""
     return db.session.execute(statement, {"user_id": user_id, "now": now, "today": now.date()})
+
+
+def inline_integer(value: int) -> ColumnElement[int]:
+    """For a constant LIMIT: with a bound one, PostgreSQL plans the statement on every execution."""
+    return literal_column(str(value), Integer)
 
 
 def select_json_object(statement: AnySelect) -> ColumnElement[Any]:

@@ -1,6 +1,7 @@
 from datetime import datetime
 
 from playlode.accounts.schemas import Account
+from playlode.arenas.schemas import WeeklyRewardSummary
 from playlode.core.schemas import ApiModel
 from playlode.daily_tasks.schemas import DailyTask
 from playlode.draws.schemas import EnteredDraw
@@ -14,6 +15,8 @@ class Home(ApiModel):
     server_time: datetime
     user: Account
     goal: Goal | None
+    weekly_rewards: list[WeeklyRewardSummary]
+    """Those that can still be claimed."""
     streak: Streak
     mining: Mining
     tasks: list[DailyTask]

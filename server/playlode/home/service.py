@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from playlode.accounts.queries import ACCOUNT_SELECT
 from playlode.accounts.schemas import Account
+from playlode.arenas.queries import UNCLAIMED_WEEKLY_REWARDS_SELECT
 from playlode.core.dependencies import get_current_time
 from playlode.core.statements import execute_for_user, select_json_array, select_json_object
 from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
@@ -21,6 +22,7 @@ from playlode.streaks.service import describe_streak
 _HOME_SELECT = select(
     select_json_object(ACCOUNT_SELECT).label("user"),
     select_json_object(GOAL_SELECT).label("goal"),
+    select_json_array(UNCLAIMED_WEEKLY_REWARDS_SELECT).label("weekly_rewards"),
     select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
     select_json_array(LISTED_TASKS_SELECT).label("tasks"),
     select_json_array(LISTED_DROPS_SELECT).label("drops"),
@@ -36,6 +38,7 @@ def get_home(user_id: UUID) -> Home:
         server_time=now,
         user=user,
         goal=describe_goal(row.goal, user.created_at.date(), now.date()),
+        weekly_rewards=row.weekly_rewards,
         streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
         mining=describe_mining(row.mining_run),
         tasks=row.tasks,

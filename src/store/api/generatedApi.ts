@@ -1,11 +1,13 @@
 import { apiClient as api } from './apiClient';
 export const addTagTypes = [
   'accounts',
+  'arenas',
   'auth',
   'tasks',
   'draws',
   'drops',
   'home',
+  'leaderboards',
   'ledger',
   'mining',
   'referrals',
@@ -34,6 +36,74 @@ const injectedRtkApi = api
       endCurrentSignIn: build.mutation<EndCurrentSignInApiResponse, EndCurrentSignInApiArg>({
         query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
         invalidatesTags: ['accounts'],
+      }),
+      createArena: build.mutation<CreateArenaApiResponse, CreateArenaApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas`,
+          method: 'POST',
+          body: queryArg.arenaRequest,
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      listArenas: build.query<ListArenasApiResponse, ListArenasApiArg>({
+        query: () => ({ url: `/arenas` }),
+        providesTags: ['arenas'],
+      }),
+      listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+        query: queryArg => ({
+          url: `/teams`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            arenaId: queryArg.arenaId,
+            availability: queryArg.availability,
+          },
+        }),
+        providesTags: ['arenas'],
+      }),
+      createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
+        query: queryArg => ({
+          url: `/teams`,
+          method: 'POST',
+          body: queryArg.teamRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      joinTeam: build.mutation<JoinTeamApiResponse, JoinTeamApiArg>({
+        query: queryArg => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/join`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      getTeamLeaderboard: build.query<GetTeamLeaderboardApiResponse, GetTeamLeaderboardApiArg>({
+        query: queryArg => ({
+          url: `/leaderboard/teams`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            arenaId: queryArg.arenaId,
+          },
+        }),
+        providesTags: ['arenas'],
+      }),
+      listLeaderboardWeeks: build.query<
+        ListLeaderboardWeeksApiResponse,
+        ListLeaderboardWeeksApiArg
+      >({
+        query: () => ({ url: `/leaderboard/weeks` }),
+        providesTags: ['arenas'],
+      }),
+      claimWeeklyReward: build.mutation<ClaimWeeklyRewardApiResponse, ClaimWeeklyRewardApiArg>({
+        query: queryArg => ({
+          url: `/leaderboard/claim`,
+          method: 'POST',
+          body: queryArg.weeklyRewardClaim,
+        }),
+        invalidatesTags: ['arenas'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: queryArg => ({
@@ -178,6 +248,18 @@ const injectedRtkApi = api
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ['home'],
+      }),
+      getPlayerLeaderboard: build.query<
+        GetPlayerLeaderboardApiResponse,
+        GetPlayerLeaderboardApiArg
+      >({
+        query: queryArg => ({
+          url: `/leaderboard/players`,
+          params: {
+            weekStart: queryArg.weekStart,
+          },
+        }),
+        providesTags: ['leaderboards'],
       }),
       listLedgerEntries: build.query<ListLedgerEntriesApiResponse, ListLedgerEntriesApiArg>({
         query: queryArg => ({
@@ -376,6 +458,40 @@ export type UpdateAccountApiArg = {
 };
 export type EndCurrentSignInApiResponse = /** status 200 OK */ Acknowledgement;
 export type EndCurrentSignInApiArg = void;
+export type CreateArenaApiResponse = /** status 201 Created */ ArenaRecord;
+export type CreateArenaApiArg = {
+  arenaRequest: ArenaRequest;
+};
+export type ListArenasApiResponse = /** status 200 OK */ CurrentArenaList;
+export type ListArenasApiArg = void;
+export type ListTeamsApiResponse = /** status 200 OK */ TeamPage;
+export type ListTeamsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  arenaId: string;
+  availability?: 'open' | 'full';
+};
+export type CreateTeamApiResponse = /** status 201 Created */ TeamListItem;
+export type CreateTeamApiArg = {
+  'Idempotency-Key': string;
+  teamRequest: TeamRequest;
+};
+export type JoinTeamApiResponse = /** status 200 OK */ TeamListItem;
+export type JoinTeamApiArg = {
+  id: string;
+};
+export type GetTeamLeaderboardApiResponse = /** status 200 OK */ TeamLeaderboard;
+export type GetTeamLeaderboardApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  arenaId: string;
+};
+export type ListLeaderboardWeeksApiResponse = /** status 200 OK */ LeaderboardWeekList;
+export type ListLeaderboardWeeksApiArg = void;
+export type ClaimWeeklyRewardApiResponse = /** status 200 OK */ XpGrant;
+export type ClaimWeeklyRewardApiArg = {
+  weeklyRewardClaim: WeeklyRewardClaim;
+};
 export type RequestCodeApiResponse = /** status 202 Accepted */ Acknowledgement;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -451,6 +567,11 @@ export type GrabDropApiArg = {
 };
 export type GetHomeApiResponse = /** status 200 OK */ Home;
 export type GetHomeApiArg = void;
+export type GetPlayerLeaderboardApiResponse = /** status 200 OK */ PlayerLeaderboard;
+export type GetPlayerLeaderboardApiArg = {
+  /** Defaults to the current week. */
+  weekStart?: string | null;
+};
 export type ListLedgerEntriesApiResponse = /** status 200 OK */ LedgerPage;
 export type ListLedgerEntriesApiArg = {
   cursor?: string | null;
@@ -649,6 +770,113 @@ export type AccountUpdate = {
   avatarKey?: AvatarKey | null;
 };
 export type Acknowledgement = {};
+export type WeekState = 'open' | 'closed' | 'rewarded';
+export type ArenaRecord = {
+  id: string;
+  name: string;
+  weekStart: string;
+  endsAt: string;
+  teamSize: number;
+  teamCount: number;
+  /** What each member of the top team wins. */
+  rewardXp: number;
+  state: WeekState;
+};
+export type ArenaRequest = {
+  name: string;
+  weekStart: string;
+  teamSize: number;
+};
+export type PlayerScore = {
+  userId: string;
+  displayName: string;
+  avatarKey: AvatarKey;
+  xpEarned: number;
+};
+export type RankedTeam = {
+  id: string;
+  name: string;
+  memberCount: number;
+  score: number;
+  rank: number;
+};
+export type OwnTeam = {
+  id: string;
+  name: string;
+  memberCount: number;
+  score: number;
+  rank: number;
+  members: PlayerScore[];
+  teamAhead: RankedTeam | null;
+};
+export type CurrentArena = {
+  id: string;
+  name: string;
+  weekStart: string;
+  endsAt: string;
+  teamSize: number;
+  teamCount: number;
+  /** What each member of the top team wins. */
+  rewardXp: number;
+  state: WeekState;
+  ownTeam: OwnTeam | null;
+};
+export type CurrentArenaList = {
+  items: CurrentArena[];
+};
+export type TeamListItem = {
+  id: string;
+  name: string;
+  memberCount: number;
+  score: number;
+  /** Of the first few members. */
+  avatarKeys: AvatarKey[];
+};
+export type TeamPage = {
+  items: TeamListItem[];
+  nextCursor: string | null;
+};
+export type TeamRequest = {
+  arenaId: string;
+  name: string;
+};
+export type TeamLeaderboard = {
+  items: RankedTeam[];
+  nextCursor: string | null;
+  ownEntry: RankedTeam | null;
+};
+export type WeeklyRewardState = 'claimable' | 'claimed' | 'expired';
+export type WeeklyRewardSummary = {
+  weekStart: string;
+  playerRank: number | null;
+  playerXp: number;
+  teamXp: number;
+  totalXp: number;
+  expiresAt: string;
+  state: WeeklyRewardState;
+};
+export type LeaderboardWeek = {
+  weekStart: string;
+  endsAt: string;
+  state: WeekState;
+  arenas: ArenaRecord[];
+  reward: WeeklyRewardSummary | null;
+};
+export type LeaderboardWeekList = {
+  /** The latest weeks, from the current one. */
+  items: LeaderboardWeek[];
+};
+export type Balances = {
+  xpBalance: number;
+  ticketBalance: number;
+};
+export type XpGrant = {
+  xpGranted: number;
+  balances: Balances;
+};
+export type WeeklyRewardClaim = {
+  weekStart: string;
+};
 export type CodeRequest = {
   email: string;
   purpose: 'registration' | 'passwordReset';
@@ -743,10 +971,6 @@ export type DailyTaskList = {
   today: string;
   resetsAt: string;
   graceDayCount: number;
-};
-export type Balances = {
-  xpBalance: number;
-  ticketBalance: number;
 };
 export type TaskGrant = {
   xpGranted: number;
@@ -942,12 +1166,30 @@ export type Home = {
   serverTime: string;
   user: Account;
   goal: Goal | null;
+  /** Those that can still be claimed. */
+  weeklyRewards: WeeklyRewardSummary[];
   streak: Streak;
   mining: Mining;
   tasks: DailyTask[];
   referralBonusXp: number;
   drops: PlayerDrop[];
   enteredDraws: EnteredDraw[];
+};
+export type RankedPlayer = {
+  userId: string;
+  displayName: string;
+  avatarKey: AvatarKey;
+  xpEarned: number;
+  rank: number;
+};
+export type PlayerLeaderboard = {
+  weekStart: string;
+  /** The top 100. */
+  items: RankedPlayer[];
+  ownEntry: RankedPlayer | null;
+  playerCount: number;
+  /** The XP that each paid rank wins, from rank 1. */
+  rankRewards: number[];
 };
 export type LedgerSource =
   | 'game'
@@ -976,10 +1218,6 @@ export type LedgerItem = {
 export type LedgerPage = {
   items: LedgerItem[];
   nextCursor: string | null;
-};
-export type XpGrant = {
-  xpGranted: number;
-  balances: Balances;
 };
 export type ReferralSummary = {
   referralCode: string;
@@ -1201,6 +1439,14 @@ export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
   useEndCurrentSignInMutation,
+  useCreateArenaMutation,
+  useListArenasQuery,
+  useListTeamsQuery,
+  useCreateTeamMutation,
+  useJoinTeamMutation,
+  useGetTeamLeaderboardQuery,
+  useListLeaderboardWeeksQuery,
+  useClaimWeeklyRewardMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useCreateSessionMutation,
@@ -1222,6 +1468,7 @@ export const {
   useListDropsQuery,
   useGrabDropMutation,
   useGetHomeQuery,
+  useGetPlayerLeaderboardQuery,
   useListLedgerEntriesQuery,
   useGetLedgerEntryQuery,
   useStartMiningMutation,
