@@ -1,0 +1,34 @@
+from sqlalchemy import update
+
+from playlode.games import service
+from playlode.games.models import Game
+from playlode.games.schemas import GameInput
+from tests.support.context import open_transaction
+
+
+def create_game(**overrides):
+    """Return the id of a new game that pays 5 XP a minute, up to 50 XP a day."""
+    fields = {"title": "Gem Merge", "url": "https://games.example/gems", "xp_per_minute": 5}
+    with open_transaction():
+        return service.create_game(GameInput(**fields | overrides)).id
+
+
+def update_game(game_id, **column_values):
+    with open_transaction() as session:
+        session.execute(update(Game).filter_by(id=game_id).values(column_values))
+
+
+def start_session(player, game_id):
+    return player.post(f"/games/{game_id}/start").json["gameSessionId"]
+
+
+def submit_session(player, session_id, played_seconds, score=0):
+    body = {"gameSessionId": session_id, "playedSeconds": played_seconds, "score": score}
+    return player.post("/game-sessions", body)
+
+
+def play_game(player, game_id, clock, seconds, score=0):
+    """Play for `seconds` of server time and return the receipt."""
+    session_id = start_session(player, game_id)
+    clock.advance_time(seconds=seconds)
+    return submit_session(player, session_id, seconds, score).json
