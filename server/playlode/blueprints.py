@@ -14,6 +14,9 @@ import playlode.draws.operator_routes
 import playlode.draws.routes
 import playlode.drops.operator_routes
 import playlode.drops.routes
+import playlode.games.hosting
+import playlode.games.operator_routes
+import playlode.games.routes
 import playlode.home.routes
 import playlode.leaderboards.routes
 import playlode.ledger.routes
@@ -35,6 +38,9 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.draws.routes.router.blueprint,
     playlode.drops.operator_routes.router.blueprint,
     playlode.drops.routes.router.blueprint,
+    playlode.games.hosting.blueprint,
+    playlode.games.operator_routes.router.blueprint,
+    playlode.games.routes.router.blueprint,
     playlode.home.routes.router.blueprint,
     playlode.leaderboards.routes.router.blueprint,
     playlode.ledger.routes.router.blueprint,

@@ -9,6 +9,7 @@ from sqlalchemy import exists, select
 from dev.clocks import ManualClock
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.arenas import simulate_arenas
+from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
 from dev.demo.streaks import simulate_streaks
@@ -26,6 +27,7 @@ FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_arenas,
     simulate_streaks,
     simulate_mining,
+    simulate_games,
 ]
 
 LAST_STEP_AGE = timedelta(minutes=15)

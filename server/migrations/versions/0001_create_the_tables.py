@@ -128,6 +128,19 @@ def upgrade() -> None:
         op.f("ix_failed_attempts_email_digest"), "failed_attempts", ["email_digest"], unique=False
     )
     op.create_table(
+        "games",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column("xp_per_minute", sa.Integer(), nullable=False),
+        sa.Column("daily_xp_cap", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_games")),
+    )
+    op.create_table(
         "score_buckets",
         sa.Column("week_start", sa.Date(), nullable=False),
         sa.Column("xp_earned", sa.Integer(), nullable=False),
@@ -319,6 +332,44 @@ def upgrade() -> None:
         sa.Column("xp_earned", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_final_ranks_user_id")),
         sa.PrimaryKeyConstraint("week_start", "rank", name=op.f("pk_final_ranks")),
+    )
+    op.create_table(
+        "game_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("game_id", sa.Uuid(), nullable=False),
+        sa.Column("xp_per_minute", sa.Integer(), nullable=False),
+        sa.Column("daily_xp_cap", sa.Integer(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("played_seconds", sa.Integer(), nullable=False),
+        sa.Column("counted_seconds", sa.Integer(), nullable=False),
+        sa.Column("score", sa.BigInteger(), nullable=False),
+        sa.Column("is_personal_best", sa.Boolean(), nullable=False),
+        sa.Column("xp_granted", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["game_id"], ["games.id"], name=op.f("fk_game_sessions_game_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_game_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_game_sessions")),
+    )
+    op.create_index(
+        op.f("ix_game_sessions_user_id_game_id_score"),
+        "game_sessions",
+        ["user_id", "game_id", "score"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_game_sessions_user_id_game_id_started_at"),
+        "game_sessions",
+        ["user_id", "game_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_game_sessions_running",
+        "game_sessions",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
         "idempotency_records",
@@ -807,6 +858,14 @@ def downgrade() -> None:
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_index(
+        "uq_game_sessions_running",
+        table_name="game_sessions",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_game_sessions_user_id_game_id_started_at"), table_name="game_sessions")
+    op.drop_index(op.f("ix_game_sessions_user_id_game_id_score"), table_name="game_sessions")
+    op.drop_table("game_sessions")
     op.drop_table("final_ranks")
     op.drop_table("drop_claims")
     op.drop_index(op.f("ix_draws_ended_at_id"), table_name="draws")
@@ -828,6 +887,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("score_buckets")
+    op.drop_table("games")
     op.drop_index(op.f("ix_failed_attempts_email_digest"), table_name="failed_attempts")
     op.drop_table("failed_attempts")
     op.drop_table("email_verifications")

@@ -18,6 +18,7 @@ PUBLIC_RULES = {
     "/auth/password",
     "/auth/referral-code/check",
     "/auth/session",
+    "/games/<path:file_path>",
     "/health",
     "/service-info",
 }

@@ -6,6 +6,7 @@ export const addTagTypes = [
   'tasks',
   'draws',
   'drops',
+  'games',
   'home',
   'leaderboards',
   'ledger',
@@ -244,6 +245,42 @@ const injectedRtkApi = api
           method: 'POST',
         }),
         invalidatesTags: ['drops'],
+      }),
+      createGame: build.mutation<CreateGameApiResponse, CreateGameApiArg>({
+        query: queryArg => ({
+          url: `/operator/games`,
+          method: 'POST',
+          body: queryArg.gameInput,
+        }),
+        invalidatesTags: ['games'],
+      }),
+      listGames: build.query<ListGamesApiResponse, ListGamesApiArg>({
+        query: () => ({ url: `/games` }),
+        providesTags: ['games'],
+      }),
+      startGame: build.mutation<StartGameApiResponse, StartGameApiArg>({
+        query: queryArg => ({
+          url: `/games/${encodeURIComponent(String(queryArg.id))}/start`,
+          method: 'POST',
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['games'],
+      }),
+      submitGameSession: build.mutation<SubmitGameSessionApiResponse, SubmitGameSessionApiArg>({
+        query: queryArg => ({
+          url: `/game-sessions`,
+          method: 'POST',
+          body: queryArg.gameSessionSubmission,
+        }),
+        invalidatesTags: ['games'],
+      }),
+      getGameReceipt: build.query<GetGameReceiptApiResponse, GetGameReceiptApiArg>({
+        query: queryArg => ({
+          url: `/game-sessions/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['games'],
       }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
@@ -563,6 +600,25 @@ export type ListDropsApiResponse = /** status 200 OK */ PlayerDropList;
 export type ListDropsApiArg = void;
 export type GrabDropApiResponse = /** status 200 OK */ DropGrant;
 export type GrabDropApiArg = {
+  id: string;
+};
+export type CreateGameApiResponse = /** status 201 Created */ GameRecord;
+export type CreateGameApiArg = {
+  gameInput: GameInput;
+};
+export type ListGamesApiResponse = /** status 200 OK */ GameList;
+export type ListGamesApiArg = void;
+export type StartGameApiResponse = /** status 200 OK */ GameSessionTerms;
+export type StartGameApiArg = {
+  'Idempotency-Key': string;
+  id: string;
+};
+export type SubmitGameSessionApiResponse = /** status 200 OK */ GameReceipt;
+export type SubmitGameSessionApiArg = {
+  gameSessionSubmission: GameSessionSubmission;
+};
+export type GetGameReceiptApiResponse = /** status 200 OK */ GameReceipt;
+export type GetGameReceiptApiArg = {
   id: string;
 };
 export type GetHomeApiResponse = /** status 200 OK */ Home;
@@ -1117,6 +1173,80 @@ export type DropGrant = {
   ticketsGranted: number;
   drop: PlayerDrop;
 };
+export type GameRecord = {
+  id: string;
+  title: string;
+  /** An https URL, or a path on the API's origin. So is `coverUrl`. */
+  url: string;
+  coverUrl: string | null;
+  xpPerMinute: number;
+  dailyXpCap: number;
+  active: boolean;
+};
+export type GameInput = {
+  title: string;
+  url: string;
+  coverUrl?: string | null;
+  xpPerMinute: number;
+  dailyXpCap?: number;
+  active?: boolean;
+};
+export type GameListing = {
+  id: string;
+  title: string;
+  /** An https URL, or a path on the API's origin. So is `coverUrl`. */
+  url: string;
+  coverUrl: string | null;
+  xpPerMinute: number;
+  dailyXpCap: number;
+  active: boolean;
+  xpEarnedToday: number;
+  bestScore: number;
+  lastPlayedAt: string | null;
+};
+export type GameList = {
+  items: GameListing[];
+  capsResetAt: string;
+};
+export type GameSessionTerms = {
+  gameSessionId: string;
+  gameTitle: string;
+  gameUrl: string;
+  xpPerMinute: number;
+  dailyXpCap: number;
+  xpEarnedToday: number;
+  minPaidSeconds: number;
+  maxCountedSeconds: number;
+};
+export type GameTaskProgress = {
+  id: string;
+  title: string;
+  progress: number;
+  target: number;
+};
+export type GameReceipt = {
+  gameSessionId: string;
+  gameId: string;
+  gameTitle: string;
+  startedAt: string;
+  playedSeconds: number;
+  countedSeconds: number;
+  minPaidSeconds: number;
+  maxCountedSeconds: number;
+  xpPerMinute: number;
+  dailyXpCap: number;
+  xpBeforeCap: number;
+  xpGranted: number;
+  score: number;
+  isPersonalBest: boolean;
+  /** The `playMinutes` tasks of the session's day, with their current progress. */
+  tasks: GameTaskProgress[];
+};
+export type GameSessionSubmission = {
+  gameSessionId: string;
+  playedSeconds: number;
+  score: number;
+};
 export type RewardType = 'payment' | 'giftCard' | 'topUp';
 export type Goal = {
   type: RewardType;
@@ -1467,6 +1597,11 @@ export const {
   useCreateDropMutation,
   useListDropsQuery,
   useGrabDropMutation,
+  useCreateGameMutation,
+  useListGamesQuery,
+  useStartGameMutation,
+  useSubmitGameSessionMutation,
+  useGetGameReceiptQuery,
   useGetHomeQuery,
   useGetPlayerLeaderboardQuery,
   useListLedgerEntriesQuery,
