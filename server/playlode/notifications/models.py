@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from playlode.core.database import Base, UuidPrimaryKey
@@ -22,7 +22,10 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "sequence_number"),)
+    __table_args__ = (
+        Index(None, "user_id", "sequence_number"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())

@@ -2,11 +2,12 @@ from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from playlode.accounts.models import Role, User, UserStatus
 from playlode.accounts.sockets import emit_to_user
 from playlode.core.database import db
+from playlode.core.errors import NotFoundError
 from playlode.core.sockets import SocketEvent
 from playlode.notifications.models import Notification, NotificationKind
 from playlode.notifications.schemas import InboxItem
@@ -36,3 +37,18 @@ def notify_operators(content: NotificationContent, now: datetime) -> None:
     ).all()
     for operator_id in operator_ids:
         notify_user(operator_id, content, now)
+
+
+def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:
+    notification = db.session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user_id:
+        raise NotFoundError(f"Notification id={notification_id} does not exist")
+    notification.is_read = True
+
+
+def mark_inbox_read(user_id: UUID) -> None:
+    db.session.execute(
+        update(Notification)
+        .where(Notification.user_id == user_id, ~Notification.is_read)
+        .values(is_read=True)
+    )
