@@ -7,6 +7,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { createPhoneServices } from './src/services/phone/createPhoneServices';
 
+// Outside any component: Notifee needs its event handlers also when Android runs the app headless.
 const services = createPhoneServices();
 
 function PhoneApp() {

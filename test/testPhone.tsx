@@ -8,10 +8,12 @@ import { createAdjustableClock } from '../dev/standIns/clock';
 import { createMemoryKeyValueStore } from '../dev/standIns/keyValueStore';
 import { createManualLiveSocket } from '../dev/standIns/liveSocket';
 import { createSimulatedNetwork } from '../dev/standIns/network';
+import { createFakeNotificationCenter } from '../dev/standIns/notificationCenter';
 import { createTokenStore } from '../dev/standIns/tokenStore';
 import { GradientView } from '../dev/standIns/views/GradientView';
 import { PagerView } from '../dev/standIns/views/PagerView';
 import { SafeAreaProvider } from '../dev/standIns/views/SafeAreaProvider';
+import { createPushGateway } from '../src/services/pushGateway';
 import { createTokenManager } from '../src/services/tokenManager';
 import type { Services } from '../src/services/types';
 import { persistSession } from '../src/store/session';
@@ -27,12 +29,15 @@ export function createTestPhone() {
   const tokenStore = createTokenStore(systemStore);
   const socket = createManualLiveSocket();
   const backButton = createManualBackButton();
+  const keyValueStore = createMemoryKeyValueStore();
+  const notificationCenter = createFakeNotificationCenter(systemStore, clock, jest.fn());
   const services: Services = {
     apiUrl: API_URL,
     fetch: network.fetch,
     tokenManager: createTokenManager(API_URL, network.fetch, tokenStore),
     liveSocket: socket,
-    keyValueStore: createMemoryKeyValueStore(),
+    pushGateway: createPushGateway(socket, keyValueStore, notificationCenter),
+    keyValueStore,
     clock,
     device: { getDeviceId: async () => 'test-device', getAppVersion: () => '1.0.0' },
     connectivity: network,
@@ -48,7 +53,7 @@ export function createTestPhone() {
       DateTimePicker: props => props.isOpen && <View testID="date-time-picker" {...props} />,
     },
   };
-  return { services, api, clock, network, socket, tokenStore, backButton };
+  return { services, api, clock, network, socket, tokenStore, backButton, notificationCenter };
 }
 
 export async function createSignedInPhone() {

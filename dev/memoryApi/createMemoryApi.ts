@@ -2,6 +2,7 @@ import type { Clock, Services } from '../../src/services/types';
 import type { Home, LedgerPage, ServiceInfo } from '../../src/store/api/generatedApi';
 import { buildHome } from './home';
 import { createMiningHandlers } from './mining';
+import { createNotificationHandlers } from './notifications';
 import { createRefusal, type MemoryRequest, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState } from './state';
 import { createStreakHandlers } from './streak';
@@ -27,6 +28,7 @@ export function createMemoryApi(clock: Clock): MemoryApi {
       codeResendSeconds: 60,
     }),
     'POST /auth/sign-out': () => ({}),
+    ...createNotificationHandlers(state),
     ...createStreakHandlers(state),
     ...createMiningHandlers(state),
   };

@@ -24,6 +24,7 @@ export function buildHome(clock: Clock): Home {
     },
     goal: null,
     weeklyRewards: [],
+    inbox: { unreadCount: 0, latestItems: [] },
     streak: buildStreak(clock, 1, true),
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
     tasks: [],

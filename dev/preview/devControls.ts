@@ -1,3 +1,4 @@
+import type { PermissionState } from '../../src/services/notificationCenter';
 import type { Session } from '../../src/store/api/generatedApi';
 import { persistSession } from '../../src/store/session';
 import { callDevApi } from './devApi';
@@ -17,6 +18,8 @@ export interface DevControls {
   /** Takes effect when the phone's page is reloaded, as does `selectNewDevice`. */
   selectLogin(login: TestLogin): Promise<void>;
   selectNewDevice(): void;
+  /** As if the user changed it in the system's settings and returned to the app. */
+  setNotificationPermission(permission: PermissionState): void;
   advanceClocks(seconds: number): Promise<void>;
 }
 
@@ -55,5 +58,10 @@ export function createDevControls(phone: PreviewPhone): DevControls {
     phone.network.setAirplaneMode(wasAirplaneMode);
   }
 
-  return { phone, selectLogin, selectNewDevice, advanceClocks };
+  function setNotificationPermission(permission: PermissionState): void {
+    phone.notificationCenter.setPermission(permission);
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+
+  return { phone, selectLogin, selectNewDevice, setNotificationPermission, advanceClocks };
 }

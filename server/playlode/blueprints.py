@@ -21,6 +21,7 @@ import playlode.home.routes
 import playlode.leaderboards.routes
 import playlode.ledger.routes
 import playlode.mining.routes
+import playlode.notifications.routes
 import playlode.redemptions.operator_routes
 import playlode.redemptions.routes
 import playlode.referrals.routes
@@ -45,6 +46,7 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.leaderboards.routes.router.blueprint,
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
+    playlode.notifications.routes.router.blueprint,
     playlode.referrals.routes.router.blueprint,
     playlode.redemptions.operator_routes.router.blueprint,
     playlode.redemptions.routes.router.blueprint,

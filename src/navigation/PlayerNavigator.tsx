@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccount } from '../hooks/useHome';
 import { MiningScreen } from '../screens/Mining/MiningScreen';
+import { InboxScreen } from '../screens/Notifications/InboxScreen';
+import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettingsScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import type { PlayerStackParams } from '../types/playerStack';
 import { LazyOperatorNavigator } from './LazyOperatorNavigator';
@@ -15,6 +17,8 @@ export function PlayerNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={PlayerTabs} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Mining" component={MiningScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}

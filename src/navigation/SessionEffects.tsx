@@ -1,9 +1,14 @@
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
+import { useTappedMessageNavigation } from './useTappedMessageNavigation';
 
 /** The work that runs for a signed-in user, whichever screen is open. */
 export function SessionEffects() {
   useLiveUpdates();
+  useMessageDelivery();
+  useTappedMessageNavigation();
+  useReminderScheduling();
   useAutomaticStreakClaim();
   return null;
 }

@@ -1,4 +1,5 @@
 import type { NativeViews } from './nativeViews';
+import type { PushGateway } from './pushGateway';
 
 export type Unsubscribe = () => void;
 
@@ -82,6 +83,7 @@ export interface Services {
   fetch: (request: Request) => Promise<Response>;
   tokenManager: TokenManager;
   liveSocket: LiveSocket;
+  pushGateway: PushGateway;
   keyValueStore: KeyValueStore;
   clock: Clock;
   device: Device;

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 
 import type { Services } from '../services/types';
 import { api } from './api/cacheTags';
+import { listenForNotificationSetup } from './notifications/preferences';
 import { listenForResponses } from './responseCache';
 import { rootReducer, type StoreDispatch, type StoreState } from './rootReducer';
 import { listenForSessionEnd } from './session';
@@ -10,6 +11,7 @@ export function createStore(services: Services): Store<StoreState> & { dispatch:
   const listeners = createListenerMiddleware<StoreState, StoreDispatch, Services>({
     extra: services,
   });
+  listenForNotificationSetup(listeners.startListening);
   listenForResponses(listeners.startListening);
   listenForSessionEnd(listeners.startListening);
 

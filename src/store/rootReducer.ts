@@ -10,6 +10,7 @@ import type { Services } from '../services/types';
 import { api } from './api/cacheTags';
 import { connectivitySlice } from './slices/connectivitySlice';
 import { idempotencySlice } from './slices/idempotencySlice';
+import { notificationSlice } from './slices/notificationSlice';
 import { serverClockSlice } from './slices/serverClockSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { toastSlice } from './slices/toastSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   api,
   connectivitySlice,
   idempotencySlice,
+  notificationSlice,
   serverClockSlice,
   sessionSlice,
   toastSlice,

@@ -19,6 +19,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatUnreadCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
 export function formatAmount(amount: number, currency: 'xp' | 'ticket'): string {
   return currency === 'xp' ? formatXp(amount) : formatCount(amount, 'ticket');
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ClockSection } from './ClockSection';
 import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
+import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 
 export function Preview() {
@@ -22,6 +23,7 @@ export function Preview() {
           <LoginSection phoneWindow={launch.phoneWindow} />
           <ClockSection controls={launch.phoneWindow.devControls} />
           <PhoneSection controls={launch.phoneWindow.devControls} />
+          <NotificationSection phoneWindow={launch.phoneWindow} />
           <MailSection />
         </aside>
       )}

@@ -507,6 +507,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_sequence_number"),
         "notifications",
         ["user_id", "sequence_number"],
@@ -840,6 +847,11 @@ def downgrade() -> None:
     op.drop_table("redemptions")
     op.drop_table("pinned_goals")
     op.drop_index(op.f("ix_notifications_user_id_sequence_number"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_read"),
+    )
     op.drop_table("notifications")
     op.drop_index(
         "uq_mining_sessions_unclaimed",

@@ -7,6 +7,7 @@ from playlode.daily_tasks.schemas import DailyTask
 from playlode.draws.schemas import EnteredDraw
 from playlode.drops.schemas import PlayerDrop
 from playlode.mining.schemas import Mining
+from playlode.notifications.schemas import InboxSummary
 from playlode.redemptions.schemas import Goal
 from playlode.streaks.schemas import Streak
 
@@ -17,6 +18,7 @@ class Home(ApiModel):
     goal: Goal | None
     weekly_rewards: list[WeeklyRewardSummary]
     """Those that can still be claimed."""
+    inbox: InboxSummary
     streak: Streak
     mining: Mining
     tasks: list[DailyTask]

@@ -13,6 +13,7 @@ from playlode.drops.queries import LISTED_DROPS_SELECT
 from playlode.home.schemas import Home
 from playlode.mining.queries import UNCLAIMED_RUN_SELECT
 from playlode.mining.service import describe_mining
+from playlode.notifications.queries import INBOX_SUMMARY_SELECT
 from playlode.redemptions.progress import describe_goal
 from playlode.redemptions.queries import GOAL_SELECT
 from playlode.referrals.rules import BONUS_XP
@@ -23,6 +24,7 @@ _HOME_SELECT = select(
     select_json_object(ACCOUNT_SELECT).label("user"),
     select_json_object(GOAL_SELECT).label("goal"),
     select_json_array(UNCLAIMED_WEEKLY_REWARDS_SELECT).label("weekly_rewards"),
+    select_json_object(INBOX_SUMMARY_SELECT).label("inbox"),
     select_json_object(UNCLAIMED_RUN_SELECT).label("mining_run"),
     select_json_array(LISTED_TASKS_SELECT).label("tasks"),
     select_json_array(LISTED_DROPS_SELECT).label("drops"),
@@ -39,6 +41,7 @@ def get_home(user_id: UUID) -> Home:
         user=user,
         goal=describe_goal(row.goal, user.created_at.date(), now.date()),
         weekly_rewards=row.weekly_rewards,
+        inbox=row.inbox,
         streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
         mining=describe_mining(row.mining_run),
         tasks=row.tasks,

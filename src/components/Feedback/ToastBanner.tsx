@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
@@ -10,6 +9,7 @@ import { dismissToast, type Toast } from '../../store/slices/toastSlice';
 import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
 import { CoinBurst } from './CoinBurst';
+import { SlideIn } from './SlideIn';
 
 const VISIBLE_DURATION_MS = 4_000;
 
@@ -26,22 +26,16 @@ interface ToastBannerProps {
 export function ToastBanner({ toast: { id, tone, message } }: ToastBannerProps) {
   const dispatch = useStoreDispatch();
   const { haptics } = useServices();
-  const entryProgress = useSharedValue(0);
-  const entryStyle = useAnimatedStyle(() => ({
-    opacity: entryProgress.get(),
-    transform: [{ translateY: (entryProgress.get() - 1) * 28 }],
-  }));
 
   useEffect(() => {
-    entryProgress.set(withSpring(1));
     haptics.triggerFeedback(tone === 'error' ? 'error' : 'success');
     AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(() => dispatch(dismissToast(id)), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [dispatch, entryProgress, haptics, id, message, tone]);
+  }, [dispatch, haptics, id, message, tone]);
 
   return (
-    <Animated.View style={[{ maxWidth: '100%' }, entryStyle]}>
+    <SlideIn>
       <View
         className={`min-h-12 flex-row items-center gap-2.5 rounded-feature border bg-surfaceRaised py-2 pl-3.5 pr-5 ${BORDER_CLASSES[tone]}`}
       >
@@ -58,6 +52,6 @@ export function ToastBanner({ toast: { id, tone, message } }: ToastBannerProps) 
           {message}
         </Typography>
       </View>
-    </Animated.View>
+    </SlideIn>
   );
 }

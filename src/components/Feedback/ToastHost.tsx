@@ -1,21 +1,27 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectToasts } from '../../store/slices/toastSlice';
+import { MessageBanner } from '../Notification/MessageBanner';
 import { ToastBanner } from './ToastBanner';
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 
 export function ToastHost() {
   const toasts = useStoreSelector(selectToasts);
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="pointer-events-none absolute inset-x-0 items-center gap-2 px-gutter"
-      style={{ top: insets.top + 6 }}
+      className="absolute inset-x-0 gap-2 px-gutter"
+      style={[styles.overlay, { top: insets.top + 6 }]}
     >
-      {toasts.map(toast => (
-        <ToastBanner key={toast.id} toast={toast} />
-      ))}
+      <MessageBanner />
+      <View className="pointer-events-none items-center gap-2">
+        {toasts.map(toast => (
+          <ToastBanner key={toast.id} toast={toast} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Typography } from '../../components/Text/Typography';
 import { useAccount } from '../../hooks/useHome';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useServerClock } from '../../hooks/useServerClock';
+import { InboxBell } from './InboxBell';
 
 function getGreeting(nowMs: number): string {
   const localHour = new Date(nowMs).getHours();
@@ -36,6 +37,7 @@ export function HomeHeader() {
           </Typography>
         </View>
       </Pressable>
+      <InboxBell />
     </View>
   );
 }

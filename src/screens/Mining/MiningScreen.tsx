@@ -1,10 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
-import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/Button/IconButton';
 import { StatTile } from '../../components/Card/StatTile';
-import { Notice } from '../../components/Feedback/Notice';
 import { RefreshFailure } from '../../components/Feedback/RefreshFailure';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
@@ -14,6 +12,7 @@ import { useGetHomeQuery } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
 import { formatXp } from '../../utils/formatNumbers';
 import { MiningAction } from './MiningAction';
+import { MiningNotice } from './MiningNotice';
 import { MiningRing } from './MiningRing';
 import { MiningStatus } from './MiningStatus';
 
@@ -48,10 +47,7 @@ export function MiningScreen({ navigation }: PlayerScreenProps<'Mining'>) {
         <StatTile label="Rate" value={`${formatXp(mining.ratePerHour)}/h`} />
         <StatTile label="Full run" value={formatXp(mining.fullRunXp)} />
       </View>
-      <Notice
-        icon={Timer}
-        message="Mining is a timer that keeps going when you close the app. It involves no cryptocurrency."
-      />
+      <MiningNotice />
     </ScrollScreen>
   );
 }

@@ -7,6 +7,9 @@ import { generatedApi, type Home } from './generatedApi';
 /** Everything that shows a balance or is derived from the ledger. */
 export const BALANCE_TAGS = ['home', 'ledger'] as const;
 
+/** The inbox, and its unread count on Home. */
+export const INBOX_TAGS = ['home', 'notifications'] as const;
+
 /** Shows a known change on Home before the refetch has confirmed it. */
 export function updateHome(changeHome: (home: Home) => void) {
   return generatedApi.util.updateQueryData('getHome', undefined, changeHome);
@@ -15,6 +18,8 @@ export function updateHome(changeHome: (home: Home) => void) {
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
     claimStreak: { invalidatesTags: BALANCE_TAGS },
+    markNotificationRead: { invalidatesTags: INBOX_TAGS },
+    markInboxRead: { invalidatesTags: INBOX_TAGS },
     updateAccount: { invalidatesTags: ['home'] },
     claimMining: { invalidatesTags: BALANCE_TAGS },
     startMining: { invalidatesTags: ['home'] },

@@ -11,6 +11,7 @@ export const addTagTypes = [
   'leaderboards',
   'ledger',
   'mining',
+  'notifications',
   'referrals',
   'redemptions',
   'serviceInfo',
@@ -323,6 +324,30 @@ const injectedRtkApi = api
       claimMining: build.mutation<ClaimMiningApiResponse, ClaimMiningApiArg>({
         query: () => ({ url: `/mining/claim`, method: 'POST' }),
         invalidatesTags: ['mining'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: queryArg => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      markInboxRead: build.mutation<MarkInboxReadApiResponse, MarkInboxReadApiArg>({
+        query: () => ({ url: `/notifications/read`, method: 'POST' }),
+        invalidatesTags: ['notifications'],
       }),
       getReferralSummary: build.query<GetReferralSummaryApiResponse, GetReferralSummaryApiArg>({
         query: () => ({ url: `/referrals` }),
@@ -643,6 +668,17 @@ export type StartMiningApiResponse = /** status 200 OK */ MiningRun;
 export type StartMiningApiArg = void;
 export type ClaimMiningApiResponse = /** status 200 OK */ XpGrant;
 export type ClaimMiningApiArg = void;
+export type ListNotificationsApiResponse = /** status 200 OK */ InboxPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type MarkNotificationReadApiResponse = /** status 200 OK */ Acknowledgement;
+export type MarkNotificationReadApiArg = {
+  id: string;
+};
+export type MarkInboxReadApiResponse = /** status 200 OK */ Acknowledgement;
+export type MarkInboxReadApiArg = void;
 export type GetReferralSummaryApiResponse = /** status 200 OK */ ReferralSummary;
 export type GetReferralSummaryApiArg = void;
 export type ListReferredFriendsApiResponse = /** status 200 OK */ ReferredFriendPage;
@@ -1260,6 +1296,30 @@ export type Goal = {
   /** The pace of the last 7 days; null until there is a history. */
   xpPerDay: number | null;
 };
+export type NotificationKind =
+  | 'drawResult'
+  | 'redemptionChanged'
+  | 'ticketReply'
+  | 'referralBonus'
+  | 'weeklyReward'
+  | 'operatorRedemption'
+  | 'operatorTicket';
+export type InboxItem = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  /** The id of the draw, redemption or support ticket, for the kinds that concern one. */
+  refId: string | null;
+  isRead: boolean;
+  createdAt: string;
+};
+export type InboxSummary = {
+  /** Counted up to 100. */
+  unreadCount: number;
+  /** Newest first. The app catches up from them on what its socket missed. */
+  latestItems: InboxItem[];
+};
 export type StreakStep = {
   day: number;
   bonusXp: number;
@@ -1298,6 +1358,7 @@ export type Home = {
   goal: Goal | null;
   /** Those that can still be claimed. */
   weeklyRewards: WeeklyRewardSummary[];
+  inbox: InboxSummary;
   streak: Streak;
   mining: Mining;
   tasks: DailyTask[];
@@ -1347,6 +1408,10 @@ export type LedgerItem = {
 };
 export type LedgerPage = {
   items: LedgerItem[];
+  nextCursor: string | null;
+};
+export type InboxPage = {
+  items: InboxItem[];
   nextCursor: string | null;
 };
 export type ReferralSummary = {
@@ -1608,6 +1673,9 @@ export const {
   useGetLedgerEntryQuery,
   useStartMiningMutation,
   useClaimMiningMutation,
+  useListNotificationsQuery,
+  useMarkNotificationReadMutation,
+  useMarkInboxReadMutation,
   useGetReferralSummaryQuery,
   useListReferredFriendsQuery,
   useCreateCatalogueItemMutation,
