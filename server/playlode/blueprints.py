@@ -27,6 +27,8 @@ import playlode.redemptions.routes
 import playlode.referrals.routes
 import playlode.service_info.routes
 import playlode.streaks.routes
+import playlode.support.operator_routes
+import playlode.support.routes
 
 BLUEPRINTS: list[APIBlueprint] = [
     playlode.accounts.routes.router.blueprint,
@@ -52,4 +54,6 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.redemptions.routes.router.blueprint,
     playlode.service_info.routes.router.blueprint,
     playlode.streaks.routes.router.blueprint,
+    playlode.support.operator_routes.router.blueprint,
+    playlode.support.routes.router.blueprint,
 ]

@@ -13,6 +13,7 @@ from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
 from dev.demo.streaks import simulate_streaks
+from dev.demo.support import simulate_support
 from dev.jobs import run_periodic_jobs
 from dev.mail_sink import MailSink
 from dev.settings import DevSettings
@@ -28,6 +29,7 @@ FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_streaks,
     simulate_mining,
     simulate_games,
+    simulate_support,
 ]
 
 LAST_STEP_AGE = timedelta(minutes=15)

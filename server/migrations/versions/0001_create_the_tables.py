@@ -769,6 +769,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "account",
+                "rewards",
+                "redemption",
+                "other",
+                name="ticketcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "answered", "closed", name="ticketstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ledger_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("redemption_id", sa.Uuid(), nullable=True),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=True),
+        sa.Column("reported_team_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("state_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(ledger_entry_id, redemption_id, reported_user_id, reported_team_id) <= 1",
+            name=op.f("ck_support_tickets_at_most_one_link"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["ledger_entry_id"],
+            ["ledger_entries.id"],
+            name=op.f("fk_support_tickets_ledger_entry_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["redemption_id"], ["redemptions.id"], name=op.f("fk_support_tickets_redemption_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_team_id"], ["teams.id"], name=op.f("fk_support_tickets_reported_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_support_tickets_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_state_state_changed_at_id"),
+        "support_tickets",
+        ["state", "state_changed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_tickets_user_id_updated_at_id"),
+        "support_tickets",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "team_members",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("arena_id", sa.Uuid(), nullable=False),
@@ -800,14 +863,49 @@ def upgrade() -> None:
         ["arena_id", "score", "seniority"],
         unique=False,
     )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "author_role",
+            sa.Enum("player", "operator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_ticket_messages_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id_sequence_number"),
+        "ticket_messages",
+        ["ticket_id", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_ticket_messages_ticket_id_sequence_number"), table_name="ticket_messages"
+    )
+    op.drop_table("ticket_messages")
     op.drop_index(op.f("ix_team_standings_arena_id_score_seniority"), table_name="team_standings")
     op.drop_table("team_standings")
     op.drop_index(op.f("ix_team_members_team_id"), table_name="team_members")
     op.drop_index(op.f("ix_team_members_arena_id"), table_name="team_members")
     op.drop_table("team_members")
+    op.drop_index(op.f("ix_support_tickets_user_id_updated_at_id"), table_name="support_tickets")
+    op.drop_index(
+        op.f("ix_support_tickets_state_state_changed_at_id"), table_name="support_tickets"
+    )
+    op.drop_table("support_tickets")
     op.drop_index(
         op.f("ix_draw_number_ranges_user_id_draw_id_first_number"), table_name="draw_number_ranges"
     )

@@ -7,7 +7,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import select
 
 from playlode.accounts.guards import authenticate_token
-from playlode.accounts.models import SignIn
+from playlode.accounts.models import Role, SignIn, User, UserStatus
 from playlode.core.database import db
 from playlode.core.errors import UnauthorizedError
 from playlode.core.schemas import ApiModel
@@ -16,6 +16,9 @@ from playlode.core.statements import USER_ID
 from playlode.core.transactions import run_transaction
 
 _SIGN_IN_IDS_SELECT = select(SignIn.id).where(SignIn.user_id == USER_ID)
+_OPERATOR_SIGN_IN_IDS_SELECT = (
+    select(SignIn.id).join(User).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
+)
 
 
 def accept_connection(auth: object = None) -> None:
@@ -36,4 +39,10 @@ def get_sign_in_room(sign_in_id: UUID) -> str:
 def emit_to_user(user_id: UUID, event: SocketEvent, payload: ApiModel) -> None:
     """Send an event, after the commit, to the sign-ins that the user has now."""
     for sign_in_id in db.session.scalars(_SIGN_IN_IDS_SELECT, {"user_id": user_id}):
+        emit_to_room(get_sign_in_room(sign_in_id), event, payload)
+
+
+def emit_to_operators(event: SocketEvent, payload: ApiModel) -> None:
+    """Send an event, after the commit, to the sign-ins of the active operators."""
+    for sign_in_id in db.session.scalars(_OPERATOR_SIGN_IN_IDS_SELECT):
         emit_to_room(get_sign_in_room(sign_in_id), event, payload)

@@ -56,8 +56,12 @@ def lock_user(user_id: UUID) -> User:
     return lock_row(User, user_id)
 
 
+def is_deleted(user: User) -> bool:
+    return user.status in (UserStatus.DELETION_PENDING, UserStatus.ERASED)
+
+
 def require_not_deleted(user: User) -> None:
-    if user.status in (UserStatus.DELETION_PENDING, UserStatus.ERASED):
+    if is_deleted(user):
         raise PendingDeletionError(user)
 
 

@@ -16,6 +16,7 @@ export const addTagTypes = [
   'redemptions',
   'serviceInfo',
   'streaks',
+  'support',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -508,6 +509,141 @@ const injectedRtkApi = api
         query: () => ({ url: `/streak/claim`, method: 'POST' }),
         invalidatesTags: ['streaks'],
       }),
+      listTicketQueue: build.query<ListTicketQueueApiResponse, ListTicketQueueApiArg>({
+        query: queryArg => ({
+          url: `/operator/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ['support'],
+      }),
+      getTicketQueueSummary: build.query<
+        GetTicketQueueSummaryApiResponse,
+        GetTicketQueueSummaryApiArg
+      >({
+        query: () => ({ url: `/operator/tickets/summary` }),
+        providesTags: ['support'],
+      }),
+      getTicketReview: build.query<GetTicketReviewApiResponse, GetTicketReviewApiArg>({
+        query: queryArg => ({
+          url: `/operator/tickets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['support'],
+      }),
+      listTicketReviewMessages: build.query<
+        ListTicketReviewMessagesApiResponse,
+        ListTicketReviewMessagesApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/tickets/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['support'],
+      }),
+      answerTicket: build.mutation<AnswerTicketApiResponse, AnswerTicketApiArg>({
+        query: queryArg => ({
+          url: `/operator/tickets/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: 'POST',
+          body: queryArg.replyRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['support'],
+      }),
+      closeTicket: build.mutation<CloseTicketApiResponse, CloseTicketApiArg>({
+        query: queryArg => ({
+          url: `/operator/tickets/${encodeURIComponent(String(queryArg.id))}/close`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['support'],
+      }),
+      reopenTicket: build.mutation<ReopenTicketApiResponse, ReopenTicketApiArg>({
+        query: queryArg => ({
+          url: `/operator/tickets/${encodeURIComponent(String(queryArg.id))}/reopen`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['support'],
+      }),
+      listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
+        query: queryArg => ({
+          url: `/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['support'],
+      }),
+      createTicket: build.mutation<CreateTicketApiResponse, CreateTicketApiArg>({
+        query: queryArg => ({
+          url: `/tickets`,
+          method: 'POST',
+          body: queryArg.ticketRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['support'],
+      }),
+      reportName: build.mutation<ReportNameApiResponse, ReportNameApiArg>({
+        query: queryArg => ({
+          url: `/name-reports`,
+          method: 'POST',
+          body: queryArg.nameReportRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['support'],
+      }),
+      getTicket: build.query<GetTicketApiResponse, GetTicketApiArg>({
+        query: queryArg => ({
+          url: `/tickets/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['support'],
+      }),
+      listTicketMessages: build.query<ListTicketMessagesApiResponse, ListTicketMessagesApiArg>({
+        query: queryArg => ({
+          url: `/tickets/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['support'],
+      }),
+      replyToTicket: build.mutation<ReplyToTicketApiResponse, ReplyToTicketApiArg>({
+        query: queryArg => ({
+          url: `/tickets/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: 'POST',
+          body: queryArg.replyRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['support'],
+      }),
+      closeOwnTicket: build.mutation<CloseOwnTicketApiResponse, CloseOwnTicketApiArg>({
+        query: queryArg => ({
+          url: `/tickets/${encodeURIComponent(String(queryArg.id))}/close`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['support'],
+      }),
+      reopenOwnTicket: build.mutation<ReopenOwnTicketApiResponse, ReopenOwnTicketApiArg>({
+        query: queryArg => ({
+          url: `/tickets/${encodeURIComponent(String(queryArg.id))}/reopen`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['support'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -764,6 +900,77 @@ export type GetServiceInfoApiResponse = /** status 200 OK */ ServiceInfo;
 export type GetServiceInfoApiArg = void;
 export type ClaimStreakApiResponse = /** status 200 OK */ StreakClaim;
 export type ClaimStreakApiArg = void;
+export type ListTicketQueueApiResponse = /** status 200 OK */ TicketQueuePage;
+export type ListTicketQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  state?: TicketState;
+};
+export type GetTicketQueueSummaryApiResponse = /** status 200 OK */ TicketQueueSummary;
+export type GetTicketQueueSummaryApiArg = void;
+export type GetTicketReviewApiResponse = /** status 200 OK */ TicketReview;
+export type GetTicketReviewApiArg = {
+  id: string;
+};
+export type ListTicketReviewMessagesApiResponse = /** status 200 OK */ ThreadMessagePage;
+export type ListTicketReviewMessagesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type AnswerTicketApiResponse = /** status 201 Created */ ThreadMessage;
+export type AnswerTicketApiArg = {
+  'Idempotency-Key': string;
+  id: string;
+  replyRequest: ReplyRequest;
+};
+export type CloseTicketApiResponse = /** status 200 OK */ TicketReview;
+export type CloseTicketApiArg = {
+  id: string;
+};
+export type ReopenTicketApiResponse = /** status 200 OK */ TicketReview;
+export type ReopenTicketApiArg = {
+  id: string;
+};
+export type ListTicketsApiResponse = /** status 200 OK */ TicketPage;
+export type ListTicketsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTicketApiResponse = /** status 201 Created */ TicketDetail;
+export type CreateTicketApiArg = {
+  'Idempotency-Key': string;
+  ticketRequest: TicketRequest;
+};
+export type ReportNameApiResponse = /** status 201 Created */ TicketDetail;
+export type ReportNameApiArg = {
+  'Idempotency-Key': string;
+  nameReportRequest: NameReportRequest;
+};
+export type GetTicketApiResponse = /** status 200 OK */ TicketDetail;
+export type GetTicketApiArg = {
+  id: string;
+};
+export type ListTicketMessagesApiResponse = /** status 200 OK */ ThreadMessagePage;
+export type ListTicketMessagesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ReplyToTicketApiResponse = /** status 201 Created */ ThreadMessage;
+export type ReplyToTicketApiArg = {
+  'Idempotency-Key': string;
+  id: string;
+  replyRequest: ReplyRequest;
+};
+export type CloseOwnTicketApiResponse = /** status 200 OK */ TicketDetail;
+export type CloseOwnTicketApiArg = {
+  id: string;
+};
+export type ReopenOwnTicketApiResponse = /** status 200 OK */ TicketDetail;
+export type ReopenOwnTicketApiArg = {
+  id: string;
+};
 export type AvatarKey =
   | 'avatar-01'
   | 'avatar-02'
@@ -1630,6 +1837,128 @@ export type StreakClaim = {
   balances: Balances;
   streakDay: number;
 };
+export type TicketCategory = 'account' | 'rewards' | 'redemption' | 'other';
+export type TicketState = 'open' | 'answered' | 'closed';
+export type ThreadMessage = {
+  id: string;
+  ticketId: string;
+  authorRole: Role;
+  body: string;
+  createdAt: string;
+};
+export type TicketOwner = {
+  id: string;
+  displayName: string;
+  avatarKey: AvatarKey;
+  status: UserStatus;
+  suspensionReason: string | null;
+  xpBalance: number;
+  createdAt: string;
+};
+export type QueuedTicket = {
+  id: string;
+  userId: string;
+  category: TicketCategory;
+  subject: string;
+  state: TicketState;
+  lastMessage: ThreadMessage;
+  createdAt: string;
+  updatedAt: string;
+  stateChangedAt: string;
+  player: TicketOwner;
+};
+export type TicketQueuePage = {
+  items: QueuedTicket[];
+  nextCursor: string | null;
+};
+export type TicketQueueSummary = {
+  waitingCount: number;
+  /** True when counting stopped at `waitingCount`, so more tickets may be open. */
+  isCountCapped: boolean;
+  oldestWaitingSince: string | null;
+};
+export type LinkedRedemption = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  state: RedemptionState;
+  createdAt: string;
+};
+export type ReportedName = {
+  id: string;
+  /** The current name, which can differ from the one that was reported. */
+  name: string;
+};
+export type TicketReview = {
+  id: string;
+  userId: string;
+  category: TicketCategory;
+  subject: string;
+  state: TicketState;
+  lastMessage: ThreadMessage;
+  createdAt: string;
+  updatedAt: string;
+  stateChangedAt: string;
+  ledgerEntry: LedgerItem | null;
+  redemption: LinkedRedemption | null;
+  reportedUser: ReportedName | null;
+  reportedTeam: ReportedName | null;
+  player: TicketOwner;
+};
+export type ThreadMessagePage = {
+  items: ThreadMessage[];
+  nextCursor: string | null;
+};
+export type ReplyRequest = {
+  body: string;
+};
+export type TicketSummary = {
+  id: string;
+  userId: string;
+  category: TicketCategory;
+  subject: string;
+  state: TicketState;
+  lastMessage: ThreadMessage;
+  createdAt: string;
+  updatedAt: string;
+  stateChangedAt: string;
+};
+export type TicketPage = {
+  items: TicketSummary[];
+  nextCursor: string | null;
+};
+export type TicketDetail = {
+  id: string;
+  userId: string;
+  category: TicketCategory;
+  subject: string;
+  state: TicketState;
+  lastMessage: ThreadMessage;
+  createdAt: string;
+  updatedAt: string;
+  stateChangedAt: string;
+  ledgerEntry: LedgerItem | null;
+  redemption: LinkedRedemption | null;
+  reportedUser: ReportedName | null;
+  reportedTeam: ReportedName | null;
+};
+export type TicketRequest = {
+  category: TicketCategory;
+  subject: string;
+  body: string;
+  ledgerEntryId?: string | null;
+  redemptionId?: string | null;
+};
+export type ReportReason = 'offensive' | 'impersonation' | 'personalData' | 'advertising';
+export type NameReportRequest = {
+  reason: ReportReason;
+  userId?: string | null;
+  teamId?: string | null;
+};
 export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
@@ -1698,4 +2027,19 @@ export const {
   useCheckHealthQuery,
   useGetServiceInfoQuery,
   useClaimStreakMutation,
+  useListTicketQueueQuery,
+  useGetTicketQueueSummaryQuery,
+  useGetTicketReviewQuery,
+  useListTicketReviewMessagesQuery,
+  useAnswerTicketMutation,
+  useCloseTicketMutation,
+  useReopenTicketMutation,
+  useListTicketsQuery,
+  useCreateTicketMutation,
+  useReportNameMutation,
+  useGetTicketQuery,
+  useListTicketMessagesQuery,
+  useReplyToTicketMutation,
+  useCloseOwnTicketMutation,
+  useReopenOwnTicketMutation,
 } = injectedRtkApi;
