@@ -1,0 +1,32 @@
+import { Pressable, View } from 'react-native';
+
+import { GameCard } from '../../components/Card/GameCard';
+import type { GameListing } from '../../store/api/generatedApi';
+import { formatXp } from '../../utils/formatNumbers';
+import { formatCapUsage } from '../../utils/games';
+
+interface GameGridProps {
+  games: GameListing[];
+  isDisabled: boolean;
+  onPlay(gameId: string): void;
+}
+
+export function GameGrid({ games, isDisabled, onPlay }: GameGridProps) {
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {games.map(game => (
+        <Pressable
+          key={game.id}
+          role="button"
+          aria-label={`Play ${game.title}`}
+          accessibilityHint={`${formatXp(game.xpPerMinute)} a minute. ${formatCapUsage(game)}.`}
+          disabled={isDisabled}
+          onPress={() => onPlay(game.id)}
+          className={`w-1/2 scale-100 p-1.5 active:scale-[0.97] ${isDisabled ? 'opacity-60' : 'opacity-100'}`}
+        >
+          <GameCard game={game} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTerms } from '../../../dev/memoryApi/games';
+import { createRefusal } from '../../../dev/memoryApi/routes';
+import {
+  createPhoneWithGames,
+  getGameView,
+  leaveGame,
+  listSubmissions,
+  listSubmittedMinutes,
+  loadAndPlay,
+  openGame,
+  playGame,
+  setAppState,
+} from '../../../test/gameSteps';
+import { applyChange, pressControl } from '../../../test/testPhone';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createPhoneWithGames();
+});
+
+async function postMessages(messages) {
+  await applyChange(() => messages.forEach(message => getGameView().onMessage(message)));
+}
+
+describe('loading', () => {
+  test("a path is loaded from the API's origin", async () => {
+    await openGame(phone);
+
+    expect(getGameView().url).toBe('https://api.playlode.example/games/gem-merge/index.html');
+  });
+
+  test('an inactive game says that it is unavailable', async () => {
+    phone.api.handlers['POST /games/:id/start'] = () => createRefusal(409, 'game_inactive');
+
+    await openGame(phone);
+
+    expect(screen.getByText('This game is no longer available.')).toBeOnTheScreen();
+  });
+
+  test('a start that is tried again keeps its idempotency key', async () => {
+    phone.api.handlers['POST /games/:id/start'] = () => createRefusal(503, 'service_unavailable');
+    await openGame(phone);
+
+    await pressControl('Try again');
+
+    const [firstKey, secondKey] = phone.api
+      .listRequests('POST /games/:id/start')
+      .map(request => request.headers.get('Idempotency-Key'));
+    expect(secondKey).toBe(firstKey);
+  });
+
+  test.each([
+    ['onLoad', 'onLoadError'],
+    ['onLoadError', 'onLoad'],
+  ])('%s followed by %s is a failed load', async (...callbackNames) => {
+    await openGame(phone);
+    const gameView = getGameView();
+
+    await applyChange(() => callbackNames.forEach(name => gameView[name]()));
+
+    expect(screen.getByText("The game didn't load")).toBeOnTheScreen();
+  });
+
+  test('a failed load can be tried again', async () => {
+    await openGame(phone);
+    await applyChange(getGameView().onLoadError);
+
+    await pressControl('Try again');
+    await loadAndPlay(phone, 120);
+
+    expect(screen.getByText('2:00')).toBeOnTheScreen();
+  });
+
+  test('a page that crashes while loading is not reloaded', async () => {
+    await openGame(phone);
+
+    await applyChange(getGameView().onProcessTerminated);
+
+    expect(screen.queryByTestId('game-view')).toBeNull();
+  });
+});
+
+describe('playing', () => {
+  test('loading time is not counted', async () => {
+    await openGame(phone);
+
+    await applyChange(() => phone.clock.advanceTime(30));
+
+    expect(screen.getByText('0:00')).toBeOnTheScreen();
+  });
+
+  test('the XP follows the time played', async () => {
+    await playGame(phone, 252);
+
+    expect(screen.getByText('+21')).toBeOnTheScreen();
+  });
+
+  test('the XP stops at what is left of the cap', async () => {
+    phone.api.handlers['POST /games/:id/start'] = () => buildTerms({ xpEarnedToday: 35 });
+
+    await playGame(phone, 252);
+
+    expect(screen.getByText('+15')).toBeOnTheScreen();
+  });
+
+  test('a minute without input asks "Still playing?"', async () => {
+    await playGame(phone, 0);
+
+    await applyChange(() => phone.clock.advanceTime(60));
+
+    expect(screen.getByText('Still playing?')).toBeOnTheScreen();
+  });
+
+  test('a touch counts as input', async () => {
+    await playGame(phone, 0);
+    await applyChange(() => phone.clock.advanceTime(50));
+
+    await applyChange(getGameView().onTouch);
+    await applyChange(() => phone.clock.advanceTime(50));
+
+    expect(screen.queryByText('Still playing?')).toBeNull();
+  });
+
+  test('the timer continues after an idle pause, without the time away', async () => {
+    await playGame(phone, 0);
+    await applyChange(() => phone.clock.advanceTime(600));
+
+    await pressControl("I'm still here");
+    await applyChange(() => phone.clock.advanceTime(30));
+    await leaveGame();
+
+    expect(listSubmittedMinutes(phone)).toEqual([1.5]);
+  });
+
+  test('the highest score is submitted', async () => {
+    await playGame(phone, 120);
+
+    await postMessages(['{"type":"score","score":512}', '{"type":"score","score":8}']);
+    await leaveGame();
+
+    expect(listSubmissions(phone)).toMatchObject([{ score: 512 }]);
+  });
+
+  test('a malformed message is ignored', async () => {
+    await playGame(phone, 120);
+
+    await postMessages(['{"type":"score","score":8}', '{"type":"score","score":"512"}', '{']);
+    await leaveGame();
+
+    expect(listSubmissions(phone)).toMatchObject([{ score: 8 }]);
+  });
+});
+
+describe('after 2 minutes of play, 30 in the background and a killed web view', () => {
+  let killedView;
+
+  beforeEach(async () => {
+    await playGame(phone, 120);
+    killedView = screen.getByTestId('game-view');
+    await setAppState('background');
+    await applyChange(() => phone.clock.advanceTime(30 * 60));
+    await applyChange(getGameView().onProcessTerminated);
+    await setAppState('active');
+  });
+
+  test('the game reloads in a new web view', () => {
+    expect(killedView).not.toBeOnTheScreen();
+    expect(screen.getByTestId('game-view')).toBeOnTheScreen();
+  });
+
+  test('2 minutes are submitted', async () => {
+    await applyChange(getGameView().onLoad);
+    await leaveGame();
+
+    expect(listSubmittedMinutes(phone)).toEqual([2]);
+  });
+});
+
+describe('leaving', () => {
+  test('Android Back asks first', async () => {
+    await playGame(phone, 120);
+
+    await applyChange(phone.backButton.pressButton);
+
+    expect(screen.getByText('Leave Gem Merge?')).toBeOnTheScreen();
+  });
+
+  test('the time spent on the question is not counted', async () => {
+    await playGame(phone, 120);
+    await pressControl('Close game');
+    await applyChange(() => phone.clock.advanceTime(45));
+
+    await pressControl('Keep playing');
+    await leaveGame();
+
+    expect(listSubmittedMinutes(phone)).toEqual([2]);
+  });
+
+  test('a game that never loaded closes without a submission', async () => {
+    await openGame(phone);
+
+    await pressControl('Close game');
+
+    expect(screen.getByText('All games')).toBeOnTheScreen();
+    expect(listSubmissions(phone)).toEqual([]);
+  });
+});
