@@ -1,6 +1,8 @@
 import type { PermissionState } from '../../src/services/notificationCenter';
 import type { Session } from '../../src/store/api/generatedApi';
 import { persistSession } from '../../src/store/session';
+import { advanceWithActivity } from '../standIns/gameActivity';
+import { getOpenGameView } from '../standIns/views/GameView';
 import { callDevApi } from './devApi';
 import { createPreviewPhone, type PreviewPhone } from './previewPhone';
 
@@ -21,6 +23,9 @@ export interface DevControls {
   /** As if the user changed it in the system's settings and returned to the app. */
   setNotificationPermission(permission: PermissionState): void;
   advanceClocks(seconds: number): Promise<void>;
+  /** Advances both clocks while the open game reports input. */
+  simulatePlay(seconds: number): Promise<void>;
+  terminateGamePage(): void;
 }
 
 declare global {
@@ -48,13 +53,16 @@ async function selectLogin({ email, password, deviceId }: TestLogin): Promise<vo
 
 export function createDevControls(phone: PreviewPhone): DevControls {
   /** The phone is offline meanwhile, so that it never sees one clock moved without the other. */
-  async function advanceClocks(seconds: number): Promise<void> {
+  async function advanceClocks(
+    seconds: number,
+    advancePhoneClock = () => phone.clock.advanceTime(seconds),
+  ): Promise<void> {
     const wasAirplaneMode = phone.network.isAirplaneMode();
     await phone.network.waitForRequests();
     phone.network.setAirplaneMode(true);
     await phone.network.waitForRequests();
     await callDevApi('/dev/clock', { advanceSeconds: seconds });
-    phone.clock.advanceTime(seconds);
+    advancePhoneClock();
     phone.network.setAirplaneMode(wasAirplaneMode);
   }
 
@@ -63,5 +71,14 @@ export function createDevControls(phone: PreviewPhone): DevControls {
     document.dispatchEvent(new Event('visibilitychange'));
   }
 
-  return { phone, selectLogin, selectNewDevice, setNotificationPermission, advanceClocks };
+  return {
+    phone,
+    selectLogin,
+    selectNewDevice,
+    setNotificationPermission,
+    advanceClocks,
+    simulatePlay: seconds =>
+      advanceClocks(seconds, () => advanceWithActivity(phone.clock, getOpenGameView(), seconds)),
+    terminateGamePage: () => getOpenGameView()?.onProcessTerminated(),
+  };
 }

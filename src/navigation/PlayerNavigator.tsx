@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccount } from '../hooks/useHome';
+import { GamePlayerScreen } from '../screens/Games/GamePlayerScreen';
+import { GameReceiptScreen } from '../screens/Games/GameReceiptScreen';
 import { MiningScreen } from '../screens/Mining/MiningScreen';
 import { InboxScreen } from '../screens/Notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettingsScreen';
@@ -20,6 +22,13 @@ export function PlayerNavigator() {
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Mining" component={MiningScreen} />
+      {/* A swipe is a move in the game, so it must not go back. */}
+      <Stack.Screen
+        name="GamePlayer"
+        component={GamePlayerScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="GameReceipt" component={GameReceiptScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { GamesScreen } from '../screens/Games/GamesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import type { PlayerTabParams } from '../types/playerStack';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function PlayerTabs() {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Games" component={GamesScreen} />
     </Tabs.Navigator>
   );
 }

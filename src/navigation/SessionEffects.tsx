@@ -1,3 +1,4 @@
+import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
@@ -9,6 +10,7 @@ export function SessionEffects() {
   useMessageDelivery();
   useTappedMessageNavigation();
   useReminderScheduling();
+  useGameSessionDelivery();
   useAutomaticStreakClaim();
   return null;
 }

@@ -12,7 +12,7 @@ const RESPONSE_KEY_PREFIX = 'response:';
 const CLOCK_OFFSET_KEY = 'serverClockOffsetMs';
 
 /** Never list an operator's endpoint, or one that returns a fulfilment reference. */
-const PERSISTED_ENDPOINTS = ['getHome', 'getServiceInfo', 'inboxPages', 'ledgerPages'];
+const PERSISTED_ENDPOINTS = ['getHome', 'getServiceInfo', 'inboxPages', 'ledgerPages', 'listGames'];
 
 interface QueryFulfilledMeta {
   arg: { endpointName: string; queryCacheKey: string };

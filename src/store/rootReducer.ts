@@ -9,6 +9,7 @@ import {
 import type { Services } from '../services/types';
 import { api } from './api/cacheTags';
 import { connectivitySlice } from './slices/connectivitySlice';
+import { gameSessionQueueSlice } from './slices/gameSessionQueueSlice';
 import { idempotencySlice } from './slices/idempotencySlice';
 import { notificationSlice } from './slices/notificationSlice';
 import { serverClockSlice } from './slices/serverClockSlice';
@@ -18,6 +19,7 @@ import { toastSlice } from './slices/toastSlice';
 export const rootReducer = combineSlices(
   api,
   connectivitySlice,
+  gameSessionQueueSlice,
   idempotencySlice,
   notificationSlice,
   serverClockSlice,

@@ -34,6 +34,7 @@ export const gradients = {
   teal: ['#15915F', '#1D5A9E'],
   blue: ['#2377CC', '#4C1FA8'],
   orange: ['#D9730F', '#BB3660'],
+  surfaceFade: [`${palette.surface}00`, palette.surface],
 } as const;
 
 export type GradientName = keyof typeof gradients;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ClockSection } from './ClockSection';
+import { GameSection } from './GameSection';
 import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
@@ -22,6 +23,7 @@ export function Preview() {
           <h1>Dev panel</h1>
           <LoginSection phoneWindow={launch.phoneWindow} />
           <ClockSection controls={launch.phoneWindow.devControls} />
+          <GameSection controls={launch.phoneWindow.devControls} />
           <PhoneSection controls={launch.phoneWindow.devControls} />
           <NotificationSection phoneWindow={launch.phoneWindow} />
           <MailSection />

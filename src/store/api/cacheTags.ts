@@ -17,6 +17,10 @@ export function updateHome(changeHome: (home: Home) => void) {
 
 export const api = generatedApi.enhanceEndpoints({
   endpoints: {
+    // The queue retries during an outage, so only a success refetches.
+    submitGameSession: {
+      invalidatesTags: receipt => (receipt ? [...BALANCE_TAGS, 'games', 'tasks'] : []),
+    },
     claimStreak: { invalidatesTags: BALANCE_TAGS },
     markNotificationRead: { invalidatesTags: INBOX_TAGS },
     markInboxRead: { invalidatesTags: INBOX_TAGS },
