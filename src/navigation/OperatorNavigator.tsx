@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ConsoleScreen } from '../screens/Console/ConsoleScreen';
+import { RedemptionQueueScreen } from '../screens/RedemptionQueue/RedemptionQueueScreen';
+import { RedemptionReviewScreen } from '../screens/RedemptionQueue/RedemptionReviewScreen';
 import type { OperatorStackParams } from '../types/operatorStack';
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -10,6 +12,8 @@ export function OperatorNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Console" component={ConsoleScreen} />
+      <Stack.Screen name="RedemptionQueue" component={RedemptionQueueScreen} />
+      <Stack.Screen name="RedemptionReview" component={RedemptionReviewScreen} />
     </Stack.Navigator>
   );
 }

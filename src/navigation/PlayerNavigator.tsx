@@ -7,6 +7,8 @@ import { MiningScreen } from '../screens/Mining/MiningScreen';
 import { InboxScreen } from '../screens/Notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettingsScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { LedgerEntryScreen } from '../screens/Wallet/LedgerEntryScreen';
+import { RedemptionScreen } from '../screens/Wallet/RedemptionScreen';
 import type { PlayerStackParams } from '../types/playerStack';
 import { LazyOperatorNavigator } from './LazyOperatorNavigator';
 import { PlayerTabs } from './PlayerTabs';
@@ -29,6 +31,8 @@ export function PlayerNavigator() {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="GameReceipt" component={GameReceiptScreen} />
+      <Stack.Screen name="LedgerEntry" component={LedgerEntryScreen} />
+      <Stack.Screen name="Redemption" component={RedemptionScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 
 import { GamesScreen } from '../screens/Games/GamesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { WalletScreen } from '../screens/Wallet/WalletScreen';
 import type { PlayerTabParams } from '../types/playerStack';
 import { TabBar } from './TabBar';
 
@@ -16,6 +17,7 @@ export function PlayerTabs() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Games" component={GamesScreen} />
+      <Tabs.Screen name="Wallet" component={WalletScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,12 +1,14 @@
 import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
+import { useRedemptionUpdates } from '../hooks/useRedemptionUpdates';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
 import { useTappedMessageNavigation } from './useTappedMessageNavigation';
 
 /** The work that runs for a signed-in user, whichever screen is open. */
 export function SessionEffects() {
   useLiveUpdates();
+  useRedemptionUpdates();
   useMessageDelivery();
   useTappedMessageNavigation();
   useReminderScheduling();

@@ -12,7 +12,16 @@ const RESPONSE_KEY_PREFIX = 'response:';
 const CLOCK_OFFSET_KEY = 'serverClockOffsetMs';
 
 /** Never list an operator's endpoint, or one that returns a fulfilment reference. */
-const PERSISTED_ENDPOINTS = ['getHome', 'getServiceInfo', 'inboxPages', 'ledgerPages', 'listGames'];
+const PERSISTED_ENDPOINTS = [
+  'getHome',
+  'getServiceInfo',
+  'inboxPages',
+  'ledgerPages',
+  'getCatalogue',
+  'getXpChart',
+  'redemptionPages',
+  'listGames',
+];
 
 interface QueryFulfilledMeta {
   arg: { endpointName: string; queryCacheKey: string };

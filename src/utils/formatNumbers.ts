@@ -1,5 +1,5 @@
 /** The app's text is English, so its numbers are grouped the English way. */
-const LOCALE = 'en-US';
+export const LOCALE = 'en-US';
 
 const integerFormat = new Intl.NumberFormat(LOCALE);
 

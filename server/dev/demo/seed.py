@@ -11,6 +11,7 @@ from dev.demo.accounts import create_demo_accounts
 from dev.demo.arenas import simulate_arenas
 from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
+from dev.demo.redemptions import simulate_redemptions
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
 from dev.demo.streaks import simulate_streaks
 from dev.demo.support import simulate_support
@@ -28,6 +29,7 @@ FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_arenas,
     simulate_streaks,
     simulate_mining,
+    simulate_redemptions,
     simulate_games,
     simulate_support,
 ]

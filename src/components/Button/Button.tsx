@@ -22,7 +22,7 @@ const APPEARANCES = {
 
 const DISABLED_APPEARANCE: Appearance = { className: 'bg-content/10', textColor: 'contentMuted' };
 
-const SIZE_CLASSES = { large: 'min-h-14 px-6', medium: 'min-h-11 px-4' };
+const SIZE_CLASSES = { large: 'min-h-14 px-6', medium: 'min-h-11 px-4', narrow: 'min-h-11 px-1' };
 
 export interface ButtonProps {
   label: string;

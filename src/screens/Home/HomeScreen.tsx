@@ -2,6 +2,7 @@ import { RefreshFailure } from '../../components/Feedback/RefreshFailure';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useGetHomeQuery } from '../../store/api/generatedApi';
 import { BalanceSummary } from './BalanceSummary';
+import { GoalProgress } from './GoalProgress';
 import { HomeHeader } from './HomeHeader';
 import { MiningCard } from './MiningCard';
 import { StreakCard } from './StreakCard';
@@ -13,6 +14,7 @@ export function HomeScreen() {
     <ScrollScreen header={<HomeHeader />} query={homeQuery}>
       <RefreshFailure query={homeQuery} />
       <BalanceSummary />
+      <GoalProgress />
       <MiningCard />
       <StreakCard />
     </ScrollScreen>
