@@ -68,7 +68,7 @@ class TeamSummary(ApiModel):
 
 class TeamListItem(TeamSummary):
     avatar_keys: list[AvatarKey]
-    """Of the first few members."""
+    """Of the first five members."""
 
 
 class TeamPage(Page[TeamListItem]):

@@ -21,7 +21,7 @@ from playlode.core.pagination import fetch_page
 from playlode.core.statements import USER_ID, inline_integer, select_json_array, select_json_object
 from playlode.leaderboards.queries import ELIGIBLE_SCORES, PLAYER_COLUMNS, WEEK_START
 
-LISTED_AVATAR_COUNT = 3
+LISTED_AVATAR_COUNT = 5
 
 MEMBER_XP = func.coalesce(ELIGIBLE_SCORES.c.xp_earned, 0)
 
