@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAccount } from '../hooks/useHome';
+import { LeaderboardScreen } from '../screens/Arena/LeaderboardScreen';
+import { TeamsScreen } from '../screens/Arena/TeamsScreen';
 import { GamePlayerScreen } from '../screens/Games/GamePlayerScreen';
 import { GameReceiptScreen } from '../screens/Games/GameReceiptScreen';
 import { MiningScreen } from '../screens/Mining/MiningScreen';
@@ -33,6 +35,8 @@ export function PlayerNavigator() {
       <Stack.Screen name="GameReceipt" component={GameReceiptScreen} />
       <Stack.Screen name="LedgerEntry" component={LedgerEntryScreen} />
       <Stack.Screen name="Redemption" component={RedemptionScreen} />
+      <Stack.Screen name="Teams" component={TeamsScreen} />
+      <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
     </Stack.Navigator>

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { ArenaScreen } from '../screens/Arena/ArenaScreen';
 import { GamesScreen } from '../screens/Games/GamesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { WalletScreen } from '../screens/Wallet/WalletScreen';
@@ -17,6 +18,7 @@ export function PlayerTabs() {
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Games" component={GamesScreen} />
+      <Tabs.Screen name="Arena" component={ArenaScreen} />
       <Tabs.Screen name="Wallet" component={WalletScreen} />
     </Tabs.Navigator>
   );

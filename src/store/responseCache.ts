@@ -21,6 +21,9 @@ const PERSISTED_ENDPOINTS = [
   'getXpChart',
   'redemptionPages',
   'listGames',
+  'listArenas',
+  'listLeaderboardWeeks',
+  'getPlayerLeaderboard',
 ];
 
 interface QueryFulfilledMeta {

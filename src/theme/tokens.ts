@@ -29,6 +29,7 @@ export const gradients = {
   brandButton: ['#9340D5', palette.brand],
   xpButton: ['#FFC966', '#FFA826'],
   violet: ['#7F2BB5', '#35105C'],
+  podium: ['#5E208A', '#5E208A00'],
   prize: ['#B23C86', palette.brand, '#3F1169'],
   pink: ['#C4378B', palette.brand],
   teal: ['#15915F', '#1D5A9E'],

@@ -1,3 +1,4 @@
+import { UnclaimedWeeklyRewards } from '../../components/Card/UnclaimedWeeklyRewards';
 import { RefreshFailure } from '../../components/Feedback/RefreshFailure';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useGetHomeQuery } from '../../store/api/generatedApi';
@@ -15,6 +16,7 @@ export function HomeScreen() {
       <RefreshFailure query={homeQuery} />
       <BalanceSummary />
       <GoalProgress />
+      <UnclaimedWeeklyRewards />
       <MiningCard />
       <StreakCard />
     </ScrollScreen>

@@ -29,6 +29,7 @@ export const api = generatedApi.enhanceEndpoints({
     checkDestination: { invalidatesTags: [] },
     createRedemption: { invalidatesTags: [...BALANCE_TAGS, 'redemptions'] },
     cancelRedemption: { invalidatesTags: [...BALANCE_TAGS, 'redemptions'] },
+    claimWeeklyReward: { invalidatesTags: [...BALANCE_TAGS, 'arenas'] },
     updateAccount: { invalidatesTags: ['home'] },
     claimMining: { invalidatesTags: BALANCE_TAGS },
     startMining: { invalidatesTags: ['home'] },

@@ -1128,7 +1128,7 @@ export type TeamListItem = {
   name: string;
   memberCount: number;
   score: number;
-  /** Of the first few members. */
+  /** Of the first five members. */
   avatarKeys: AvatarKey[];
 };
 export type TeamPage = {
