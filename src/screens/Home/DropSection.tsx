@@ -1,0 +1,11 @@
+import { usePhasedDrops } from '../../hooks/useDrops';
+import { useHome } from '../../hooks/useHome';
+import { HomeDrop } from './HomeDrop';
+
+/** Every open drop or, between drops, the next one. */
+export function DropSection() {
+  const drops = usePhasedDrops(useHome().drops);
+  const openDrops = drops.filter(({ phase }) => phase !== 'upcoming');
+  const shownDrops = openDrops.length > 0 ? openDrops : drops.slice(0, 1);
+  return shownDrops.map(drop => <HomeDrop key={drop.id} drop={drop} />);
+}

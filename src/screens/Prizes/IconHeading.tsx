@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { IconTile } from '../../components/Media/IconTile';
+import { Typography } from '../../components/Text/Typography';
+import type { PaletteColor } from '../../theme/tokens';
+
+interface IconHeadingProps {
+  icon: LucideIcon;
+  title: string;
+  iconColor?: PaletteColor;
+}
+
+export function IconHeading({ icon, title, iconColor }: IconHeadingProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconTile icon={icon} color={iconColor} />
+      <Typography role="heading" variant="heading" className="flex-1">
+        {title}
+      </Typography>
+    </View>
+  );
+}
