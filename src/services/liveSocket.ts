@@ -18,8 +18,12 @@ export function createLiveSocket(apiUrl: string, tokenManager: TokenManager): Li
   });
 
   // Socket.IO reconnects by itself after a transport failure, but not after the server's refusal.
-  socket.on('connect_error', async () => {
-    if (socket.active || (await tokenManager.refreshAccessToken(presentedToken)) === 'rejected') {
+  socket.on('connect_error', async error => {
+    if (socket.active) {
+      return;
+    }
+    const isTokenInvalid = error.message === 'token_invalid';
+    if (isTokenInvalid && (await tokenManager.refreshAccessToken(presentedToken)) === 'rejected') {
       return;
     }
     setTimeout(() => {
