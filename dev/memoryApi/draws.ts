@@ -1,6 +1,11 @@
 import { secondsInHour } from 'date-fns/constants';
 
-import type { DrawEntryReceipt, PlayerDraw, PlayerDrawList, PlayerDrawPage } from '../../src/store/api/generatedApi';
+import type {
+  DrawEntryReceipt,
+  PlayerDraw,
+  PlayerDrawList,
+  PlayerDrawPage,
+} from '../../src/store/api/generatedApi';
 import { createRefusal, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState, postEntry } from './state';
 
@@ -13,7 +18,10 @@ const EXAMPLE_DRAW = {
 };
 
 /** Adds a draw that is open for the next hour. */
-export function addDraw({ clock, draws }: MemoryState, overrides: Partial<PlayerDraw> = {}): PlayerDraw {
+export function addDraw(
+  { clock, draws }: MemoryState,
+  overrides: Partial<PlayerDraw> = {},
+): PlayerDraw {
   const draw: PlayerDraw = {
     ...EXAMPLE_DRAW,
     prizeTitle: 'Weekend jackpot',
@@ -52,7 +60,11 @@ export function publishResult(draw: PlayerDraw, overrides: Partial<PlayerDraw> =
   return Object.assign(draw, result, overrides);
 }
 
-function enterDraw(state: MemoryState, draw: PlayerDraw, entryCount: number): DrawEntryReceipt | Response {
+function enterDraw(
+  state: MemoryState,
+  draw: PlayerDraw,
+  entryCount: number,
+): DrawEntryReceipt | Response {
   const cost = entryCount * draw.ticketCost;
   if (draw.state !== 'open' || getTimestamp(state.clock) >= draw.closesAt) {
     return createRefusal(422, 'draw_closed');
@@ -63,7 +75,10 @@ function enterDraw(state: MemoryState, draw: PlayerDraw, entryCount: number): Dr
   if (cost > state.home.user.ticketBalance) {
     return createRefusal(422, 'insufficient_tickets');
   }
-  const newNumbers = { firstNumber: draw.totalEntryCount + 1, lastNumber: draw.totalEntryCount + entryCount };
+  const newNumbers = {
+    firstNumber: draw.totalEntryCount + 1,
+    lastNumber: draw.totalEntryCount + entryCount,
+  };
   draw.totalEntryCount += entryCount;
   draw.ownEntryCount += entryCount;
   draw.ownNumbers.push(newNumbers);
@@ -73,7 +88,9 @@ function enterDraw(state: MemoryState, draw: PlayerDraw, entryCount: number): Dr
 export function createDrawHandlers(state: MemoryState): RouteHandlers {
   const findDraw = (id: string | undefined) => state.draws.find(draw => draw.id === id);
   return {
-    'GET /draws': (): PlayerDrawList => ({ items: state.draws.filter(({ endedAt }) => endedAt === null) }),
+    'GET /draws': (): PlayerDrawList => ({
+      items: state.draws.filter(({ endedAt }) => endedAt === null),
+    }),
     'GET /draws/past': (): PlayerDrawPage => ({
       items: state.draws.filter(({ endedAt }) => endedAt !== null),
       nextCursor: null,
@@ -81,7 +98,9 @@ export function createDrawHandlers(state: MemoryState): RouteHandlers {
     'GET /draws/:id': ({ id }) => findDraw(id) ?? createRefusal(404, 'not_found'),
     'POST /draws/:id/enter': ({ id, body }) => {
       const draw = findDraw(id);
-      return draw ? enterDraw(state, draw, Number(body.entryCount)) : createRefusal(404, 'not_found');
+      return draw
+        ? enterDraw(state, draw, Number(body.entryCount))
+        : createRefusal(404, 'not_found');
     },
   };
 }

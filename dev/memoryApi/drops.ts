@@ -5,7 +5,10 @@ import { createRefusal, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState, postEntry } from './state';
 
 /** Adds a drop that is live for the next hour. */
-export function addDrop({ clock, home }: MemoryState, overrides: Partial<PlayerDrop> = {}): PlayerDrop {
+export function addDrop(
+  { clock, home }: MemoryState,
+  overrides: Partial<PlayerDrop> = {},
+): PlayerDrop {
   const drop: PlayerDrop = {
     id: `drop-${home.drops.length + 1}`,
     title: 'Evening drop',

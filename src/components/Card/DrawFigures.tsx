@@ -28,7 +28,9 @@ export function DrawFigures({ draw }: DrawFiguresProps) {
       <View className="gap-0.5">
         <Typography variant="caption">{hasEntered ? 'Your chance' : 'All entries'}</Typography>
         <Typography variant="figure" isTabular>
-          {hasEntered ? formatChance(ownEntryCount, totalEntryCount) : formatInteger(totalEntryCount)}
+          {hasEntered
+            ? formatChance(ownEntryCount, totalEntryCount)
+            : formatInteger(totalEntryCount)}
         </Typography>
       </View>
     </View>

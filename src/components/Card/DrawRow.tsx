@@ -16,7 +16,13 @@ interface DrawRowProps extends DrawCardProps {
   lockReason?: string | null;
 }
 
-export function DrawRow({ draw, isDrawing = false, action, lockReason = null, onPress }: DrawRowProps) {
+export function DrawRow({
+  draw,
+  isDrawing = false,
+  action,
+  lockReason = null,
+  onPress,
+}: DrawRowProps) {
   const { ownEntryCount, totalEntryCount } = draw;
 
   function describeTerms(remainingSeconds: number): string {
@@ -27,10 +33,16 @@ export function DrawRow({ draw, isDrawing = false, action, lockReason = null, on
 
   const subtitle = (
     <>
-      <Countdown deadline={draw.closesAt} variant="caption" color="contentMuted" formatText={describeTerms} />
+      <Countdown
+        deadline={draw.closesAt}
+        variant="caption"
+        color="contentMuted"
+        formatText={describeTerms}
+      />
       {ownEntryCount > 0 && (
         <Typography variant="caption" color="success">
-          {formatCount(ownEntryCount, 'entry', 'entries')} · {formatChance(ownEntryCount, totalEntryCount)} chance
+          {formatCount(ownEntryCount, 'entry', 'entries')} ·{' '}
+          {formatChance(ownEntryCount, totalEntryCount)} chance
         </Typography>
       )}
       {!isDrawing && lockReason !== null && (

@@ -27,7 +27,11 @@ export function DropCard({ drop, action }: DropCardProps) {
         artwork="parachute"
       />
       <View className="gap-2 rounded-input bg-canvasDeep/40 px-3.5 py-3">
-        <ProgressBar fraction={drop.remaining / drop.quantity} label="Rewards left" color="success" />
+        <ProgressBar
+          fraction={drop.remaining / drop.quantity}
+          label="Rewards left"
+          color="success"
+        />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Typography variant="captionStrong" isTabular>
             {formatInteger(drop.remaining)} of {formatInteger(drop.quantity)} left

@@ -14,11 +14,18 @@ import { VerificationCard } from './Result/VerificationCard';
 export function DrawResultScreen({ navigation, route }: PlayerScreenProps<'DrawResult'>) {
   const drawQuery = useDraw(route.params.drawId);
   return (
-    <ScrollScreen header={<ScreenHeader title={drawQuery.currentData?.prizeTitle ?? 'Draw'} />} query={drawQuery}>
+    <ScrollScreen
+      header={<ScreenHeader title={drawQuery.currentData?.prizeTitle ?? 'Draw'} />}
+      query={drawQuery}
+    >
       <QueryContent query={drawQuery} skeleton={<SkeletonList heights={[260, 96, 200]} />}>
         {draw => (
           <>
-            {draw.endedAt === null ? <CurrentDraw draw={draw} isFeatured /> : <DrawOutcome draw={draw} />}
+            {draw.endedAt === null ? (
+              <CurrentDraw draw={draw} isFeatured />
+            ) : (
+              <DrawOutcome draw={draw} />
+            )}
             {draw.ownEntryCount > 0 && <OwnNumbersCard draw={draw} />}
             {draw.endedAt === null && <SeedHashCard seedHash={draw.seedHash} />}
             {draw.state === 'drawn' && <VerificationCard draw={draw} />}

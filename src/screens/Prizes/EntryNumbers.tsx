@@ -28,7 +28,8 @@ export function EntryNumbers({ ranges, winningNumber = null, className = '' }: E
   return (
     <View className={`flex-row flex-wrap gap-2 ${className}`}>
       {ranges.flatMap(splitShortRange).map(({ firstNumber, lastNumber }) => {
-        const isWinning = winningNumber !== null && firstNumber <= winningNumber && winningNumber <= lastNumber;
+        const isWinning =
+          winningNumber !== null && firstNumber <= winningNumber && winningNumber <= lastNumber;
         return (
           <View
             key={firstNumber}

@@ -19,7 +19,9 @@ export function OfficialRulesScreen() {
       <FeatureCard className="flex-row items-center gap-2 p-[18px]">
         <View className="flex-1 gap-1">
           <Typography variant="subtitle">No purchase needed</Typography>
-          <Typography>Draws and arenas are free. Nothing you could pay would help you win.</Typography>
+          <Typography>
+            Draws and arenas are free. Nothing you could pay would help you win.
+          </Typography>
         </View>
         <Artwork name="gift" size={76} />
       </FeatureCard>

@@ -6,15 +6,23 @@ import type { PlayerDraw, PlayerDrop, PublicDraw, PublicDrop } from './generated
 export function cacheDrop(drop: PublicDrop | PlayerDrop): StoreThunk<void> {
   return dispatch => {
     dispatch(updateHome(home => upsertDrop(home.drops, drop)));
-    dispatch(api.util.updateQueryData('listDrops', undefined, list => upsertDrop(list.items, drop)));
+    dispatch(
+      api.util.updateQueryData('listDrops', undefined, list => upsertDrop(list.items, drop)),
+    );
   };
 }
 
 export function cacheDraw(draw: PublicDraw | PlayerDraw): StoreThunk<void> {
   return dispatch => {
-    dispatch(api.util.updateQueryData('getDraw', { id: draw.id }, cachedDraw => mergeDraw(cachedDraw, draw)));
+    dispatch(
+      api.util.updateQueryData('getDraw', { id: draw.id }, cachedDraw =>
+        mergeDraw(cachedDraw, draw),
+      ),
+    );
     if (draw.endedAt === null) {
-      dispatch(api.util.updateQueryData('listDraws', undefined, list => upsertDraw(list.items, draw)));
+      dispatch(
+        api.util.updateQueryData('listDraws', undefined, list => upsertDraw(list.items, draw)),
+      );
     } else {
       // The draw moves from the current list to the past draws.
       dispatch(api.util.invalidateTags(['draws']));

@@ -31,7 +31,13 @@ export function CurrentDraw({ draw, isFeatured, onPress }: CurrentDrawProps) {
         <DrawCard
           draw={draw}
           isDrawing={isDrawing}
-          action={isDrawing ? <DrawingIndicator /> : <CardAction lockReason={lockReason} {...buttonProps} />}
+          action={
+            isDrawing ? (
+              <DrawingIndicator />
+            ) : (
+              <CardAction lockReason={lockReason} {...buttonProps} />
+            )
+          }
           onPress={onPress}
         />
       ) : (
@@ -39,7 +45,14 @@ export function CurrentDraw({ draw, isFeatured, onPress }: CurrentDrawProps) {
           draw={draw}
           isDrawing={isDrawing}
           lockReason={lockReason}
-          action={<Button variant="outline" size="medium" isDisabled={lockReason !== null} {...buttonProps} />}
+          action={
+            <Button
+              variant="outline"
+              size="medium"
+              isDisabled={lockReason !== null}
+              {...buttonProps}
+            />
+          }
           onPress={onPress}
         />
       )}

@@ -16,11 +16,22 @@ interface EntryCountStepperProps {
   onChange(value: number): void;
 }
 
-export function EntryCountStepper({ value, maxValue, maxAffordableValue, isDisabled, onChange }: EntryCountStepperProps) {
+export function EntryCountStepper({
+  value,
+  maxValue,
+  maxAffordableValue,
+  isDisabled,
+  onChange,
+}: EntryCountStepperProps) {
   return (
     <View className="flex-row items-center">
       <View className="flex-1" />
-      <IconButton icon={Minus} label="Fewer entries" isDisabled={isDisabled || value <= 1} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon={Minus}
+        label="Fewer entries"
+        isDisabled={isDisabled || value <= 1}
+        onPress={() => onChange(value - 1)}
+      />
       <Typography
         variant={value < 100 ? 'hero' : 'title'}
         isTabular
@@ -30,7 +41,12 @@ export function EntryCountStepper({ value, maxValue, maxAffordableValue, isDisab
       >
         {formatInteger(value)}
       </Typography>
-      <IconButton icon={Plus} label="More entries" isDisabled={isDisabled || value >= maxValue} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon={Plus}
+        label="More entries"
+        isDisabled={isDisabled || value >= maxValue}
+        onPress={() => onChange(value + 1)}
+      />
       <LinkButton
         label="Max"
         isDisabled={isDisabled || maxAffordableValue < 1 || value === maxAffordableValue}

@@ -38,7 +38,11 @@ export function EntryReceipt({ receipt, onClose }: EntryReceiptProps) {
       </View>
       <EntryNumbers ranges={[newNumbers]} className="justify-center" />
       <Card tone="inset" className="px-3.5 py-2">
-        <DetailRow label="Your chance right now" value={formatChance(ownEntryCount, totalEntryCount)} color="success" />
+        <DetailRow
+          label="Your chance right now"
+          value={formatChance(ownEntryCount, totalEntryCount)}
+          color="success"
+        />
         <DetailRow label="Tickets left" value={formatInteger(receipt.balances.ticketBalance)} />
         <DetailRow label="Result" value={closingTime} />
       </Card>

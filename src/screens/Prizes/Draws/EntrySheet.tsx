@@ -22,7 +22,8 @@ export function EntrySheet({ draw, onClose }: EntrySheetProps) {
   const navigation = usePlayerNavigation();
   const isFocused = useIsFocused();
   const { ticketBalance } = useAccount();
-  const { entryCount, receipt, error, isBusy, lockReason, changeEntryCount, submitEntry } = useDrawEntry(draw);
+  const { entryCount, receipt, error, isBusy, lockReason, changeEntryCount, submitEntry } =
+    useDrawEntry(draw);
 
   // The sheet would cover the rules screen. It returns with the same entry count.
   if (!isFocused) {
@@ -36,7 +37,12 @@ export function EntrySheet({ draw, onClose }: EntrySheetProps) {
     );
   }
   return (
-    <Sheet title={draw.prizeTitle} subtitle="How many entries?" isDismissible={!isBusy} onClose={onClose}>
+    <Sheet
+      title={draw.prizeTitle}
+      subtitle="How many entries?"
+      isDismissible={!isBusy}
+      onClose={onClose}
+    >
       <EntryCountStepper
         value={entryCount}
         maxValue={countRemainingEntries(draw)}

@@ -18,7 +18,12 @@ export function EntrySummary({ draw, entryCount, ticketBalance }: EntrySummaryPr
   const isAffordable = cost <= ticketBalance;
   return (
     <Card tone="inset" className="px-3.5 py-2">
-      <DetailRow label="Cost" value={<Amount value={cost} currency="ticket" suffix={cost === 1 ? ' ticket' : ' tickets'} />} />
+      <DetailRow
+        label="Cost"
+        value={
+          <Amount value={cost} currency="ticket" suffix={cost === 1 ? ' ticket' : ' tickets'} />
+        }
+      />
       <DetailRow
         label="Tickets left after"
         value={isAffordable ? formatInteger(ticketBalance - cost) : 'Not enough'}

@@ -10,7 +10,11 @@ interface FairnessLinkProps {
 
 export function FairnessLink({ onPress }: FairnessLinkProps) {
   return (
-    <Pressable role="button" onPress={() => onPress()} className="min-h-11 flex-row items-center gap-3 px-1.5 active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-11 flex-row items-center gap-3 px-1.5 active:opacity-60"
+    >
       <View>
         <ShieldCheck size={26} color={palette.success} />
       </View>

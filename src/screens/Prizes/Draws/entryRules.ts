@@ -14,10 +14,16 @@ export function countAffordableEntries(draw: PlayerDraw, ticketBalance: number):
 }
 
 /** Returns why the server would refuse `entryCount` entries, in the player's words, or null. */
-export function getEntryRefusal(draw: PlayerDraw, entryCount: number, ticketBalance: number): string | null {
+export function getEntryRefusal(
+  draw: PlayerDraw,
+  entryCount: number,
+  ticketBalance: number,
+): string | null {
   if (entryCount > countRemainingEntries(draw)) {
     return "You're at the entry limit.";
   }
   const missingTicketCount = entryCount * draw.ticketCost - ticketBalance;
-  return missingTicketCount > 0 ? `You need ${formatCount(missingTicketCount, 'more ticket')}.` : null;
+  return missingTicketCount > 0
+    ? `You need ${formatCount(missingTicketCount, 'more ticket')}.`
+    : null;
 }

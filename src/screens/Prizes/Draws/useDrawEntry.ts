@@ -4,7 +4,11 @@ import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
 import { useStoreDispatch } from '../../../hooks/useStore';
 import { useServices } from '../../../services/ServicesContext';
 import { isRetryableFailure, type RequestError } from '../../../store/api/failures';
-import { type DrawEntryReceipt, type PlayerDraw, useEnterDrawMutation } from '../../../store/api/generatedApi';
+import {
+  type DrawEntryReceipt,
+  type PlayerDraw,
+  useEnterDrawMutation,
+} from '../../../store/api/generatedApi';
 import { cacheDraw } from '../../../store/api/prizeCache';
 import { saveSeedHash } from '../savedSeedHashes';
 import { useEntryLock } from './useEntryLock';

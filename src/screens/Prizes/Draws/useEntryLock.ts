@@ -14,6 +14,8 @@ export function useEntryLock(draw: PlayerDraw, entryCount = 1): EntryLock {
   const { ticketBalance } = useAccount();
   const accountLockReason = useActionLock({ isPlayersOnly: true });
   const isDrawing = useServerClock(nowMs => isResultDue(draw, nowMs));
-  const drawLockReason = isDrawing ? 'This draw has closed.' : getEntryRefusal(draw, entryCount, ticketBalance);
+  const drawLockReason = isDrawing
+    ? 'This draw has closed.'
+    : getEntryRefusal(draw, entryCount, ticketBalance);
   return { isDrawing, lockReason: accountLockReason ?? drawLockReason };
 }

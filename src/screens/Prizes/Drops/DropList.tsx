@@ -15,7 +15,8 @@ interface DropListProps {
 
 export function DropList({ drops, onShowDraws }: DropListProps) {
   const phasedDrops = usePhasedDrops(drops);
-  const filterDrops = (...phases: DropPhase[]) => phasedDrops.filter(({ phase }) => phases.includes(phase));
+  const filterDrops = (...phases: DropPhase[]) =>
+    phasedDrops.filter(({ phase }) => phases.includes(phase));
   const upcomingDrops = filterDrops('upcoming');
 
   if (phasedDrops.length === 0) {

@@ -19,7 +19,11 @@ export function CheckRow({ hasPassed, title, explanation }: CheckRowProps) {
         <Icon size={20} color={hasPassed ? palette.success : palette.danger} />
       </View>
       <View className="flex-1 gap-0.5">
-        <Typography role={hasPassed ? undefined : 'alert'} variant="smallStrong" color={hasPassed ? 'content' : 'danger'}>
+        <Typography
+          role={hasPassed ? undefined : 'alert'}
+          variant="smallStrong"
+          color={hasPassed ? 'content' : 'danger'}
+        >
           {title}
         </Typography>
         <Typography variant="caption" color="contentMuted">

@@ -25,7 +25,11 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
       <OutcomeCard
         picture={<Artwork name="ticket" size={96} />}
         title="This draw was cancelled"
-        message={hasEntered ? `You get your ${refund} back automatically.` : 'Everyone who entered gets their tickets back.'}
+        message={
+          hasEntered
+            ? `You get your ${refund} back automatically.`
+            : 'Everyone who entered gets their tickets back.'
+        }
       />
     );
   }
@@ -34,7 +38,11 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
       <OutcomeCard
         picture={<Artwork name="gift" size={96} />}
         title="No winner"
-        message={totalEntryCount === 0 ? 'Nobody entered this draw.' : 'Every entry belonged to an account that could no longer win.'}
+        message={
+          totalEntryCount === 0
+            ? 'Nobody entered this draw.'
+            : 'Every entry belonged to an account that could no longer win.'
+        }
       />
     );
   }

@@ -14,7 +14,13 @@ interface OutcomeCardProps {
   isOwnWin?: boolean;
 }
 
-export function OutcomeCard({ picture, title, prizeParts = [], message, isOwnWin = false }: OutcomeCardProps) {
+export function OutcomeCard({
+  picture,
+  title,
+  prizeParts = [],
+  message,
+  isOwnWin = false,
+}: OutcomeCardProps) {
   const [mainPrize, extraPrize] = prizeParts;
   return (
     <FeatureCard gradient={isOwnWin ? 'prize' : 'violet'} className="items-center px-5 py-6">

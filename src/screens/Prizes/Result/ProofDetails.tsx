@@ -21,13 +21,23 @@ export function ProofDetails({ draw, seedHash }: ProofDetailsProps) {
         <>
           <ProofValue label="Fingerprint" value={seedHash} />
           {draw.seed !== null && <ProofValue label="Secret code" value={draw.seed} />}
-          {draw.attemptCount > 0 && <ProofValue label="Draw message" value={buildAttemptMessage(draw, draw.attemptCount - 1)} />}
+          {draw.attemptCount > 0 && (
+            <ProofValue
+              label="Draw message"
+              value={buildAttemptMessage(draw, draw.attemptCount - 1)}
+            />
+          )}
           <Typography variant="caption" color="contentMuted">
-            To check with another tool: the code is 32 bytes written in hex, and the fingerprint is their SHA-256. Take the HMAC-SHA256 of the message with the code as its key, divide it by the number of entries, and add 1 to the remainder.
+            To check with another tool: the code is 32 bytes written in hex, and the fingerprint is
+            their SHA-256. Take the HMAC-SHA256 of the message with the code as its key, divide it
+            by the number of entries, and add 1 to the remainder.
           </Typography>
         </>
       )}
-      <LinkButton label={isExpanded ? 'Hide the proof' : 'Show the proof'} onPress={() => setIsExpanded(!isExpanded)} />
+      <LinkButton
+        label={isExpanded ? 'Hide the proof' : 'Show the proof'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
     </View>
   );
 }

@@ -14,7 +14,8 @@ export function SeedHashCard({ seedHash }: SeedHashCardProps) {
     <Card className="gap-3 p-4">
       <IconHeading icon={LockKeyhole} title="Sealed until the draw" />
       <Typography color="contentMuted">
-        A secret code picks the winner. This is its fingerprint. After the draw we reveal the code, and your phone checks that it wasn't swapped.
+        A secret code picks the winner. This is its fingerprint. After the draw we reveal the code,
+        and your phone checks that it wasn't swapped.
       </Typography>
       <ProofValue label="Fingerprint" value={seedHash} />
     </Card>

@@ -30,7 +30,9 @@ export function VerificationCard({ draw }: VerificationCardProps) {
   const navigation = usePlayerNavigation();
   const savedSeedHash = getSavedSeedHash(useServices().keyValueStore, draw.id);
   const seedHash = savedSeedHash ?? draw.seedHash;
-  const seedHashSource = savedSeedHash ? 'your phone saved when you entered' : 'published with this draw';
+  const seedHashSource = savedSeedHash
+    ? 'your phone saved when you entered'
+    : 'published with this draw';
 
   const verification = verifyDraw(draw, seedHash);
   const { isSeedValid, computedNumber } = verification;
@@ -56,8 +58,17 @@ export function VerificationCard({ draw }: VerificationCardProps) {
           explanation={`Your phone ran the draw again with that code and ${formatCount(draw.totalEntryCount, 'entry', 'entries')}, and got ${formatEntryNumber(computedNumber)}.`}
         />
       )}
-      {verification.skippedCount > 0 && <Notice tone="inset" message={describeSkippedNumbers(verification)} />}
-      {!isValid && <Button label="Tell support" variant="danger" size="medium" onPress={() => navigation.navigate('NewTicket')} />}
+      {verification.skippedCount > 0 && (
+        <Notice tone="inset" message={describeSkippedNumbers(verification)} />
+      )}
+      {!isValid && (
+        <Button
+          label="Tell support"
+          variant="danger"
+          size="medium"
+          onPress={() => navigation.navigate('NewTicket')}
+        />
+      )}
       <ProofDetails draw={draw} seedHash={seedHash} />
     </Card>
   );

@@ -34,6 +34,9 @@ export function verifyDraw(draw: PublicDraw, expectedSeedHash: string): DrawVeri
     isSeedValid: bytesToHex(sha256(seed)) === expectedSeedHash,
     computedNumber: attemptCount === 0 ? null : computeNumber(attemptCount - 1),
     skippedCount,
-    skippedNumbers: Array.from({ length: Math.min(skippedCount, MAX_LISTED_SKIPPED_NUMBERS) }, (_, attempt) => computeNumber(attempt)),
+    skippedNumbers: Array.from(
+      { length: Math.min(skippedCount, MAX_LISTED_SKIPPED_NUMBERS) },
+      (_, attempt) => computeNumber(attempt),
+    ),
   };
 }

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+
+import { addDrop } from '../../../../dev/memoryApi/drops';
+import { createRefusal } from '../../../../dev/memoryApi/routes';
+import { getTimestamp } from '../../../../dev/memoryApi/state';
+import {
+  applyChange,
+  createSignedInPhone,
+  launchApp,
+  pressControl,
+} from '../../../../test/testPhone';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+async function openDrops() {
+  await launchApp(phone);
+  await pressControl('Prizes', 'tab');
+}
+
+async function emitDropChange(drop) {
+  await applyChange(() => phone.socket.emitEvent('dropChanged', drop));
+}
+
+test('a grab announces its reward', async () => {
+  addDrop(phone.api, { currency: 'ticket', amount: 2 });
+  await openDrops();
+
+  await pressControl('Grab Evening drop');
+
+  expect(screen.getByText('Evening drop: +2 tickets')).toBeOnTheScreen();
+});
+
+test('the player who takes the last unit sees "Grabbed", not "All gone"', async () => {
+  addDrop(phone.api, { remaining: 1 });
+  await openDrops();
+
+  await pressControl('Grab Evening drop');
+
+  expect(screen.getByText('Grabbed')).toBeOnTheScreen();
+  expect(screen.queryByText('All gone')).toBeNull();
+});
+
+test('without the socket, grabbing an exhausted drop says "All gone" and removes the button', async () => {
+  const drop = addDrop(phone.api);
+  await openDrops();
+  drop.remaining = 0;
+
+  await pressControl('Grab Evening drop');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('All gone');
+  expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
+});
+
+test('an event that arrives out of order does not raise the count', async () => {
+  const drop = addDrop(phone.api);
+  await openDrops();
+
+  await emitDropChange({ ...drop, remaining: 12 });
+  await emitDropChange({ ...drop, remaining: 20 });
+
+  expect(screen.getByText('12 of 50 left')).toBeOnTheScreen();
+});
+
+test('a new drop appears from its socket event', async () => {
+  await openDrops();
+
+  await emitDropChange(addDrop(phone.api));
+
+  expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeEnabled();
+});
+
+test('an upcoming drop goes live when its countdown ends', async () => {
+  addDrop(phone.api, { opensAt: getTimestamp(phone.clock, 600) });
+  await openDrops();
+  expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
+
+  await applyChange(() => phone.clock.advanceTime(600));
+
+  expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeEnabled();
+});
+
+test('a drop leaves the list at its closing time', async () => {
+  addDrop(phone.api);
+  await openDrops();
+
+  await applyChange(() => phone.clock.advanceTime(3_600));
+
+  expect(screen.getByText('No drops right now')).toBeOnTheScreen();
+});
+
+test('an operator is told why Grab is disabled', async () => {
+  phone.api.home.user.role = 'operator';
+  addDrop(phone.api);
+
+  await openDrops();
+
+  expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeDisabled();
+  expect(screen.getByText('Not available to operators.')).toBeOnTheScreen();
+});
+
+test('a list that failed to load offers "Try again"', async () => {
+  phone.api.handlers['GET /drops'] = () => createRefusal(500, 'internal_error');
+
+  await openDrops();
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
