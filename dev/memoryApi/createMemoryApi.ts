@@ -1,5 +1,7 @@
 import type { Clock, Services } from '../../src/services/types';
 import type { Home, LedgerPage, ServiceInfo } from '../../src/store/api/generatedApi';
+import { createDrawHandlers } from './draws';
+import { createDropHandlers } from './drops';
 import { buildHome } from './home';
 import { createMiningHandlers } from './mining';
 import { createNotificationHandlers } from './notifications';
@@ -17,7 +19,7 @@ export interface MemoryApi extends MemoryState {
 
 /** The API of the Jest tests: an in-memory ledger on an injected clock. */
 export function createMemoryApi(clock: Clock): MemoryApi {
-  const state: MemoryState = { clock, home: buildHome(clock), ledger: [] };
+  const state: MemoryState = { clock, home: buildHome(clock), ledger: [], draws: [] };
   const requests: MemoryRequest[] = [];
   const handlers: RouteHandlers = {
     'GET /home': (): Home => ({ ...state.home, serverTime: getTimestamp(clock) }),
@@ -30,6 +32,8 @@ export function createMemoryApi(clock: Clock): MemoryApi {
     'POST /auth/sign-out': () => ({}),
     ...createNotificationHandlers(state),
     ...createStreakHandlers(state),
+    ...createDropHandlers(state),
+    ...createDrawHandlers(state),
     ...createMiningHandlers(state),
   };
 

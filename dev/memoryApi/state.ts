@@ -4,6 +4,7 @@ import type {
   Home,
   LedgerItem,
   LedgerSource,
+  PlayerDraw,
   XpGrant,
 } from '../../src/store/api/generatedApi';
 
@@ -11,6 +12,7 @@ export interface MemoryState {
   clock: Clock;
   home: Home;
   ledger: LedgerItem[];
+  draws: PlayerDraw[];
 }
 
 export function getTimestamp(clock: Clock, offsetSeconds = 0): string {

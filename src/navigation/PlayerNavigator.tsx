@@ -8,6 +8,8 @@ import { GameReceiptScreen } from '../screens/Games/GameReceiptScreen';
 import { MiningScreen } from '../screens/Mining/MiningScreen';
 import { InboxScreen } from '../screens/Notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettingsScreen';
+import { DrawResultScreen } from '../screens/Prizes/DrawResultScreen';
+import { OfficialRulesScreen } from '../screens/Prizes/OfficialRulesScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { LedgerEntryScreen } from '../screens/Wallet/LedgerEntryScreen';
 import { RedemptionScreen } from '../screens/Wallet/RedemptionScreen';
@@ -25,6 +27,8 @@ export function PlayerNavigator() {
       <Stack.Screen name="Tabs" component={PlayerTabs} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="DrawResult" component={DrawResultScreen} />
+      <Stack.Screen name="OfficialRules" component={OfficialRulesScreen} />
       <Stack.Screen name="Mining" component={MiningScreen} />
       {/* A swipe is a move in the game, so it must not go back. */}
       <Stack.Screen

@@ -1,4 +1,5 @@
 import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
+import { useLivePrizes } from '../hooks/useLivePrizes';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
 import { useRedemptionUpdates } from '../hooks/useRedemptionUpdates';
@@ -9,6 +10,7 @@ import { useTappedMessageNavigation } from './useTappedMessageNavigation';
 export function SessionEffects() {
   useLiveUpdates();
   useRedemptionUpdates();
+  useLivePrizes();
   useMessageDelivery();
   useTappedMessageNavigation();
   useReminderScheduling();

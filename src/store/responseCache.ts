@@ -24,6 +24,9 @@ const PERSISTED_ENDPOINTS = [
   'listArenas',
   'listLeaderboardWeeks',
   'getPlayerLeaderboard',
+  'listDraws',
+  'listDrops',
+  'pastDrawPages',
 ];
 
 interface QueryFulfilledMeta {

@@ -9,6 +9,8 @@ from sqlalchemy import exists, select
 from dev.clocks import ManualClock
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.arenas import simulate_arenas
+from dev.demo.draws import simulate_draws
+from dev.demo.drops import simulate_drops
 from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
 from dev.demo.redemptions import simulate_redemptions
@@ -28,6 +30,8 @@ from playlode.core.dependencies import Dependencies
 FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_arenas,
     simulate_streaks,
+    simulate_drops,
+    simulate_draws,
     simulate_mining,
     simulate_redemptions,
     simulate_games,

@@ -30,6 +30,11 @@ class Simulation:
         """0 in the last step, which runs a few minutes before the present."""
         return STEP_COUNT - 1 - self.step_index
 
+    @property
+    def rival_ids(self) -> list[UUID]:
+        """The active players who are not test logins."""
+        return [user_id for user_id in self.player_ids if user_id not in self.login_ids.values()]
+
     def sample_player_ids(self, probability: float) -> list[UUID]:
         return [user_id for user_id in self.player_ids if self.random.random() < probability]
 

@@ -4,11 +4,12 @@ from uuid import UUID
 
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
-from sqlalchemy import select
+from sqlalchemy import exc, select
 
 from playlode.accounts.guards import authenticate_token
 from playlode.accounts.models import Role, SignIn, User, UserStatus
 from playlode.core.database import db
+from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnauthorizedError
 from playlode.core.schemas import ApiModel
 from playlode.core.sockets import SocketEvent, emit_to_room
@@ -29,6 +30,9 @@ def accept_connection(auth: object = None) -> None:
             principal = authenticate_token(str(token))
     except UnauthorizedError as error:
         raise SocketRefusedError(error.body.code) from None
+    except (exc.OperationalError, exc.TimeoutError) as error:
+        # An unhandled error would leave the handshake unanswered, and the app would never retry.
+        raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
     join_room(get_sign_in_room(principal.sign_in_id))
 
 

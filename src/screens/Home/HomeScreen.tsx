@@ -3,6 +3,7 @@ import { RefreshFailure } from '../../components/Feedback/RefreshFailure';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useGetHomeQuery } from '../../store/api/generatedApi';
 import { BalanceSummary } from './BalanceSummary';
+import { DropSection } from './DropSection';
 import { GoalProgress } from './GoalProgress';
 import { HomeHeader } from './HomeHeader';
 import { MiningCard } from './MiningCard';
@@ -19,6 +20,7 @@ export function HomeScreen() {
       <UnclaimedWeeklyRewards />
       <MiningCard />
       <StreakCard />
+      <DropSection />
     </ScrollScreen>
   );
 }

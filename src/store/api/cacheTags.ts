@@ -30,6 +30,8 @@ export const api = generatedApi.enhanceEndpoints({
     createRedemption: { invalidatesTags: [...BALANCE_TAGS, 'redemptions'] },
     cancelRedemption: { invalidatesTags: [...BALANCE_TAGS, 'redemptions'] },
     claimWeeklyReward: { invalidatesTags: [...BALANCE_TAGS, 'arenas'] },
+    grabDrop: { invalidatesTags: [...BALANCE_TAGS, 'drops'] },
+    enterDraw: { invalidatesTags: [...BALANCE_TAGS, 'draws'] },
     updateAccount: { invalidatesTags: ['home'] },
     claimMining: { invalidatesTags: BALANCE_TAGS },
     startMining: { invalidatesTags: ['home'] },
