@@ -1,5 +1,5 @@
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
 
 from playlode.accounts.users import lock_user, require_active
@@ -28,10 +28,14 @@ def create_task(request: TaskRequest) -> Task:
 def list_tasks(user_id: UUID) -> DailyTaskList:
     now = get_current_time()
     rows = execute_for_user(LISTED_TASKS_SELECT, user_id, now)
+    return describe_tasks([DailyTask.model_validate(row) for row in rows], now.date())
+
+
+def describe_tasks(tasks: list[DailyTask], today: date) -> DailyTaskList:
     return DailyTaskList(
-        items=[DailyTask.model_validate(row) for row in rows],
-        today=now.date(),
-        resets_at=get_day_start(now.date() + timedelta(days=1)),
+        items=tasks,
+        today=today,
+        resets_at=get_day_start(today + timedelta(days=1)),
         grace_day_count=GRACE_DAY_COUNT,
     )
 

@@ -8,13 +8,10 @@ from playlode.core.database import db
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import USER_ID
 from playlode.referrals.models import Referral
-from playlode.referrals.rules import BONUS_THRESHOLD_XP, BONUS_XP, PERK_PERCENT
 from playlode.referrals.schemas import ReferralSummary, ReferredFriendPage
 
-_REFERRAL_CODE = select(User.referral_code).where(User.id == USER_ID)
 _OWN_PROGRESS = select(Referral.progress_xp).where(Referral.referee_id == USER_ID).correlate(None)
 _SUMMARY_SELECT = select(
-    _REFERRAL_CODE.label("referral_code"),
     _OWN_PROGRESS.label("own_progress_xp"),
     func.count().label("friend_count"),
     func.coalesce(func.sum(Referral.referrer_xp), 0).label("xp_earned"),
@@ -32,10 +29,8 @@ _FRIEND_SELECT = select(
 
 
 def get_summary(user_id: UUID) -> ReferralSummary:
-    row = db.session.execute(_SUMMARY_SELECT, {"user_id": user_id}).mappings().one()
-    return ReferralSummary(
-        **row, threshold_xp=BONUS_THRESHOLD_XP, bonus_xp=BONUS_XP, perk_percent=PERK_PERCENT
-    )
+    row = db.session.execute(_SUMMARY_SELECT, {"user_id": user_id}).one()
+    return ReferralSummary.model_validate(row)
 
 
 def list_friends(referrer_id: UUID, query: PageQuery) -> ReferredFriendPage:

@@ -6,16 +6,18 @@ from playlode.core.pagination import Page
 from playlode.core.schemas import ApiModel
 
 
+class ReferralTerms(ApiModel):
+    threshold_xp: int
+    bonus_xp: int
+    perk_percent: int
+
+
 class ReferralSummary(ApiModel):
-    referral_code: str
     friend_count: int
     xp_earned: int
     """The bonuses and perks that the user's friends have brought in."""
     own_progress_xp: int | None
-    """The user's progress to `thresholdXp`, if they signed up with a code."""
-    threshold_xp: int
-    bonus_xp: int
-    perk_percent: int
+    """The user's progress to the bonus threshold, if they signed up with a code."""
 
 
 class ReferredFriend(ApiModel):

@@ -13,6 +13,11 @@ from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_user
 from playlode.referrals.models import Referral
 from playlode.referrals.rules import BONUS_THRESHOLD_XP, BONUS_XP, PERK_PERCENT, calculate_perk
+from playlode.referrals.schemas import ReferralTerms
+
+REFERRAL_TERMS = ReferralTerms(
+    threshold_xp=BONUS_THRESHOLD_XP, bonus_xp=BONUS_XP, perk_percent=PERK_PERCENT
+)
 
 
 def get_referrer(referral_code: str, device_id: str) -> User:

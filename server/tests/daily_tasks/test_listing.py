@@ -89,7 +89,7 @@ def test_home_contains_the_task_list(sharer):
     claim_task(sharer, create_task())
     create_task(kind="mineOnce")
 
-    assert sharer.get("/home").json["tasks"] == list_tasks(sharer)
+    assert sharer.get("/home").json["tasks"] == sharer.get("/tasks").json
 
 
 def test_list_takes_one_statement_after_authentication(sharer):

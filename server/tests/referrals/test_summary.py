@@ -5,16 +5,14 @@ def get_summary(player):
     return player.get("/referrals").json
 
 
-def test_summary_of_a_new_player_has_the_code_and_the_terms(referrer):
-    assert get_summary(referrer) == {
-        "referralCode": referrer.referral_code,
-        "friendCount": 0,
-        "xpEarned": 0,
-        "ownProgressXp": None,
-        "thresholdXp": 100,
-        "bonusXp": 200,
-        "perkPercent": 5,
-    }
+def test_home_contains_the_terms(referrer):
+    terms = referrer.get("/home").json["referralTerms"]
+
+    assert terms == {"thresholdXp": 100, "bonusXp": 200, "perkPercent": 5}
+
+
+def test_summary_of_a_new_player_is_empty(referrer):
+    assert get_summary(referrer) == {"friendCount": 0, "xpEarned": 0, "ownProgressXp": None}
 
 
 def test_friend_count_includes_only_direct_referees(referrer, referee):

@@ -1,0 +1,48 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+
+import { LinkButton } from '../../components/Button/LinkButton';
+import { Card } from '../../components/Card/Card';
+import { SectionHeader } from '../../components/Layout/SectionHeader';
+import { ListRow } from '../../components/List/ListRow';
+import { IconTile } from '../../components/Media/IconTile';
+import { usePlayerNavigation } from '../../hooks/useNavigators';
+import { useTasks } from '../../hooks/useTasks';
+import { formatCount } from '../../utils/formatNumbers';
+import { HomeTask } from './HomeTask';
+
+export function TaskSection() {
+  const navigation = usePlayerNavigation();
+  const { todayTasks, earlierTasks } = useTasks();
+  const unclaimedCount = earlierTasks.filter(task => !task.claimed).length;
+  const openTasks = () => navigation.navigate('Tasks');
+
+  return (
+    <>
+      <SectionHeader
+        title="Today's tasks"
+        trailing={<LinkButton label="See all" onPress={openTasks} />}
+      />
+      <Card className="px-3.5 py-1.5">
+        {todayTasks.map(task => (
+          <HomeTask key={task.id} task={task} />
+        ))}
+        {todayTasks.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={ListChecks} />}
+            title="No tasks today"
+            subtitle="Games and mining still earn XP."
+          />
+        )}
+        {unclaimedCount > 0 && (
+          <ListRow
+            leading={<IconTile icon={Hourglass} color="xp" />}
+            title={`${formatCount(unclaimedCount, 'reward')} still to claim`}
+            subtitle="From earlier days"
+            onPress={openTasks}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/Button/IconButton';
+import { FeatureCard } from '../../components/Card/FeatureCard';
+import { Artwork } from '../../components/Media/Artwork';
+import { Typography } from '../../components/Text/Typography';
+import { useHome } from '../../hooks/useHome';
+import { useToasts } from '../../hooks/useToasts';
+import { useServices } from '../../services/ServicesContext';
+import { formatXp } from '../../utils/formatNumbers';
+
+export function InviteCard() {
+  const { clipboard } = useServices();
+  const { user, referralTerms } = useHome();
+  const { announceSuccess } = useToasts();
+  const bonus = formatXp(referralTerms.bonusXp);
+
+  function copyCode(): void {
+    clipboard.copyText(user.referralCode);
+    announceSuccess('Code copied');
+  }
+
+  return (
+    <FeatureCard gradient="prize" className="gap-2.5 p-[18px] pt-3">
+      <View className="flex-row items-center">
+        <Typography role="heading" variant="title" className="flex-1">
+          {`Give ${bonus},\nget ${bonus}`}
+        </Typography>
+        <View className="-mr-2.5">
+          <Artwork name="gift" size={84} />
+        </View>
+      </View>
+      <View className="flex-row items-center gap-3 rounded-input border border-dashed border-xp/70 bg-canvasDeep/50 py-2.5 pl-4 pr-2.5">
+        <View className="flex-1">
+          <Typography variant="caption" color="brandPale">
+            Your code
+          </Typography>
+          <Typography
+            selectable
+            variant="subtitle"
+            color="xp"
+            style={{ letterSpacing: 2 }}
+            aria-label={[...user.referralCode].join(' ')}
+          >
+            {user.referralCode}
+          </Typography>
+        </View>
+        <IconButton icon={Copy} label="Copy code" onPress={copyCode} />
+      </View>
+    </FeatureCard>
+  );
+}
