@@ -8,6 +8,7 @@ import { createNotificationHandlers } from './notifications';
 import { createRefusal, type MemoryRequest, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState } from './state';
 import { createStreakHandlers } from './streak';
+import { createTaskHandlers } from './tasks';
 
 export interface MemoryApi extends MemoryState {
   fetch: Services['fetch'];
@@ -35,6 +36,7 @@ export function createMemoryApi(clock: Clock): MemoryApi {
     ...createDropHandlers(state),
     ...createDrawHandlers(state),
     ...createMiningHandlers(state),
+    ...createTaskHandlers(state),
   };
 
   async function handleRequest(request: Request): Promise<Response> {

@@ -2,6 +2,7 @@ import type { Clock } from '../../src/services/types';
 import type { Home } from '../../src/store/api/generatedApi';
 import { getTimestamp } from './state';
 import { buildStreak } from './streak';
+import { buildTaskList } from './tasks';
 
 /** A player with empty balances who has already claimed today's streak. */
 export function buildHome(clock: Clock): Home {
@@ -27,9 +28,9 @@ export function buildHome(clock: Clock): Home {
     inbox: { unreadCount: 0, latestItems: [] },
     streak: buildStreak(clock, 1, true),
     mining: { ratePerHour: 10, durationSeconds: 8 * 3600, run: null },
-    tasks: [],
-    referralBonusXp: 200,
     drops: [],
     enteredDraws: [],
+    tasks: buildTaskList(clock),
+    referralTerms: { thresholdXp: 100, bonusXp: 200, perkPercent: 5 },
   };
 }

@@ -11,6 +11,8 @@ import { NotificationSettingsScreen } from '../screens/Notifications/Notificatio
 import { DrawResultScreen } from '../screens/Prizes/DrawResultScreen';
 import { OfficialRulesScreen } from '../screens/Prizes/OfficialRulesScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { ReferScreen } from '../screens/Refer/ReferScreen';
+import { TasksScreen } from '../screens/Tasks/TasksScreen';
 import { LedgerEntryScreen } from '../screens/Wallet/LedgerEntryScreen';
 import { RedemptionScreen } from '../screens/Wallet/RedemptionScreen';
 import type { PlayerStackParams } from '../types/playerStack';
@@ -30,6 +32,8 @@ export function PlayerNavigator() {
       <Stack.Screen name="DrawResult" component={DrawResultScreen} />
       <Stack.Screen name="OfficialRules" component={OfficialRulesScreen} />
       <Stack.Screen name="Mining" component={MiningScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="Refer" component={ReferScreen} />
       {/* A swipe is a move in the game, so it must not go back. */}
       <Stack.Screen
         name="GamePlayer"

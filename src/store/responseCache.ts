@@ -15,6 +15,8 @@ const CLOCK_OFFSET_KEY = 'serverClockOffsetMs';
 const PERSISTED_ENDPOINTS = [
   'getHome',
   'getServiceInfo',
+  'getReferralSummary',
+  'friendPages',
   'inboxPages',
   'ledgerPages',
   'getCatalogue',

@@ -9,11 +9,13 @@ from sqlalchemy import exists, select
 from dev.clocks import ManualClock
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.arenas import simulate_arenas
+from dev.demo.daily_tasks import simulate_tasks
 from dev.demo.draws import simulate_draws
 from dev.demo.drops import simulate_drops
 from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
 from dev.demo.redemptions import simulate_redemptions
+from dev.demo.referrals import simulate_referrals
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
 from dev.demo.streaks import simulate_streaks
 from dev.demo.support import simulate_support
@@ -36,6 +38,8 @@ FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_redemptions,
     simulate_games,
     simulate_support,
+    simulate_tasks,
+    simulate_referrals,
 ]
 
 LAST_STEP_AGE = timedelta(minutes=15)

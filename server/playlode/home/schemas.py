@@ -3,12 +3,13 @@ from datetime import datetime
 from playlode.accounts.schemas import Account
 from playlode.arenas.schemas import WeeklyRewardSummary
 from playlode.core.schemas import ApiModel
-from playlode.daily_tasks.schemas import DailyTask
+from playlode.daily_tasks.schemas import DailyTaskList
 from playlode.draws.schemas import EnteredDraw
 from playlode.drops.schemas import PlayerDrop
 from playlode.mining.schemas import Mining
 from playlode.notifications.schemas import InboxSummary
 from playlode.redemptions.schemas import Goal
+from playlode.referrals.schemas import ReferralTerms
 from playlode.streaks.schemas import Streak
 
 
@@ -21,7 +22,7 @@ class Home(ApiModel):
     inbox: InboxSummary
     streak: Streak
     mining: Mining
-    tasks: list[DailyTask]
-    referral_bonus_xp: int
     drops: list[PlayerDrop]
     entered_draws: list[EnteredDraw]
+    tasks: DailyTaskList
+    referral_terms: ReferralTerms

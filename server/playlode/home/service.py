@@ -8,6 +8,7 @@ from playlode.arenas.queries import UNCLAIMED_WEEKLY_REWARDS_SELECT
 from playlode.core.dependencies import get_current_time
 from playlode.core.statements import execute_for_user, select_json_array, select_json_object
 from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
+from playlode.daily_tasks.service import describe_tasks
 from playlode.draws.queries import ENTERED_DRAWS_SELECT
 from playlode.drops.queries import LISTED_DROPS_SELECT
 from playlode.home.schemas import Home
@@ -16,7 +17,7 @@ from playlode.mining.service import describe_mining
 from playlode.notifications.queries import INBOX_SUMMARY_SELECT
 from playlode.redemptions.progress import describe_goal
 from playlode.redemptions.queries import GOAL_SELECT
-from playlode.referrals.rules import BONUS_XP
+from playlode.referrals.service import REFERRAL_TERMS
 from playlode.streaks.service import describe_streak
 
 # One statement, because round trips dominate the cost of the most frequent request.
@@ -44,8 +45,8 @@ def get_home(user_id: UUID) -> Home:
         inbox=row.inbox,
         streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
         mining=describe_mining(row.mining_run),
-        tasks=row.tasks,
-        referral_bonus_xp=BONUS_XP,
         drops=row.drops,
         entered_draws=row.entered_draws,
+        tasks=describe_tasks(row.tasks, now.date()),
+        referral_terms=REFERRAL_TERMS,
     )

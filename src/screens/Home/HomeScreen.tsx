@@ -7,7 +7,9 @@ import { DropSection } from './DropSection';
 import { GoalProgress } from './GoalProgress';
 import { HomeHeader } from './HomeHeader';
 import { MiningCard } from './MiningCard';
+import { ReferCard } from './ReferCard';
 import { StreakCard } from './StreakCard';
+import { TaskSection } from './TaskSection';
 
 export function HomeScreen() {
   // HomeProvider has already requested it.
@@ -21,6 +23,8 @@ export function HomeScreen() {
       <MiningCard />
       <StreakCard />
       <DropSection />
+      <TaskSection />
+      <ReferCard />
     </ScrollScreen>
   );
 }

@@ -32,6 +32,8 @@ export const api = generatedApi.enhanceEndpoints({
     claimWeeklyReward: { invalidatesTags: [...BALANCE_TAGS, 'arenas'] },
     grabDrop: { invalidatesTags: [...BALANCE_TAGS, 'drops'] },
     enterDraw: { invalidatesTags: [...BALANCE_TAGS, 'draws'] },
+    claimTask: { invalidatesTags: BALANCE_TAGS },
+    reportShare: { invalidatesTags: ['home'] },
     updateAccount: { invalidatesTags: ['home'] },
     claimMining: { invalidatesTags: BALANCE_TAGS },
     startMining: { invalidatesTags: ['home'] },

@@ -1559,6 +1559,11 @@ export type EnteredDraw = {
   prizeTitle: string;
   closesAt: string;
 };
+export type ReferralTerms = {
+  thresholdXp: number;
+  bonusXp: number;
+  perkPercent: number;
+};
 export type Home = {
   serverTime: string;
   user: Account;
@@ -1568,10 +1573,10 @@ export type Home = {
   inbox: InboxSummary;
   streak: Streak;
   mining: Mining;
-  tasks: DailyTask[];
-  referralBonusXp: number;
   drops: PlayerDrop[];
   enteredDraws: EnteredDraw[];
+  tasks: DailyTaskList;
+  referralTerms: ReferralTerms;
 };
 export type RankedPlayer = {
   userId: string;
@@ -1622,15 +1627,11 @@ export type InboxPage = {
   nextCursor: string | null;
 };
 export type ReferralSummary = {
-  referralCode: string;
   friendCount: number;
   /** The bonuses and perks that the user's friends have brought in. */
   xpEarned: number;
-  /** The user's progress to `thresholdXp`, if they signed up with a code. */
+  /** The user's progress to the bonus threshold, if they signed up with a code. */
   ownProgressXp: number | null;
-  thresholdXp: number;
-  bonusXp: number;
-  perkPercent: number;
 };
 export type ReferredFriend = {
   id: string;
