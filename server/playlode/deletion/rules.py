@@ -1,0 +1,3 @@
+from datetime import timedelta
+
+ERASURE_DELAY = timedelta(days=28)

@@ -1,0 +1,188 @@
+"""Erasure of a player who has used every feature, checked against the whole schema."""
+
+from dataclasses import dataclass
+from itertools import compress
+
+import pytest
+from sqlalchemy import JSON, Enum, String, Text, cast, exists, func, select
+
+from playlode.accounts.models import User
+from playlode.core.crypto import compute_digest
+from playlode.core.database import Base
+from playlode.ledger.models import LedgerEntry
+from playlode.redemptions.models import Redemption
+from tests.support.arenas import claim_reward, close_week, create_arena, create_team
+from tests.support.clients import UserClient
+from tests.support.context import open_transaction
+from tests.support.deletion import erase_account
+from tests.support.factories import create_operator, create_player, suspend_user
+from tests.support.games import create_game, play_game
+from tests.support.prizes import create_draw, create_drop, enter_draw, grab_drop
+from tests.support.redemptions import (
+    approve_redemption,
+    create_redemption,
+    pay_redemption,
+    reject_redemption,
+)
+from tests.support.registration import request_code
+from tests.support.tasks import claim_task, create_task
+from tests.support.tickets import create_ticket
+
+TYPED_VALUES = {
+    "team_name": "Okafor Family",
+    "gift_card_address": "Amara.Okafor@example.com",
+    "phone_number": "+447400123456",
+    "rejection_reason": "That number belongs to your brother.",
+    "ticket_subject": "Moving to Leeds",
+    "ticket_body": "My new address is 12 Quarry Lane.",
+    "ticket_reply": "Thanks Amara, we have noted it.",
+    "idempotency_key": "amara-phone-1",
+}
+
+ERASED_TABLE_NAMES = {
+    "device_links",
+    "email_codes",
+    "email_verifications",
+    "failed_attempts",
+    "idempotency_records",
+    "notifications",
+    "redemptions",
+    "sign_ins",
+    "support_tickets",
+    "teams",
+    "ticket_messages",
+    "users",
+}
+NON_PERSONAL_TABLE_NAMES = {
+    "arenas",
+    "audit_entries",
+    "catalogue_items",
+    "draws",
+    "drops",
+    "games",
+    "ledger_entries",
+    "tasks",
+}
+
+
+@dataclass
+class UsedAccount:
+    player: UserClient
+    personal_values: list[str]
+
+
+def use_earning_features(player, clock):
+    player.post("/streak/claim")
+    player.post("/mining/start")
+    claim_task(player, create_task(kind="mineOnce"))
+    grab_drop(player, create_drop())
+    enter_draw(player, create_draw(), idempotency_key=TYPED_VALUES["idempotency_key"])
+    play_game(player, create_game(), clock, seconds=300)
+    create_team(create_arena(), [player], TYPED_VALUES["team_name"])
+    close_week(clock)
+    claim_reward(player)
+    player.post("/mining/claim")
+
+
+def use_redemptions(player, operator):
+    paid_id = create_redemption(player, TYPED_VALUES["gift_card_address"])
+    approve_redemption(operator, paid_id)
+    pay_redemption(operator, paid_id)
+    rejected_id = create_redemption(player, TYPED_VALUES["phone_number"], type="topUp")
+    reject_redemption(operator, rejected_id, TYPED_VALUES["rejection_reason"])
+
+
+def use_support(player, operator):
+    ticket = create_ticket(
+        player, subject=TYPED_VALUES["ticket_subject"], body=TYPED_VALUES["ticket_body"]
+    )
+    ticket.send_reply(operator, TYPED_VALUES["ticket_reply"])
+    friend = create_player(referrer=player)
+    report = friend.post("/name-reports", {"userId": str(player.id), "reason": "offensive"})
+    assert report.status_code == 201
+
+
+@pytest.fixture
+def used_account(clock):
+    player = create_player(referrer=create_player(), xp_balance=10_000, ticket_balance=3)
+    operator = create_operator()
+    use_earning_features(player, clock)
+    use_redemptions(player, operator)
+    use_support(player, operator)
+    request_code(player.email, "passwordReset")
+    player.create_session(password="wrong password")
+    suspend_user(player)
+    with open_transaction() as session:
+        user = session.get(User, player.id)
+        stored_values = [
+            user.email,
+            compute_digest(user.email),
+            user.password_hash,
+            user.display_name,
+            user.referral_code,
+            user.suspension_reason,
+            session.scalar(select(func.max(Redemption.encrypted_reference))),
+        ]
+    return UsedAccount(player, [player.device_id, *stored_values, *TYPED_VALUES.values()])
+
+
+def list_text_columns():
+    return [
+        column
+        for table in Base.metadata.sorted_tables
+        for column in table.columns
+        if isinstance(column.type, String | JSON) and not isinstance(column.type, Enum)
+    ]
+
+
+def find_stored_values(values):
+    """Return each value that the database contains, with the columns that contain it."""
+    columns = list_text_columns()
+    column_names_by_value = {}
+    with open_transaction() as session:
+        for value in values:
+            searches = [
+                exists().where(cast(column, Text).icontains(value, autoescape=True))
+                for column in columns
+            ]
+            matches = session.execute(select(*searches)).one()
+            if any(matches):
+                column_names_by_value[value] = list(map(str, compress(columns, matches)))
+    return column_names_by_value
+
+
+def get_ledger_totals():
+    totals = select(LedgerEntry.currency, func.count(), func.sum(LedgerEntry.amount))
+    with open_transaction() as session:
+        return set(session.execute(totals.group_by(LedgerEntry.currency)))
+
+
+def test_used_account_has_earned_from_every_feature(used_account):
+    entries = used_account.player.get("/ledger").json["items"]
+
+    assert {entry["source"] for entry in entries} == set(LedgerSource) - {"referralPerk"}
+
+
+def test_search_finds_every_personal_value_before_erasure(used_account):
+    assert list(find_stored_values(used_account.personal_values)) == used_account.personal_values
+
+
+def test_erasure_leaves_no_personal_value_in_any_column(used_account, clock):
+    erase_account(used_account.player, clock)
+
+    assert find_stored_values(used_account.personal_values) == {}
+
+
+def test_erasure_keeps_the_ledger_totals(used_account, clock):
+    expected_totals = get_ledger_totals()
+
+    erase_account(used_account.player, clock)
+
+    assert get_ledger_totals() == expected_totals
+
+
+def test_every_table_with_text_is_classified():
+    """Fails for a new table. If its text is personal, erase it and use it in `used_account`."""
+    table_names = {column.table.name for column in list_text_columns()}
+
+    assert table_names == ERASED_TABLE_NAMES | NON_PERSONAL_TABLE_NAMES
