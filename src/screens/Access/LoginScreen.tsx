@@ -1,33 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { LinkButton } from '../../components/Button/LinkButton';
 import { SubmitButton } from '../../components/Button/SubmitButton';
-import { FormField } from '../../components/Input/FormField';
 import { FormLayout } from '../../components/Layout/FormLayout';
-import { useStoreDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
 import { getFailureMessage } from '../../store/api/failureMessages';
 import { hasFailureCode } from '../../store/api/failures';
 import { useCreateSessionMutation } from '../../store/api/generatedApi';
-import { acceptSession } from '../../store/session';
+import type { GuestScreenProps } from '../../types/guestStack';
 import { emailSchema } from '../../utils/fieldSchemas';
-import { PasswordField } from './PasswordField';
+import { EMAIL_REFUSAL_MESSAGE, EmailField } from './EmailField';
+import { PasswordField, passwordSchema } from './PasswordField';
+import { useSessionResultHandler } from './useSessionResultHandler';
 
-const loginSchema = z.object({
-  email: emailSchema,
-  password: z
-    .string()
-    .min(8, 'Passwords have at least 8 characters.')
-    .max(128, 'Passwords have at most 128 characters.'),
-});
+const loginSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function LoginScreen() {
-  const dispatch = useStoreDispatch();
+export function LoginScreen({ navigation }: GuestScreenProps<'Login'>) {
   const { device } = useServices();
+  const handleSessionResult = useSessionResultHandler();
   const [createSession, { isLoading, error }] = useCreateSessionMutation();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(loginSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -35,37 +29,38 @@ export function LoginScreen() {
   const submitForm = handleSubmit(async credentials => {
     const deviceId = await device.getDeviceId();
     const result = await createSession({ sessionRequest: { ...credentials, deviceId } });
-    if (!result.error) {
-      await dispatch(acceptSession(result.data));
-    } else if (hasFailureCode(result.error, 'credentials_invalid')) {
+    if (result.error && hasFailureCode(result.error, 'credentials_invalid')) {
       setError('password', { message: getFailureMessage(result.error) });
+    } else if (hasFailureCode(result.error, 'validation_failed')) {
+      setError('email', { message: EMAIL_REFUSAL_MESSAGE });
+    } else {
+      await handleSessionResult(result);
     }
   });
 
+  const footer = (
+    <>
+      <SubmitButton
+        label="Sign in"
+        isBusy={isLoading}
+        error={hasFailureCode(error, 'credentials_invalid', 'validation_failed') ? undefined : error}
+        onPress={submitForm}
+      />
+      <LinkButton
+        prompt="New here?"
+        label="Create account"
+        className="-mb-2"
+        onPress={() => navigation.replace('Registration')}
+      />
+    </>
+  );
+
   return (
-    <FormLayout
-      title="Welcome back"
-      subtitle="Your streak is waiting."
-      footer={
-        <SubmitButton
-          label="Sign in"
-          isBusy={isLoading}
-          error={hasFailureCode(error, 'credentials_invalid') ? undefined : error}
-          onPress={submitForm}
-        />
-      }
-    >
-      <FormField
+    <FormLayout title="Welcome back" subtitle="Your streak is waiting." footer={footer}>
+      <EmailField
         control={control}
         name="email"
-        label="E-mail"
-        icon={Mail}
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        inputMode="email"
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField
@@ -73,8 +68,12 @@ export function LoginScreen() {
         name="password"
         label="Password"
         autoComplete="current-password"
-        enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
+      />
+      <LinkButton
+        label="Forgot password?"
+        className="-mt-2.5 self-end"
+        onPress={() => navigation.navigate('PasswordRecovery', { email: getValues('email') })}
       />
     </FormLayout>
   );

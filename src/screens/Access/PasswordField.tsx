@@ -3,31 +3,35 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Pressable } from 'react-native';
+import { z } from 'zod';
 
 import { FormField, type FormFieldProps } from '../../components/Input/FormField';
-import { palette } from '../../theme/tokens';
+import { FieldButton } from './FieldButton';
+
+export const passwordSchema = z
+  .string()
+  .refine(password => [...password].length >= 8, 'Passwords have at least 8 characters.')
+  .refine(password => [...password].length <= 128, 'Passwords have at most 128 characters.');
+
+export const NEW_PASSWORD_HINT = 'At least 8 characters.';
 
 export function PasswordField<Values extends FieldValues, Output>(
   fieldProps: FormFieldProps<Values, Output>,
 ) {
   const [isRevealed, setIsRevealed] = useState(false);
-  const RevealIcon = isRevealed ? EyeOff : Eye;
   const revealButton = (
-    <Pressable
-      role="button"
-      aria-label={isRevealed ? 'Hide password' : 'Show password'}
+    <FieldButton
+      icon={isRevealed ? EyeOff : Eye}
+      label={isRevealed ? 'Hide password' : 'Show password'}
       onPress={() => setIsRevealed(!isRevealed)}
-      className="-mr-3 h-11 w-11 items-center justify-center active:opacity-60"
-    >
-      <RevealIcon size={20} color={palette.contentMuted} />
-    </Pressable>
+    />
   );
   return (
     <FormField
       icon={KeyRound}
       autoCapitalize="none"
       autoCorrect={false}
+      enterKeyHint="done"
       secureTextEntry={!isRevealed}
       trailing={revealButton}
       {...fieldProps}

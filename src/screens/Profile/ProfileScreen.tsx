@@ -1,48 +1,46 @@
-import Bell from 'lucide-react-native/icons/bell';
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
 
-import { Card } from '../../components/Card/Card';
+import { IconButton } from '../../components/Button/IconButton';
+import { QueryContent } from '../../components/Feedback/QueryContent';
+import { SkeletonList } from '../../components/Feedback/SkeletonList';
+import { SuspensionNotice } from '../../components/Feedback/SuspensionNotice';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
-import { ListRow } from '../../components/List/ListRow';
-import { IconTile } from '../../components/Media/IconTile';
-import { useAccount } from '../../hooks/useHome';
+import { Glow } from '../../components/Media/Glow';
+import { Typography } from '../../components/Text/Typography';
+import { useServices } from '../../services/ServicesContext';
+import { useGetLifetimeFiguresQuery } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
-import { SignOutSheet } from './SignOutSheet';
+import { LifetimeSummary } from './LifetimeSummary';
+import { ProfileIdentity } from './ProfileIdentity';
+import { ProfileMenu } from './ProfileMenu';
 
 export function ProfileScreen({ navigation }: PlayerScreenProps<'Profile'>) {
-  const { role } = useAccount();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const { device } = useServices();
+  const figuresQuery = useGetLifetimeFiguresQuery();
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label="Edit name and avatar"
+      onPress={() => navigation.navigate('EditProfile')}
+    />
+  );
+
   return (
-    <ScrollScreen header={<ScreenHeader title="Profile" />}>
-      <Card className="px-4 py-1">
-        {role === 'operator' && (
-          <ListRow
-            title="Operator console"
-            leading={<IconTile icon={LayoutDashboard} />}
-            onPress={() => navigation.navigate('Operator', { screen: 'Console' })}
-          />
-        )}
-        <ListRow
-          title="Notifications"
-          leading={<IconTile icon={Bell} />}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
-        <ListRow
-          title="Support"
-          leading={<IconTile icon={LifeBuoy} />}
-          onPress={() => navigation.navigate('SupportTickets')}
-        />
-        <ListRow
-          title="Sign out"
-          leading={<IconTile icon={LogOut} />}
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
-      </Card>
-      {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}
+    <ScrollScreen
+      header={<ScreenHeader title="Profile" trailing={editButton} />}
+      background={<Glow className="-inset-x-20 -top-32 h-[520px]" />}
+      query={figuresQuery}
+    >
+      <ProfileIdentity />
+      <SuspensionNotice />
+      <QueryContent query={figuresQuery} skeleton={<SkeletonList heights={[128, 72]} />}>
+        {figures => <LifetimeSummary figures={figures} />}
+      </QueryContent>
+      <ProfileMenu />
+      <Typography variant="caption" color="contentMuted" className="text-center">
+        Playlode {device.getAppVersion()}
+      </Typography>
     </ScrollScreen>
   );
 }

@@ -1,0 +1,61 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import { type Control, useController } from 'react-hook-form';
+import { useDebounce } from 'use-debounce';
+import { z } from 'zod';
+
+import { getFailureMessage } from '../../store/api/failureMessages';
+import { hasFailureCode, type RequestError } from '../../store/api/failures';
+import { useCheckDisplayNameQuery } from '../../store/api/generatedApi';
+import { NICKNAME_REFUSAL_MESSAGE, nicknameSchema } from '../../utils/fieldSchemas';
+import { Badge } from '../Feedback/Badge';
+import { Spinner } from '../Feedback/Spinner';
+import { FormField } from './FormField';
+
+const CHECK_DELAY_MS = 300;
+
+export const displayNameFormSchema = z.object({ displayName: nicknameSchema });
+
+/** Returns the field's message if `error` refuses the name. */
+export function getNameRefusal(error: RequestError | undefined): string | undefined {
+  if (error && hasFailureCode(error, 'display_name_taken')) {
+    return getFailureMessage(error);
+  }
+  return hasFailureCode(error, 'validation_failed') ? NICKNAME_REFUSAL_MESSAGE : undefined;
+}
+
+interface DisplayNameFieldProps {
+  control: Control<z.infer<typeof displayNameFormSchema>>;
+  /** The user's present name, which the check would report as taken. */
+  ownName?: string;
+}
+
+/** Asks the server whether the name is free while it is typed. */
+export function DisplayNameField({ control, ownName }: DisplayNameFieldProps) {
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const displayName = field.value.trim();
+  const [debouncedName] = useDebounce(displayName, CHECK_DELAY_MS);
+  const isCheckable =
+    displayName === debouncedName &&
+    displayName.toLowerCase() !== ownName?.toLowerCase() &&
+    nicknameSchema.safeParse(displayName).success;
+  const check = useCheckDisplayNameQuery(isCheckable ? { displayNameCheck: { displayName } } : skipToken);
+  const isAvailable = check.currentData?.isAvailable;
+  const availableBadge = isAvailable && !fieldState.invalid && <Badge tone="success">Available</Badge>;
+
+  return (
+    <FormField
+      control={control}
+      name="displayName"
+      label="Display name"
+      icon={AtSign}
+      hint="Other players see this name."
+      error={isAvailable === false ? 'That name is taken.' : getNameRefusal(check.error)}
+      trailing={check.isFetching ? <Spinner /> : availableBadge}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+export interface LegalDocument {
+  icon: LucideIcon;
+  summary: string;
+  sections: { heading: string; paragraphs: string[] }[];
+}
