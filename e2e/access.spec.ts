@@ -19,7 +19,9 @@ test('a new user signs up and gets the first streak bonus', async ({ phone }) =>
 test('signing up with a referral code adds a friend to its owner', async ({ phone }) => {
   const referrer = await createUser();
   await openWelcome(phone);
-  await phone.getLabelled('Referral code (optional)').fill(referrer.user.referralCode.toLowerCase());
+  await phone
+    .getLabelled('Referral code (optional)')
+    .fill(referrer.user.referralCode.toLowerCase());
   await expect(phone.getText('Earn 100 XP and you both get 200 XP.')).toBeVisible();
 
   await registerAccount(phone);
@@ -45,7 +47,9 @@ test('a password reset signs in with the new password', async ({ phone }) => {
   expect((await sendRequest(null, 'POST /auth/session', login)).status).toBe(200);
 });
 
-test('the fourth account on a device returns to Welcome with the support address', async ({ phone }) => {
+test('the fourth account on a device returns to Welcome with the support address', async ({
+  phone,
+}) => {
   await openWelcome(phone);
   await reachDeviceLimit(phone);
 

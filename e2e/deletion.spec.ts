@@ -3,7 +3,10 @@ import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getMailedCode, openWelcome, submitLogin } from './support/guestSteps';
 
-test('acceptance 12: a deleted account is signed out and pending deletion', async ({ phone, secondPhone }) => {
+test('acceptance 12: a deleted account is signed out and pending deletion', async ({
+  phone,
+  secondPhone,
+}) => {
   const player = await createReturningUser();
   await phone.launchAs(player);
   await phone.getButton('Profile').click();

@@ -25,8 +25,13 @@ export async function launchAsGuest() {
   handlers['POST /auth/codes/verify'] = ({ body }): CodeVerification => ({
     verificationToken: `token-${body.code}`,
   });
-  handlers['POST /auth/display-name/check'] = (): DisplayNameAvailability => ({ isAvailable: true });
-  handlers['POST /auth/referral-code/check'] = (): ReferralOffer => ({ thresholdXp: 100, bonusXp: 200 });
+  handlers['POST /auth/display-name/check'] = (): DisplayNameAvailability => ({
+    isAvailable: true,
+  });
+  handlers['POST /auth/referral-code/check'] = (): ReferralOffer => ({
+    thresholdXp: 100,
+    bonusXp: 200,
+  });
   recordIntroSeen(phone.services.keyValueStore);
   await launchApp(phone);
   return phone;

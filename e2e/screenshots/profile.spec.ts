@@ -1,4 +1,10 @@
-import { advanceServerClock, callApi, createReturningUser, createUser, type TestUser } from '../support/devServer';
+import {
+  advanceServerClock,
+  callApi,
+  createReturningUser,
+  createUser,
+  type TestUser,
+} from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createUniqueName, getMailedCode } from '../support/guestSteps';
@@ -61,7 +67,9 @@ test('suspended', async ({ phone }) => {
     home.user.suspensionReason = 'Several accounts sent rewards to one phone number.';
     await route.fulfill({ response, json: home });
   });
-  await phone.launchAs(await createReturningUser({ displayName: createUniqueName('grind'), xpBalance: 5400 }));
+  await phone.launchAs(
+    await createReturningUser({ displayName: createUniqueName('grind'), xpBalance: 5400 }),
+  );
   await captureSection(phone, 'suspended-home', 'Account suspended');
 
   await phone.getButton('Profile').click();

@@ -9,7 +9,9 @@ export function removeDeletedAccount(
 ): StoreThunk<void> {
   return (dispatch, _getState, { keyValueStore }) => {
     const message = `userId=${userId} requested deletion`;
-    dispatch(endSession({ code: 'account_pending_deletion', message, erasesAt, isRetryable: false }));
+    dispatch(
+      endSession({ code: 'account_pending_deletion', message, erasesAt, isRetryable: false }),
+    );
     // The key of every per-user value contains the user's id.
     const userKeys = keyValueStore.getAllKeys().filter(key => key.includes(userId));
     userKeys.forEach(key => keyValueStore.removeKey(key));

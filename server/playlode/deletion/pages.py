@@ -9,12 +9,12 @@ from pydantic import ValidationError
 from werkzeug.exceptions import TooManyRequests
 
 from playlode.accounts.email_codes import CODE_LIFETIME_MINUTES
+from playlode.accounts.rules import ERASURE_DELAY
 from playlode.core.dependencies import get_settings
 from playlode.core.errors import ApiError
 from playlode.core.rate_limits import limit_by_address
 from playlode.core.transactions import run_transaction
 from playlode.deletion import service
-from playlode.deletion.rules import ERASURE_DELAY
 from playlode.deletion.schemas import ConfirmationForm, EmailForm
 
 CONTENT_SECURITY_POLICY = (

@@ -5,13 +5,13 @@ from uuid import UUID
 from playlode.accounts.email_codes import CODE_LIFETIME_MINUTES, issue_code, verify_code
 from playlode.accounts.models import CodePurpose, SignIn, UserStatus
 from playlode.accounts.operators import require_not_last_operator
+from playlode.accounts.rules import ERASURE_DELAY
 from playlode.accounts.sign_ins import end_sign_ins
 from playlode.accounts.users import find_user_by_email, lock_user, require_not_deleted
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
 from playlode.core.mail import send_mail_after_commit
-from playlode.deletion.rules import ERASURE_DELAY
 from playlode.deletion.schemas import ScheduledErasure
 from playlode.redemptions.service import cancel_pending_redemptions
 

@@ -1,9 +1,9 @@
 from playlode.accounts.devices import MAX_ACCOUNTS_PER_DEVICE
 from playlode.accounts.email_codes import RESEND_INTERVAL_SECONDS
+from playlode.accounts.rules import ERASURE_DELAY
 from playlode.arenas.rules import CLAIM_PERIOD, TOP_TEAM_REWARD_XP
 from playlode.core.dependencies import get_settings
 from playlode.daily_tasks.rules import GRACE_DAY_COUNT
-from playlode.deletion.rules import ERASURE_DELAY
 from playlode.games.rules import MAX_COUNTED_SECONDS, MIN_PAID_SECONDS
 from playlode.leaderboards.rules import RANK_REWARDS
 from playlode.mining.rules import RATE_PER_HOUR, RUN_DURATION, calculate_run_xp

@@ -2,16 +2,15 @@ from functools import partial
 
 import pytest
 
+from playlode.accounts.models import User
+from playlode.redemptions.models import Redemption, RedemptionState
 from tests.support.arenas import get_leaderboard
 from tests.support.clients import ApiClient, get_refusal
-from tests.support.context import run_in_parallel
+from tests.support.context import open_transaction, run_in_parallel
 from tests.support.deletion import delete_account
 from tests.support.factories import create_operator, create_player, earn_xp, suspend_user
 from tests.support.redemptions import approve_redemption, create_redemption, pay_redemption
 from tests.support.registration import request_code, submit_registration
-from playlode.accounts.models import User
-from playlode.redemptions.models import Redemption, RedemptionState
-from tests.support.context import open_transaction
 
 
 def get_stored_xp_balance(user):

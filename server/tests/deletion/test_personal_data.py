@@ -7,15 +7,16 @@ import pytest
 from sqlalchemy import JSON, Enum, String, Text, cast, exists, func, select
 
 from playlode.accounts.models import User
+from playlode.accounts.passwords import hash_password
 from playlode.core.crypto import compute_digest
 from playlode.core.database import Base
-from playlode.ledger.models import LedgerEntry
+from playlode.ledger.models import LedgerEntry, LedgerSource
 from playlode.redemptions.models import Redemption
 from tests.support.arenas import claim_reward, close_week, create_arena, create_team
 from tests.support.clients import UserClient
 from tests.support.context import open_transaction
 from tests.support.deletion import erase_account
-from tests.support.factories import create_operator, create_player, suspend_user
+from tests.support.factories import create_operator, create_player, suspend_user, update_user
 from tests.support.games import create_game, play_game
 from tests.support.prizes import create_draw, create_drop, enter_draw, grab_drop
 from tests.support.redemptions import (
@@ -112,6 +113,7 @@ def used_account(clock):
     request_code(player.email, "passwordReset")
     player.create_session(password="wrong password")
     suspend_user(player)
+    update_user(player, password_hash=hash_password("unlike the other test users"))
     with open_transaction() as session:
         user = session.get(User, player.id)
         stored_values = [

@@ -12,7 +12,9 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps) {
-  const uncheckedClass = error ? 'border-danger bg-canvasDeep' : 'border-outlineStrong bg-canvasDeep';
+  const uncheckedClass = error
+    ? 'border-danger bg-canvasDeep'
+    : 'border-outlineStrong bg-canvasDeep';
   return (
     <View className="gap-1">
       <Pressable

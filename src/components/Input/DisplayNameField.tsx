@@ -39,9 +39,13 @@ export function DisplayNameField({ control, ownName }: DisplayNameFieldProps) {
     displayName === debouncedName &&
     displayName.toLowerCase() !== ownName?.toLowerCase() &&
     nicknameSchema.safeParse(displayName).success;
-  const check = useCheckDisplayNameQuery(isCheckable ? { displayNameCheck: { displayName } } : skipToken);
+  const check = useCheckDisplayNameQuery(
+    isCheckable ? { displayNameCheck: { displayName } } : skipToken,
+  );
   const isAvailable = check.currentData?.isAvailable;
-  const availableBadge = isAvailable && !fieldState.invalid && <Badge tone="success">Available</Badge>;
+  const availableBadge = isAvailable && !fieldState.invalid && (
+    <Badge tone="success">Available</Badge>
+  );
 
   return (
     <FormField

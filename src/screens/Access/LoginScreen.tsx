@@ -43,7 +43,9 @@ export function LoginScreen({ navigation }: GuestScreenProps<'Login'>) {
       <SubmitButton
         label="Sign in"
         isBusy={isLoading}
-        error={hasFailureCode(error, 'credentials_invalid', 'validation_failed') ? undefined : error}
+        error={
+          hasFailureCode(error, 'credentials_invalid', 'validation_failed') ? undefined : error
+        }
         onPress={submitForm}
       />
       <LinkButton

@@ -49,7 +49,13 @@ export function NameAndAvatarScreen({ route }: GuestScreenProps<'NameAndAvatar'>
         email,
         password,
         deviceId: await device.getDeviceId(),
-        registration: { verificationToken, displayName, avatarKey, referralCode, termsAccepted: true },
+        registration: {
+          verificationToken,
+          displayName,
+          avatarKey,
+          referralCode,
+          termsAccepted: true,
+        },
       },
     });
     const nameRefusal = getNameRefusal(result.error);

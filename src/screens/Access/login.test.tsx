@@ -42,7 +42,10 @@ test('after a 5xx, "Try again" sends the same input', async () => {
 
   await pressControl('Try again');
 
-  expect(phone.api.listRequests(SESSION_ROUTE)[1].body).toMatchObject({ email: EMAIL, password: PASSWORD });
+  expect(phone.api.listRequests(SESSION_ROUTE)[1].body).toMatchObject({
+    email: EMAIL,
+    password: PASSWORD,
+  });
 });
 
 test('pending deletion returns to Welcome with the erasure date', async () => {

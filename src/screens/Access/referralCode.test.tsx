@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
-import { fillAllRegistrationSteps, fillCheckedField, launchAsGuest } from '../../../test/guestSteps';
+import {
+  fillAllRegistrationSteps,
+  fillCheckedField,
+  launchAsGuest,
+} from '../../../test/guestSteps';
 import { pressControl } from '../../../test/testPhone';
 
 const CODE_LABEL = 'Referral code (optional)';

@@ -5,7 +5,8 @@ import type { Session } from '../../store/api/generatedApi';
 import { acceptSession } from '../../store/session';
 import { endSession } from '../../store/slices/sessionSlice';
 
-type SessionResult = { data: Session; error?: undefined } | { data?: undefined; error: RequestError };
+type SessionResult =
+  { data: Session; error?: undefined } | { data?: undefined; error: RequestError };
 
 /** Starts the session, or returns to Welcome if no form can fix the refusal. */
 export function useSessionResultHandler(): (result: SessionResult) => Promise<void> {

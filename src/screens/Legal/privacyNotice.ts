@@ -7,7 +7,8 @@ import type { LegalDocument } from './LegalDocument';
 export function buildPrivacyNotice(info: ServiceInfo, apiUrl: string): LegalDocument {
   return {
     icon: ShieldCheck,
-    summary: 'We keep what we need to run your account and pay your rewards. No ads and no trackers.',
+    summary:
+      'We keep what we need to run your account and pay your rewards. No ads and no trackers.',
     sections: [
       {
         heading: 'What you give us',

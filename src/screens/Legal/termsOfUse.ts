@@ -7,7 +7,8 @@ import type { LegalDocument } from './LegalDocument';
 export function buildTermsOfUse(info: ServiceInfo): LegalDocument {
   return {
     icon: FileText,
-    summary: 'Playlode is free and for adults. Play fairly, and swap the XP you collect for rewards.',
+    summary:
+      'Playlode is free and for adults. Play fairly, and swap the XP you collect for rewards.',
     sections: [
       {
         heading: 'Your account',
@@ -49,7 +50,10 @@ export function buildTermsOfUse(info: ServiceInfo): LegalDocument {
           "You can delete your account from your profile at any time. It can't be undone, and your XP and tickets are lost.",
         ],
       },
-      { heading: 'Questions', paragraphs: [`Use Support in the app, or write to ${info.supportEmail}.`] },
+      {
+        heading: 'Questions',
+        paragraphs: [`Use Support in the app, or write to ${info.supportEmail}.`],
+      },
     ],
   };
 }

@@ -56,7 +56,11 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Delete my account" />} footer={footer} query={infoQuery}>
+    <ScrollScreen
+      header={<ScreenHeader title="Delete my account" />}
+      footer={footer}
+      query={infoQuery}
+    >
       <Card tone="danger" className="items-center gap-1 p-4">
         <View className="mb-1 flex-row items-center gap-2">
           <Artwork name="xp" size={40} />

@@ -24,7 +24,9 @@ export function EarningGuideScreen() {
             <FeatureCard gradient="prize" className="flex-row items-center py-4 pl-[18px] pr-2">
               <View className="flex-1 gap-0.5">
                 <Typography>Rewards start from</Typography>
-                <Typography variant="title">{formatXp(earningRules.redemptionMinimumXp)}</Typography>
+                <Typography variant="title">
+                  {formatXp(earningRules.redemptionMinimumXp)}
+                </Typography>
                 <Typography variant="caption">Every point has a receipt in your wallet.</Typography>
               </View>
               <Artwork name="gift" size={96} />
