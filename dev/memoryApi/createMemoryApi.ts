@@ -1,10 +1,11 @@
 import type { Clock, Services } from '../../src/services/types';
-import type { Home, LedgerPage, ServiceInfo } from '../../src/store/api/generatedApi';
+import type { Home, LedgerPage } from '../../src/store/api/generatedApi';
 import { createDrawHandlers } from './draws';
 import { createDropHandlers } from './drops';
 import { buildHome } from './home';
 import { createMiningHandlers } from './mining';
 import { createNotificationHandlers } from './notifications';
+import { PROFILE_HANDLERS } from './profile';
 import { createRefusal, type MemoryRequest, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState } from './state';
 import { createStreakHandlers } from './streak';
@@ -25,11 +26,7 @@ export function createMemoryApi(clock: Clock): MemoryApi {
   const handlers: RouteHandlers = {
     'GET /home': (): Home => ({ ...state.home, serverTime: getTimestamp(clock) }),
     'GET /ledger': (): LedgerPage => ({ items: state.ledger, nextCursor: null }),
-    'GET /service-info': (): ServiceInfo => ({
-      supportEmail: 'support@playlode.example',
-      sponsorName: 'Playlode',
-      codeResendSeconds: 60,
-    }),
+    ...PROFILE_HANDLERS,
     'POST /auth/sign-out': () => ({}),
     ...createNotificationHandlers(state),
     ...createStreakHandlers(state),

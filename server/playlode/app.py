@@ -1,4 +1,5 @@
 from flask_jwt_extended import JWTManager
+from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from jwt import Key
@@ -52,6 +53,17 @@ def create_app(dependencies: Dependencies) -> OpenAPI:
     socketio.on_event("connect", accept_connection)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
-        app.register_api(blueprint)
+        _register_routes(app, blueprint)
     app.cli.add_command(ledger_commands)
     return app
+
+
+def _register_routes(app: OpenAPI, blueprint: APIBlueprint) -> None:
+    """`register_api` alone drops another blueprint's OpenAPI operations on a shared path."""
+    merged_paths = {
+        path: app.paths[path].model_copy(update={name: value for name, value in item if value})
+        for path, item in blueprint.paths.items()
+        if path in app.paths
+    }
+    app.register_api(blueprint)
+    app.paths.update(merged_paths)

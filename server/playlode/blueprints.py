@@ -10,6 +10,8 @@ import playlode.auth.routes
 import playlode.core.idempotency
 import playlode.daily_tasks.operator_routes
 import playlode.daily_tasks.routes
+import playlode.deletion.pages
+import playlode.deletion.routes
 import playlode.draws.operator_routes
 import playlode.draws.routes
 import playlode.drops.operator_routes
@@ -22,6 +24,7 @@ import playlode.leaderboards.routes
 import playlode.ledger.routes
 import playlode.mining.routes
 import playlode.notifications.routes
+import playlode.profiles.routes
 import playlode.redemptions.operator_routes
 import playlode.redemptions.routes
 import playlode.referrals.routes
@@ -37,6 +40,8 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.auth.routes.router.blueprint,
     playlode.daily_tasks.operator_routes.router.blueprint,
     playlode.daily_tasks.routes.router.blueprint,
+    playlode.deletion.pages.blueprint,
+    playlode.deletion.routes.router.blueprint,
     playlode.draws.operator_routes.router.blueprint,
     playlode.draws.routes.router.blueprint,
     playlode.drops.operator_routes.router.blueprint,
@@ -49,6 +54,7 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
     playlode.notifications.routes.router.blueprint,
+    playlode.profiles.routes.router.blueprint,
     playlode.referrals.routes.router.blueprint,
     playlode.redemptions.operator_routes.router.blueprint,
     playlode.redemptions.routes.router.blueprint,

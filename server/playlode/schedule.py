@@ -6,6 +6,7 @@ from playlode.accounts.jobs import purge_expired_credentials
 from playlode.arenas.jobs import close_due_weeks, refresh_rankings
 from playlode.core.idempotency import purge_idempotency_records
 from playlode.core.jobs import PeriodicJob
+from playlode.deletion.jobs import erase_due_accounts
 from playlode.draws.jobs import close_due_draws, notify_draw_entrants, refund_cancelled_entries
 from playlode.drops.jobs import broadcast_pending_drops, expire_due_drops
 from playlode.mining.jobs import complete_due_mining_sessions
@@ -19,6 +20,7 @@ PERIODIC_JOBS = [
     PeriodicJob(complete_due_mining_sessions, timedelta(minutes=1)),
     PeriodicJob(close_due_weeks, timedelta(minutes=1)),
     PeriodicJob(refresh_rankings, timedelta(minutes=1)),
+    PeriodicJob(erase_due_accounts, timedelta(hours=1)),
     PeriodicJob(purge_expired_credentials, timedelta(hours=1)),
     PeriodicJob(purge_idempotency_records, timedelta(hours=1)),
 ]

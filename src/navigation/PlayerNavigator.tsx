@@ -5,11 +5,15 @@ import { LeaderboardScreen } from '../screens/Arena/LeaderboardScreen';
 import { TeamsScreen } from '../screens/Arena/TeamsScreen';
 import { GamePlayerScreen } from '../screens/Games/GamePlayerScreen';
 import { GameReceiptScreen } from '../screens/Games/GameReceiptScreen';
+import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { MiningScreen } from '../screens/Mining/MiningScreen';
 import { InboxScreen } from '../screens/Notifications/InboxScreen';
 import { NotificationSettingsScreen } from '../screens/Notifications/NotificationSettingsScreen';
 import { DrawResultScreen } from '../screens/Prizes/DrawResultScreen';
 import { OfficialRulesScreen } from '../screens/Prizes/OfficialRulesScreen';
+import { DeleteAccountScreen } from '../screens/Profile/DeleteAccountScreen';
+import { EarningGuideScreen } from '../screens/Profile/EarningGuideScreen';
+import { EditProfileScreen } from '../screens/Profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReferScreen } from '../screens/Refer/ReferScreen';
 import { TasksScreen } from '../screens/Tasks/TasksScreen';
@@ -46,6 +50,10 @@ export function PlayerNavigator() {
       <Stack.Screen name="Teams" component={TeamsScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="EarningGuide" component={EarningGuideScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
     </Stack.Navigator>
   );

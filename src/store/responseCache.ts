@@ -29,6 +29,7 @@ const PERSISTED_ENDPOINTS = [
   'listDraws',
   'listDrops',
   'pastDrawPages',
+  'getLifetimeFigures',
 ];
 
 interface QueryFulfilledMeta {

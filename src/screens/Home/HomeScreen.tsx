@@ -1,5 +1,6 @@
 import { UnclaimedWeeklyRewards } from '../../components/Card/UnclaimedWeeklyRewards';
 import { RefreshFailure } from '../../components/Feedback/RefreshFailure';
+import { SuspensionNotice } from '../../components/Feedback/SuspensionNotice';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useGetHomeQuery } from '../../store/api/generatedApi';
 import { BalanceSummary } from './BalanceSummary';
@@ -17,6 +18,7 @@ export function HomeScreen() {
   return (
     <ScrollScreen header={<HomeHeader />} query={homeQuery}>
       <RefreshFailure query={homeQuery} />
+      <SuspensionNotice />
       <BalanceSummary />
       <GoalProgress />
       <UnclaimedWeeklyRewards />

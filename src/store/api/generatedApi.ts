@@ -1,6 +1,7 @@
 import { apiClient as api } from './apiClient';
 export const addTagTypes = [
   'accounts',
+  'deletion',
   'arenas',
   'auth',
   'tasks',
@@ -12,6 +13,7 @@ export const addTagTypes = [
   'ledger',
   'mining',
   'notifications',
+  'profiles',
   'referrals',
   'redemptions',
   'serviceInfo',
@@ -27,6 +29,14 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['accounts'],
+      }),
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'DELETE',
+          body: queryArg.deletionRequest,
+        }),
+        invalidatesTags: ['deletion'],
       }),
       updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
         query: queryArg => ({
@@ -144,21 +154,21 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/refresh`, method: 'POST' }),
         invalidatesTags: ['auth'],
       }),
-      checkDisplayName: build.mutation<CheckDisplayNameApiResponse, CheckDisplayNameApiArg>({
+      checkDisplayName: build.query<CheckDisplayNameApiResponse, CheckDisplayNameApiArg>({
         query: queryArg => ({
           url: `/auth/display-name/check`,
           method: 'POST',
           body: queryArg.displayNameCheck,
         }),
-        invalidatesTags: ['auth'],
+        providesTags: ['auth'],
       }),
-      checkReferralCode: build.mutation<CheckReferralCodeApiResponse, CheckReferralCodeApiArg>({
+      checkReferralCode: build.query<CheckReferralCodeApiResponse, CheckReferralCodeApiArg>({
         query: queryArg => ({
           url: `/auth/referral-code/check`,
           method: 'POST',
           body: queryArg.referralCodeCheck,
         }),
-        invalidatesTags: ['auth'],
+        providesTags: ['auth'],
       }),
       createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
         query: queryArg => ({
@@ -349,6 +359,10 @@ const injectedRtkApi = api
       markInboxRead: build.mutation<MarkInboxReadApiResponse, MarkInboxReadApiArg>({
         query: () => ({ url: `/notifications/read`, method: 'POST' }),
         invalidatesTags: ['notifications'],
+      }),
+      getLifetimeFigures: build.query<GetLifetimeFiguresApiResponse, GetLifetimeFiguresApiArg>({
+        query: () => ({ url: `/me/figures` }),
+        providesTags: ['profiles'],
       }),
       getReferralSummary: build.query<GetReferralSummaryApiResponse, GetReferralSummaryApiArg>({
         query: () => ({ url: `/referrals` }),
@@ -650,6 +664,10 @@ const injectedRtkApi = api
 export { injectedRtkApi as generatedApi };
 export type GetAccountApiResponse = /** status 200 OK */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = /** status 200 OK */ ScheduledErasure;
+export type DeleteAccountApiArg = {
+  deletionRequest: DeletionRequest;
+};
 export type UpdateAccountApiResponse = /** status 200 OK */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
@@ -815,6 +833,8 @@ export type MarkNotificationReadApiArg = {
 };
 export type MarkInboxReadApiResponse = /** status 200 OK */ Acknowledgement;
 export type MarkInboxReadApiArg = void;
+export type GetLifetimeFiguresApiResponse = /** status 200 OK */ LifetimeFigures;
+export type GetLifetimeFiguresApiArg = void;
 export type GetReferralSummaryApiResponse = /** status 200 OK */ ReferralSummary;
 export type GetReferralSummaryApiArg = void;
 export type ListReferredFriendsApiResponse = /** status 200 OK */ ReferredFriendPage;
@@ -1063,6 +1083,12 @@ export type ErrorBody = {
   } | null;
   /** Set with `account_pending_deletion`. */
   erasesAt?: string | null;
+};
+export type ScheduledErasure = {
+  erasesAt: string;
+};
+export type DeletionRequest = {
+  confirmation: 'DELETE';
 };
 export type AccountUpdate = {
   displayName?: string | null;
@@ -1626,6 +1652,17 @@ export type InboxPage = {
   items: InboxItem[];
   nextCursor: string | null;
 };
+export type SourceTotal = {
+  source: LedgerSource;
+  xpAmount: number;
+};
+export type LifetimeFigures = {
+  /** The XP credited by each source, largest first, without refunds and adjustments. */
+  sourceTotals: SourceTotal[];
+  playedSeconds: number;
+  friendCount: number;
+  paidRedemptionCount: number;
+};
 export type ReferralSummary = {
   friendCount: number;
   /** The bonuses and perks that the user's friends have brought in. */
@@ -1828,10 +1865,31 @@ export type RedemptionDetail = {
   updatedAt: string;
   fulfilmentReference: string | null;
 };
+export type EarningRules = {
+  streakStepXp: number;
+  streakMaxXp: number;
+  miningRatePerHour: number;
+  miningDurationSeconds: number;
+  miningRunXp: number;
+  gameMinSeconds: number;
+  gameMaxSeconds: number;
+  taskGraceDays: number;
+  /** The reward of each paid rank, from rank 1. */
+  weeklyRankRewardsXp: number[];
+  weeklyTeamRewardXp: number;
+  weeklyClaimDays: number;
+  referralThresholdXp: number;
+  referralBonusXp: number;
+  referralPerkPercent: number;
+  redemptionMinimumXp: number;
+};
 export type ServiceInfo = {
   supportEmail: string;
   sponsorName: string;
   codeResendSeconds: number;
+  maxAccountsPerDevice: number;
+  erasureDelayDays: number;
+  earningRules: EarningRules;
 };
 export type StreakClaim = {
   xpGranted: number;
@@ -1962,6 +2020,7 @@ export type NameReportRequest = {
 };
 export const {
   useGetAccountQuery,
+  useDeleteAccountMutation,
   useUpdateAccountMutation,
   useEndCurrentSignInMutation,
   useCreateArenaMutation,
@@ -1977,8 +2036,8 @@ export const {
   useCreateSessionMutation,
   useResetPasswordMutation,
   useRefreshTokensMutation,
-  useCheckDisplayNameMutation,
-  useCheckReferralCodeMutation,
+  useCheckDisplayNameQuery,
+  useCheckReferralCodeQuery,
   useCreateTaskMutation,
   useListTasksQuery,
   useClaimTaskMutation,
@@ -2006,6 +2065,7 @@ export const {
   useListNotificationsQuery,
   useMarkNotificationReadMutation,
   useMarkInboxReadMutation,
+  useGetLifetimeFiguresQuery,
   useGetReferralSummaryQuery,
   useListReferredFriendsQuery,
   useCreateCatalogueItemMutation,
