@@ -11,10 +11,10 @@ from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import select_json_object
 from playlode.ledger.models import LedgerEntry
 from playlode.redemptions.models import Redemption
+from playlode.redemptions.schemas import RedemptionSummary
 from playlode.support.models import SupportTicket, TicketMessage, TicketState
 from playlode.support.rules import MAX_WAITING_COUNT
 from playlode.support.schemas import (
-    LinkedRedemption,
     ThreadMessagePage,
     TicketDetail,
     TicketPage,
@@ -39,7 +39,7 @@ _LEDGER_ENTRY = select_json_object(
 ).label("ledger_entry")
 
 _REDEMPTION = select_json_object(
-    select(*(getattr(Redemption, name) for name in LinkedRedemption.model_fields))
+    select(*(getattr(Redemption, name) for name in RedemptionSummary.model_fields))
     .where(Redemption.id == SupportTicket.redemption_id)
     .correlate(SupportTicket)
 ).label("redemption")

@@ -8,8 +8,7 @@ from playlode.accounts.models import AvatarKey, Role, UserStatus
 from playlode.core.pagination import Page, PageQuery
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.ledger.schemas import LedgerItem
-from playlode.redemptions.models import RedemptionState
-from playlode.redemptions.schemas import RewardTerms
+from playlode.redemptions.schemas import RedemptionSummary
 from playlode.support.models import TicketCategory, TicketState
 from playlode.support.rules import ReportReason
 
@@ -76,14 +75,6 @@ class TicketPage(Page[TicketSummary]):
     pass
 
 
-class LinkedRedemption(RewardTerms):
-    """Has neither the destination nor the fulfilment reference, so the app may cache it."""
-
-    id: UUID
-    state: RedemptionState
-    created_at: datetime
-
-
 class ReportedName(ApiModel):
     id: UUID
     name: str
@@ -92,7 +83,7 @@ class ReportedName(ApiModel):
 
 class TicketDetail(TicketSummary):
     ledger_entry: LedgerItem | None
-    redemption: LinkedRedemption | None
+    redemption: RedemptionSummary | None
     reported_user: ReportedName | None
     reported_team: ReportedName | None
 
