@@ -1,0 +1,46 @@
+import type { TicketRequest } from '../../src/store/api/generatedApi';
+import { callApi, type TestUser } from './devServer';
+import type { Phone } from './Phone';
+import { findOrCreateReward, requestReward } from './redemptions';
+
+/** Returns the ticket's id. */
+export async function createTicket(player: TestUser, request: TicketRequest): Promise<string> {
+  return (await callApi(player, 'POST /tickets', request)).id;
+}
+
+export async function redeemGiftCard(player: TestUser) {
+  const reward = await findOrCreateReward({
+    type: 'giftCard',
+    name: 'Gift card',
+    valueCents: 500,
+    currency: 'USD',
+    xpCost: 5000,
+  });
+  return requestReward(player, reward);
+}
+
+/** Closes the tickets of earlier tests, which would otherwise come first in the queue. */
+export async function clearTicketQueue(operator: TestUser) {
+  const { items } = await callApi(operator, 'GET /operator/tickets?limit=100');
+  for (const { id } of items) {
+    await callApi(operator, `POST /operator/tickets/${id}/close`);
+  }
+}
+
+export async function openSupport(phone: Phone, player: TestUser) {
+  await phone.launchAs(player);
+  await phone.getButton('Profile').click();
+  await phone.getButton('Support').click();
+}
+
+export async function openTicketQueue(phone: Phone, operator: TestUser) {
+  await phone.launchAs(operator);
+  await phone.getButton('Profile').click();
+  await phone.getButton(/^Operator console/).click();
+  await phone.getButton(/^Tickets/).click();
+}
+
+export async function sendReply(phone: Phone, body: string) {
+  await phone.getLabelled('Your reply').fill(body);
+  await phone.getButton('Send reply').click();
+}

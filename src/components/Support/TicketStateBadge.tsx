@@ -1,0 +1,17 @@
+import type { TicketState } from '../../store/api/generatedApi';
+import { Badge, type BadgeTone } from '../Feedback/Badge';
+
+const APPEARANCES: Record<TicketState, { label: string; tone: BadgeTone }> = {
+  open: { label: 'Open', tone: 'reward' },
+  answered: { label: 'Answered', tone: 'success' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+
+interface TicketStateBadgeProps {
+  state: TicketState;
+}
+
+export function TicketStateBadge({ state }: TicketStateBadgeProps) {
+  const { label, tone } = APPEARANCES[state];
+  return <Badge tone={tone}>{label}</Badge>;
+}
