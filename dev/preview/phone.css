@@ -12,6 +12,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone's multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The date picker's stand-in. */
 dialog {
   border-radius: 16px;

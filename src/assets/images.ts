@@ -15,11 +15,22 @@ import flame from './images/flame.png';
 import gift from './images/gift.png';
 import logo from './images/logo-mark.png';
 import parachute from './images/parachute.png';
+import speechBubbles from './images/speech-bubbles.png';
 import ticket from './images/ticket.png';
 import trophy from './images/trophy.png';
 import xp from './images/xp-coin.png';
 
-export const ARTWORK_IMAGES = { crystal, flame, gift, logo, parachute, ticket, trophy, xp };
+export const ARTWORK_IMAGES = {
+  crystal,
+  flame,
+  gift,
+  logo,
+  parachute,
+  speechBubbles,
+  ticket,
+  trophy,
+  xp,
+};
 
 export type ArtworkName = keyof typeof ARTWORK_IMAGES;
 

@@ -33,6 +33,7 @@ export function useLiveUpdates(): void {
   });
 
   useSocketEvent('accountChanged', () => dispatch(api.util.invalidateTags(['home'])));
+  useSocketEvent('ticketChanged', () => dispatch(api.util.invalidateTags(['support'])));
   useSocketEvent<Balances>('balanceChanged', balances => {
     dispatch(
       updateHome(home => {

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ConsoleScreen } from '../screens/Console/ConsoleScreen';
 import { RedemptionQueueScreen } from '../screens/RedemptionQueue/RedemptionQueueScreen';
 import { RedemptionReviewScreen } from '../screens/RedemptionQueue/RedemptionReviewScreen';
+import { TicketQueueScreen } from '../screens/TicketQueue/TicketQueueScreen';
+import { TicketReviewScreen } from '../screens/TicketQueue/TicketReviewScreen';
 import type { OperatorStackParams } from '../types/operatorStack';
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -14,6 +16,8 @@ export function OperatorNavigator() {
       <Stack.Screen name="Console" component={ConsoleScreen} />
       <Stack.Screen name="RedemptionQueue" component={RedemptionQueueScreen} />
       <Stack.Screen name="RedemptionReview" component={RedemptionReviewScreen} />
+      <Stack.Screen name="TicketQueue" component={TicketQueueScreen} />
+      <Stack.Screen name="TicketReview" component={TicketReviewScreen} />
     </Stack.Navigator>
   );
 }

@@ -16,6 +16,10 @@ import { EarningGuideScreen } from '../screens/Profile/EarningGuideScreen';
 import { EditProfileScreen } from '../screens/Profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
 import { ReferScreen } from '../screens/Refer/ReferScreen';
+import { NewTicketScreen } from '../screens/Support/NewTicketScreen';
+import { ReportNameScreen } from '../screens/Support/ReportNameScreen';
+import { SupportTicketsScreen } from '../screens/Support/SupportTicketsScreen';
+import { TicketThreadScreen } from '../screens/Support/TicketThreadScreen';
 import { TasksScreen } from '../screens/Tasks/TasksScreen';
 import { LedgerEntryScreen } from '../screens/Wallet/LedgerEntryScreen';
 import { RedemptionScreen } from '../screens/Wallet/RedemptionScreen';
@@ -54,6 +58,10 @@ export function PlayerNavigator() {
       <Stack.Screen name="EarningGuide" component={EarningGuideScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="SupportTickets" component={SupportTicketsScreen} />
+      <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+      <Stack.Screen name="TicketThread" component={TicketThreadScreen} />
+      <Stack.Screen name="ReportName" component={ReportNameScreen} />
       {role === 'operator' && <Stack.Screen name="Operator" component={LazyOperatorNavigator} />}
     </Stack.Navigator>
   );

@@ -30,6 +30,9 @@ const PERSISTED_ENDPOINTS = [
   'listDrops',
   'pastDrawPages',
   'getLifetimeFigures',
+  'getTicket',
+  'ticketMessagePages',
+  'ticketPages',
 ];
 
 interface QueryFulfilledMeta {

@@ -1936,17 +1936,6 @@ export type TicketQueueSummary = {
   isCountCapped: boolean;
   oldestWaitingSince: string | null;
 };
-export type LinkedRedemption = {
-  type: RewardType;
-  name: string;
-  /** In the minor unit of `currency`. */
-  valueCents: number;
-  currency: string;
-  xpCost: number;
-  id: string;
-  state: RedemptionState;
-  createdAt: string;
-};
 export type ReportedName = {
   id: string;
   /** The current name, which can differ from the one that was reported. */
@@ -1963,7 +1952,7 @@ export type TicketReview = {
   updatedAt: string;
   stateChangedAt: string;
   ledgerEntry: LedgerItem | null;
-  redemption: LinkedRedemption | null;
+  redemption: RedemptionSummary | null;
   reportedUser: ReportedName | null;
   reportedTeam: ReportedName | null;
   player: TicketOwner;
@@ -2001,7 +1990,7 @@ export type TicketDetail = {
   updatedAt: string;
   stateChangedAt: string;
   ledgerEntry: LedgerItem | null;
-  redemption: LinkedRedemption | null;
+  redemption: RedemptionSummary | null;
   reportedUser: ReportedName | null;
   reportedTeam: ReportedName | null;
 };
