@@ -72,6 +72,7 @@ test('a week without scores', async ({ phone }) => {
 });
 
 test('a week from choosing a team to the reward', async ({ phone, page }) => {
+  test.slow();
   const operator = await createUser({ role: 'operator' });
   await advanceToNextWeek(operator);
   await createTeams(operator, (await ensureArena(operator)).id);
@@ -112,11 +113,12 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
   await phone.getButton(/Quartz Crew/).click();
   await captureAfterText(phone, 'Report name', 'leaderboard-report');
 
+  await earnXp(operator, player, 900);
   await advanceToNextWeek(operator);
   await returnToApp(phone, player);
-  await captureAfterText(phone, 'You won 100 XP', 'home-weekly-reward');
-  await phone.getButton(/You won 100 XP/).click();
-  await captureAfterText(phone, '11th of 18', 'leaderboard-claimable');
+  await captureAfterText(phone, 'You won 300 XP', 'home-weekly-reward');
+  await phone.getButton(/You won 300 XP/).click();
+  await captureAfterText(phone, '3rd of 18', 'leaderboard-claimable');
   await phone.getButton(/Change week/).click();
   await captureAfterText(phone, 'Reward to claim', 'leaderboard-weeks');
   await page.getByRole('radio', { name: 'Last week' }).click();
@@ -124,7 +126,7 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
   await captureAfterText(phone, "You're offline", 'leaderboard-offline');
   await phone.setAirplaneMode(false);
   await phone.getButton('Claim weekly reward').click();
-  await captureAfterText(phone, 'You claimed 100 XP', 'leaderboard-claimed');
+  await captureAfterText(phone, 'You claimed 300 XP', 'leaderboard-claimed');
 });
 
 test('an expired reward', async ({ phone, page }) => {

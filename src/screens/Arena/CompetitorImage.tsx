@@ -13,11 +13,6 @@ function selectGradient(teamName: string): GradientName {
   return EMBLEM_GRADIENTS[checksum % EMBLEM_GRADIENTS.length] ?? 'violet';
 }
 
-function getInitials(teamName: string): string {
-  const initials = teamName.split(' ', 2).map(([firstCharacter]) => firstCharacter);
-  return initials.join('').toUpperCase();
-}
-
 interface CompetitorImageProps {
   competitor: Competitor;
   size?: number;
@@ -42,9 +37,9 @@ export function CompetitorImage({
       <Typography
         variant="figure"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.3, lineHeight: size * 0.5 }}
+        style={{ fontSize: size * 0.38, lineHeight: size * 0.5 }}
       >
-        {getInitials(name)}
+        {[...name][0]?.toUpperCase()}
       </Typography>
     </View>
   );

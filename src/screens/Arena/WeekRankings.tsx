@@ -26,7 +26,10 @@ export function WeekRankings({ week, pageIndex, onPageChange }: WeekRankingsProp
   const [arenaId, setArenaId] = useState<string>();
   const [hasClaimed, setHasClaimed] = useState(false);
   const arena = week.arenas.find(({ id }) => id === arenaId) ?? week.arenas[0];
-  const playersQuery = useGetPlayerLeaderboardQuery({ weekStart: week.weekStart });
+  // Without `weekStart`, the current week shares its cache entry with the Arena tab.
+  const playersQuery = useGetPlayerLeaderboardQuery(
+    week.state === 'open' ? {} : { weekStart: week.weekStart },
+  );
   const teamsQuery = useTeamLeaderboardPagesInfiniteQuery(
     arena ? { arenaId: arena.id } : skipToken,
   );
