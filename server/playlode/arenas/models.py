@@ -55,7 +55,11 @@ class TeamStanding(Base):
     """
 
     __tablename__ = "team_standings"
-    __table_args__ = (Index(None, "arena_id", "score", "seniority"),)
+    __table_args__ = (
+        Index(None, "arena_id", "score", "seniority"),
+        # Free space in each page lets a refresh change a rank without writing to the indexes.
+        {"postgresql_with": {"fillfactor": 45}},
+    )
 
     team_id: Mapped[UUID] = mapped_column(ForeignKey("teams.id"), primary_key=True)
     arena_id: Mapped[UUID] = mapped_column(ForeignKey("arenas.id"))

@@ -29,8 +29,10 @@ def get_player_leaderboard(user_id: UUID, week_start: date | None) -> PlayerLead
 
     if player_count == TOP_PLAYER_COUNT:
         player_count = max(player_count, row.histogram_player_count)
-        if own_entry is None and row.histogram_entry is not None:
-            own_entry = RankedPlayer.model_validate(row.histogram_entry)
+        entry = row.histogram_entry
+        # A higher score that is not listed belongs to a player who was ineligible at the close.
+        if own_entry is None and entry and entry["xp_earned"] <= top_players[-1].xp_earned:
+            own_entry = RankedPlayer.model_validate(entry)
             player_count = max(player_count, own_entry.rank)
 
     return PlayerLeaderboard(

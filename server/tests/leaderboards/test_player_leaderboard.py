@@ -129,6 +129,17 @@ def test_closed_week_ignores_a_later_suspension(clock):
     assert list_ranked_scores(runner_up) == [(1, 20), (2, 10)]
 
 
+def test_player_restored_after_the_close_stays_unranked(clock):
+    insert_rivals([50] * 100)
+    player = create_scorer(90)
+    suspend_user(player)
+    close_week(clock)
+
+    update_user(player, status=UserStatus.ACTIVE)
+
+    assert get_leaderboard(player)["ownEntry"] is None
+
+
 def test_closed_week_hides_the_name_of_a_deleted_player(clock):
     winner = create_scorer(20)
     close_week(clock)
