@@ -856,6 +856,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_team_standings_team_id")),
         sa.PrimaryKeyConstraint("team_id", name=op.f("pk_team_standings")),
+        postgresql_with={"fillfactor": 45},
     )
     op.create_index(
         op.f("ix_team_standings_arena_id_score_seniority"),

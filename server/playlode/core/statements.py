@@ -1,6 +1,7 @@
 """Parts for selects that are built once, at import, and that Home combines into one statement."""
 
 from datetime import date, datetime
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -38,6 +39,11 @@ def execute_for_user(
 def inline_integer(value: int) -> ColumnElement[int]:
     """For a constant LIMIT: with a bound one, PostgreSQL plans the statement on every execution."""
     return literal_column(str(value), Integer)
+
+
+def inline_enum(member: StrEnum) -> ColumnElement[str]:
+    """For a constant that nearly every row matches: a bound one prevents plan reuse too."""
+    return literal_column(f"'{member.value}'")
 
 
 def select_json_object(statement: AnySelect) -> ColumnElement[Any]:
