@@ -3,14 +3,13 @@ import {
   advanceToNextNoon,
   callApi,
   createReturningUser,
-  createUser,
-  getServerTime,
   type TestUser,
 } from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createMissingGames, playThroughApi } from '../support/games';
 import type { Phone } from '../support/Phone';
+import { createDraw, enterDraw } from '../support/prizes';
 import { createTask } from '../support/tasks';
 
 const TASKS = [
@@ -36,17 +35,6 @@ async function createPlayerWithTasks(xpBalance: number) {
   await callApi(player, 'POST /tasks/share');
   await playThroughApi(player, 'Gem Merge', 360);
   return player;
-}
-
-async function enterNewDraw(player: TestUser) {
-  const draw = await callApi(await createUser({ role: 'operator' }), 'POST /operator/draws', {
-    prizeTitle: 'Daily draw',
-    prizeXp: 300,
-    ticketCost: 1,
-    maxEntriesPerUser: 5,
-    closesAt: await getServerTime(3600),
-  });
-  await callApi(player, `POST /draws/${draw.id}/enter`, { entryCount: 1 });
 }
 
 async function captureHomeAndTasks(phone: Phone, state: string) {
@@ -79,7 +67,7 @@ test('in progress, claimable and claimed', async ({ phone }) => {
 test('all done', async ({ phone }) => {
   const player = await createPlayerWithTasks(1_234_000);
   await playThroughApi(player, 'Sky Stack', 3600);
-  await enterNewDraw(player);
+  await enterDraw(player, await createDraw({ prizeTitle: 'Daily draw' }), 1);
   for (const task of await listTasks(player)) {
     await callApi(player, `POST /tasks/${task.id}/claim`);
   }

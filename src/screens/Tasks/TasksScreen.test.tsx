@@ -24,6 +24,7 @@ test('an incomplete task has no claim button', async () => {
 test.each([
   ['playMinutes', 'Play', 'Games'],
   ['mineOnce', 'Mine', 'Mining'],
+  ['enterDraw', 'Enter', 'Prizes'],
   ['share', 'Share', 'Invite friends'],
 ] as const)('a %s task opens the screen where it is done', async (kind, label, heading) => {
   await openTasks(buildTask({ kind, title: 'Daily task' }));
