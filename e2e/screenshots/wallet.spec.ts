@@ -57,7 +57,7 @@ test.beforeAll(async () => {
 });
 
 test('a week of earning', async ({ phone }) => {
-  const player = await createReturningUser({ xpBalance: 2750, ticketBalance: 12 });
+  const player = await createNamedUser('Nova', { xpBalance: 2750, ticketBalance: 12 });
   for (const miningRunCount of [1, 2, 0, 1, 0, 2, 1]) {
     await advanceServerClock((24 - 8 * miningRunCount) * 3600);
     for (let runIndex = 0; runIndex < miningRunCount; runIndex += 1) {
@@ -102,7 +102,7 @@ test('loading, failure and offline', async ({ phone, page }) => {
 });
 
 test('redeeming', async ({ phone }) => {
-  await phone.launchAs(await createReturningUser({ xpBalance: 11_240, ticketBalance: 12 }));
+  await phone.launchAs(await createNamedUser('Juno', { xpBalance: 11_240, ticketBalance: 12 }));
   await captureWithText(phone, 'See rewards', 'wallet-home-goal-reached');
   await phone.getTab('Wallet').click();
   await captureWithText(phone, 'Redeem', 'wallet-rewards-affordable');

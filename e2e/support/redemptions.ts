@@ -38,6 +38,7 @@ export async function openRedemptionQueue(phone: Phone, operator: TestUser) {
 
 export async function searchQueue(phone: Phone, text: string) {
   await phone.getButton('Search').click();
+  const searchResponse = phone.page.waitForResponse(/\/operator\/redemptions\?.*search=/);
   await phone.getLabelled('Player or destination').fill(text);
-  await phone.page.waitForResponse(/\/operator\/redemptions\?.*search=/);
+  await searchResponse;
 }

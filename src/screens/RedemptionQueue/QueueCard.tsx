@@ -29,7 +29,7 @@ export function QueueCard({ redemption, onPress, onOpenSheet }: QueueCardProps) 
       <Card className="px-3.5 py-1.5" onPress={onPress}>
         <RequesterRow
           player={player}
-          subtitle={`${rewardTitle} · ${formatDateTime(closedAt)}`}
+          subtitle={`${rewardTitle}\n${formatDateTime(closedAt)}`}
           trailing={<RedemptionStateBadge state={redemption.state} />}
         />
       </Card>

@@ -15,7 +15,7 @@ export function RequesterCard({ review }: RequesterCardProps) {
     <Card className="px-4 pb-4 pt-2">
       <RequesterRow
         player={player}
-        subtitle={`Joined ${formatDate(player.createdAt)} · has ${formatXp(player.xpBalance)}`}
+        subtitle={`Joined ${formatDate(player.createdAt)}\nBalance: ${formatXp(player.xpBalance)}`}
       />
       <RiskBadges redemption={review} />
     </Card>

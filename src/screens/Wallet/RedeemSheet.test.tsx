@@ -52,6 +52,14 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
+test('an address typed with an ideographic full stop reaches the server', async () => {
+  const phone = await openSheet();
+
+  await submitDestination('E-mail', 'nova@example。com');
+
+  expect(phone.api.listRequests(CHECK_ROUTE)).toHaveLength(1);
+});
+
 test('a number that the server refuses is reported beside the field', async () => {
   const phone = await openSheet(TOP_UP);
   phone.api.handlers[CHECK_ROUTE] = () => createRefusal(422, 'validation_failed');
