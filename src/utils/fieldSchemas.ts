@@ -5,7 +5,10 @@ import { z } from 'zod';
 export const emailSchema = z
   .string()
   .trim()
-  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an e-mail address like name@example.com.');
+  .regex(
+    /^[^\s@]+@[^\s@.]+([.。．｡][^\s@.。．｡]+)+$/,
+    'Enter an e-mail address like name@example.com.',
+  );
 
 export const reasonSchema = z
   .string()

@@ -18,7 +18,7 @@ export function DetailRow({ label, value, color }: DetailRowProps) {
         {label}
       </Typography>
       {typeof value === 'string' ? (
-        <Typography variant="smallStrong" color={color} className="flex-1 text-right">
+        <Typography variant="smallStrong" color={color} className="min-w-0 flex-1 text-right">
           {value}
         </Typography>
       ) : (
