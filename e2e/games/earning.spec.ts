@@ -5,6 +5,8 @@ import {
   getGameFrame,
   leaveGame,
   openGame,
+  openReceiptFromLedger,
+  playThroughApi,
   simulatePlay,
   waitForGame,
 } from '../support/games';
@@ -83,4 +85,12 @@ test('a page that failed to load is loaded by "Try again"', async ({ phone, page
   await phone.getButton('Try again').click();
 
   await waitForGame(phone);
+});
+
+test('a ledger entry reopens its receipt', async ({ phone }) => {
+  await playThroughApi(player, 'Gem Merge', 252, 4096);
+
+  await openReceiptFromLedger(phone, 'Gem Merge');
+
+  await expect(phone.getText('4 min 12 s')).toBeVisible();
 });

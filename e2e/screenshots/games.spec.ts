@@ -7,6 +7,7 @@ import {
   getGameFrame,
   leaveGame,
   openGame,
+  openReceiptFromLedger,
   playThroughApi,
   simulatePlay,
 } from '../support/games';
@@ -90,6 +91,8 @@ test('waiting and expired session', async ({ phone }) => {
 
   await phone.advanceClocks(25 * 3600);
   await phone.setAirplaneMode(false);
+  await expect(phone.getText('3,440').last()).toBeVisible();
+  await expect(phone.getText(/^Day 2: |couldn't be counted/)).toHaveCount(0);
   await captureState(phone, /expired before it could be sent/, 'games-expired');
 });
 
@@ -117,4 +120,9 @@ test('skeleton and empty list', async ({ phone, page }) => {
   });
   await phone.getTab('Games').click();
   await captureState(phone, 'No games right now', 'games-empty');
+});
+
+test('stored receipt', async ({ phone }) => {
+  await openReceiptFromLedger(phone, 'Gem Merge');
+  await captureState(phone, 'Time played', 'game-receipt-stored');
 });

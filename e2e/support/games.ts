@@ -63,3 +63,10 @@ export async function leaveGame(phone: Phone) {
   await phone.getButton('Close game').click();
   await phone.getButton(/^Leave/).click();
 }
+
+export async function openReceiptFromLedger(phone: Phone, title: string) {
+  await phone.getTab('Wallet').click();
+  await phone.getTab('Activity').click();
+  await phone.getButton(new RegExp(`^${title}`)).click();
+  await phone.getButton(/^See how it was counted/).click();
+}

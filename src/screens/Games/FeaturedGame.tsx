@@ -26,7 +26,7 @@ export function FeaturedGame({ game, isDisabled, onPlay }: FeaturedGameProps) {
         </View>
         {game.bestScore > 0 && <BestScoreChip score={game.bestScore} />}
       </View>
-      <View className="-mt-5 flex-row items-center gap-3 px-4 pb-4">
+      <View className="-mt-5 flex-row items-end gap-3 px-4 pb-4">
         <View className="flex-1 gap-1">
           <Typography role="heading" variant="subtitle" numberOfLines={2}>
             {game.title}
