@@ -20,7 +20,7 @@ def simulate_games(simulation: Simulation) -> None:
 
     login_ids = [simulation.login_ids["player"], simulation.login_ids["saver"]]
     session_ids = {}
-    for user_id in dict.fromkeys([*login_ids, *simulation.sample_player_ids(0.08)]):
+    for user_id in dict.fromkeys([*login_ids, *simulation.sample_player_ids(0.05)]):
         with simulation.run_action():
             session_ids[user_id] = start_session(user_id, simulation.random.choice(game_ids))
 
