@@ -1,12 +1,15 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
+import { earnXp } from '../support/arenas';
 import {
   advanceServerClock,
   callApi,
   createReturningUser,
   type TestUser,
 } from '../support/devServer';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { createUniqueName } from '../support/guestSteps';
 import {
   clearTicketQueue,
   createTicket,
@@ -19,9 +22,8 @@ import {
 const ANSWER =
   'Gem Merge pays up to 50 XP a day, and you reached that at 11:40. It resets tonight.';
 
-/** Display names are unique, and both screen sizes share a database. */
-function createNamedUser(page: Page, name: string, attributes: object = {}) {
-  return createReturningUser({ displayName: name + page.viewportSize()?.width, ...attributes });
+function createNamedUser(name: string, attributes: object = {}) {
+  return createReturningUser({ displayName: createUniqueName(name), ...attributes });
 }
 
 async function createAnsweredTicket(player: TestUser, operator: TestUser) {
@@ -122,14 +124,42 @@ test('get help', async ({ phone }) => {
   await phone.saveScreenshot('support-form-linked');
 });
 
-test('queue', async ({ phone, page }) => {
+test('appeal', async ({ phone, page }) => {
+  await page.route(`${API_URL}/home`, async route => {
+    const response = await route.fetch();
+    const home = await response.json();
+    Object.assign(home.user, { status: 'suspended', suspensionReason: 'Games played by a bot.' });
+    await route.fulfill({ response, json: home });
+  });
+  await phone.launchAs(await createReturningUser());
+  await phone.getButton('Appeal').click();
+  await expect(phone.getButton('Send ticket')).toBeVisible();
+  await phone.saveScreenshot('support-form-appeal');
+});
+
+test('name report', async ({ phone }) => {
+  const offender = await createNamedUser('CheapXpShop');
+  await earnXp(await createReturningUser({ role: 'operator' }), offender, 5000);
+  await phone.launchAs(await createReturningUser());
+  await phone.getTab('Arena').click();
+  await phone.getButton(/Weekly leaderboard/).click();
+  await phone.getButton(new RegExp(offender.user.displayName)).click();
+  await phone.getButton('Report name').click();
+  await phone.getText('Spam or advertising').click();
+  await phone.saveScreenshot('support-report');
+  await phone.getButton('Send report').click();
+  await expect(phone.getText('Player name report')).toBeVisible();
+  await phone.saveScreenshot('support-report-sent');
+});
+
+test('queue', async ({ phone }) => {
   const operator = await createReturningUser({ role: 'operator' });
   await clearTicketQueue(operator);
   await openTicketQueue(phone, operator);
   await expect(phone.getText('No one is waiting')).toBeVisible();
   await phone.saveScreenshot('ticket-queue-empty');
 
-  const saver = await createNamedUser(page, 'MaximilianaWonder', { xpBalance: 1_254_300 });
+  const saver = await createNamedUser('MaximilianaWood', { xpBalance: 1_254_300 });
   await createTicket(saver, {
     category: 'redemption',
     subject: 'My gift card has not arrived yet and I need it for a birthday present on Sunday',
@@ -137,8 +167,8 @@ test('queue', async ({ phone, page }) => {
     redemptionId: (await redeemGiftCard(saver)).id,
   });
   await phone.advanceClocks(5 * 3600);
-  const reporter = await createNamedUser(page, 'Imani', { xpBalance: 3420 });
-  const { user: reportedUser } = await createNamedUser(page, 'FreeXpHere');
+  const reporter = await createNamedUser('Imani', { xpBalance: 3420 });
+  const { user: reportedUser } = await createNamedUser('FreeXpHere');
   await callApi(reporter, 'POST /name-reports', { reason: 'advertising', userId: reportedUser.id });
   await phone.advanceClocks(2 * 3600);
   await expect(phone.getText('Player name report')).toBeVisible();

@@ -9,7 +9,7 @@ import { Typography } from '../Text/Typography';
 import type { StateMutation } from './threadMutations';
 
 const CONFIRMATION_MESSAGES: Record<Role, string> = {
-  player: 'You can still read it, and reopen it if you need more help.',
+  player: 'You can reopen it if you need more help.',
   operator: 'The player is notified, and can reopen it.',
 };
 

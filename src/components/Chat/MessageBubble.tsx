@@ -29,7 +29,7 @@ export const MessageBubble = memo(function MessageBubble({
         <Typography variant="body" selectable>
           {message.body}
         </Typography>
-        <Typography variant="caption" color="brandPale" className="text-right">
+        <Typography variant="caption" className="text-right opacity-80">
           Sent {time}
         </Typography>
       </View>

@@ -8,7 +8,7 @@ import type { TicketCategory } from '../../store/api/generatedApi';
 
 export const TICKET_CATEGORIES: Record<TicketCategory, { label: string; icon: LucideIcon }> = {
   rewards: { label: 'Rewards', icon: Zap },
-  redemption: { label: 'Redemption', icon: Gift },
+  redemption: { label: 'Redeeming', icon: Gift },
   account: { label: 'Account', icon: UserRound },
   other: { label: 'Other', icon: MessageCircle },
 };
