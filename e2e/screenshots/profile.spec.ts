@@ -7,6 +7,7 @@ import {
 } from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { createMissingGames, playThroughApi } from '../support/games';
 import { createUniqueName, getMailedCode } from '../support/guestSteps';
 import type { Phone } from '../support/Phone';
 
@@ -30,10 +31,12 @@ test('profile and deletion', async ({ phone }) => {
     xpBalance: 1_203_000,
     ticketBalance: 12,
   });
-  await earnForDays(player, 4);
+  await createMissingGames();
+  await playThroughApi(player, 'Gem Merge', 900);
+  await earnForDays(player, 2);
   await phone.launchAs(player);
   await phone.getButton('Profile').click();
-  await captureSection(phone, 'top', 'All-time XP');
+  await captureSection(phone, 'top', 'XP collected');
   await captureSection(phone, 'menu', 'Playlode preview');
 
   await phone.getButton('Edit name and avatar').click();
@@ -42,6 +45,7 @@ test('profile and deletion', async ({ phone }) => {
 
   await phone.getButton('How earning works').click();
   await captureSection(phone, 'guide', 'Rewards start from');
+  await captureSection(phone, 'guide-games', 'A session pays from');
   await captureSection(phone, 'guide-end', /^Playlode is a pastime/);
   await phone.getButton('Back').click();
 
@@ -73,7 +77,7 @@ test('suspended', async ({ phone }) => {
   await captureSection(phone, 'suspended-home', 'Account suspended');
 
   await phone.getButton('Profile').click();
-  await expect(phone.getText('All-time XP')).toBeVisible();
+  await expect(phone.getText('XP collected')).toBeVisible();
   await captureSection(phone, 'suspended', 'Account suspended');
 });
 

@@ -18,7 +18,7 @@ const NEXT_SCREEN_NAMES = { registration: 'NameAndAvatar', passwordReset: 'NewPa
 /** The server does not tell the app whether an address has an account, so the advice covers both. */
 const MISSING_CODE_ADVICE = {
   registration:
-    'Check your spam folder too. If this address already has an account, our e-mail says so instead.',
+    'Check your spam folder too. If this address already has an account, our message says so instead.',
   passwordReset: 'Check your spam folder too. We only send a code if this address has an account.',
 };
 

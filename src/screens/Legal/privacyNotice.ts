@@ -29,7 +29,7 @@ export function buildPrivacyNotice(info: ServiceInfo, apiUrl: string): LegalDocu
       {
         heading: 'Who sees it',
         paragraphs: [
-          'Other players see your display name, avatar, team, weekly score and draw wins. A friend who invited you also sees your progress to the bonus and the XP you have brought them.',
+          'Other players see your display name, avatar, team, weekly score and draw wins. A friend who invited you also sees when you joined, your progress to the bonus and the XP you have brought them.',
           "Our staff see what they need to pay rewards, answer you and keep play fair. To send a reward, they give its destination to the company that delivers it. A game or cover picture on another company's site shows that site your network address, never your account.",
         ],
       },

@@ -23,7 +23,7 @@ export function DeletionConsequences({ erasureDelayDays }: DeletionConsequencesP
       <ListRow
         leading={<IconTile icon={Gift} />}
         title="Reward requests"
-        subtitle="A pending one is cancelled. An approved one can still be paid."
+        subtitle="A pending one is cancelled and its XP is lost too. An approved one can still be paid."
       />
       <ListRow
         leading={<IconTile icon={Eraser} />}

@@ -12,7 +12,7 @@ export function ProfileIdentity() {
     <View className="items-center gap-2.5 pb-1">
       <AvatarPortrait avatarKey={avatarKey} />
       <View className="self-stretch">
-        <Typography variant="title" className="text-center">
+        <Typography variant="subtitle" className="text-center">
           {displayName}
         </Typography>
         <Typography color="contentMuted" className="text-center">

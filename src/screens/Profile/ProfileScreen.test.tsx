@@ -10,7 +10,7 @@ async function launchSuspended() {
   await launchApp(phone);
 }
 
-test('all-time XP adds up related sources', async () => {
+test('collected XP adds up related sources', async () => {
   const phone = await createSignedInPhone();
   phone.api.handlers['GET /me/figures'] = (): LifetimeFigures => ({
     sourceTotals: [

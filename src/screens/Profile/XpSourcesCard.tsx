@@ -33,7 +33,7 @@ export function XpSourcesCard({ sourceTotals }: XpSourcesCardProps) {
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Typography variant="smallStrong">All-time XP</Typography>
+        <Typography variant="smallStrong">XP collected</Typography>
         <Amount value={sumXp(sourceTotals)} variant="subtitle" />
       </View>
       <View className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full bg-content/10">
