@@ -1,19 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { palette } from '../../theme/tokens';
-
-/** A shorter screen needs the space for the field and the keyboard. */
-const MIN_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface FormEmblemProps {
   icon: LucideIcon;
 }
 
 export function FormEmblem({ icon: Icon }: FormEmblemProps) {
-  const { height: windowHeight } = useWindowDimensions();
-  if (windowHeight < MIN_WINDOW_HEIGHT) {
+  const isShortWindow = useIsShortWindow();
+  if (isShortWindow) {
     return null;
   }
   return (

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
@@ -10,13 +10,13 @@ import { selectSessionFailure } from '../../store/slices/sessionSlice';
 import type { GuestScreenProps } from '../../types/guestStack';
 import { ReferralCodeField } from './ReferralCodeField';
 import { SessionFailureNotice } from './SessionFailureNotice';
+import { useIsShortWindow } from './useIsShortWindow';
 import { isReferralInvalid, useReferralCheck } from './useReferralCheck';
 
-const LOGO_HEIGHT_FRACTION = 0.15;
-
 export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const sessionFailure = useStoreSelector(selectSessionFailure);
+  const hasRoomForTitle = !isShortWindow || sessionFailure === null;
   const referralCheck = useReferralCheck();
   const footer = (
     <View className="gap-3">
@@ -42,13 +42,17 @@ export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {
         </View>
       )}
       <View className="grow items-center justify-center gap-3 pt-3">
-        <Artwork name="logo" size={windowHeight * LOGO_HEIGHT_FRACTION} />
-        <Typography role="heading" variant="display">
-          Playlode
-        </Typography>
-        <Typography variant="body" color="contentMuted" className="text-center">
-          Play, mine and win your way{'\n'}to gift cards, cash and top-ups.
-        </Typography>
+        <Artwork name="logo" size={isShortWindow ? 84 : 128} />
+        {hasRoomForTitle && (
+          <>
+            <Typography role="heading" variant="display">
+              Playlode
+            </Typography>
+            <Typography variant="body" color="contentMuted" className="text-center">
+              Play, mine and win your way{'\n'}to gift cards, cash and top-ups.
+            </Typography>
+          </>
+        )}
       </View>
     </ScrollScreen>
   );

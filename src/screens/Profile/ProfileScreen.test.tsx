@@ -43,12 +43,13 @@ test('Home shows the reason for a suspension', async () => {
   expect(screen.getByText('Automated play')).toBeOnTheScreen();
 });
 
-test('Profile offers a suspended player an appeal', async () => {
+test('an appeal from Profile starts a ticket about the suspension', async () => {
   await launchSuspended();
-
   await pressControl('Profile');
 
-  expect(screen.getByRole('button', { name: 'Appeal' })).toBeEnabled();
+  await pressControl('Appeal');
+
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue(/suspension/i);
 });
 
 test('sign-out removes the tokens', async () => {

@@ -104,12 +104,12 @@ export function listEarningTopics(rules: EarningRules, games: GameRate[]): Earni
       summary: 'A friend enters your code when they sign up. What you get costs them nothing.',
       facts: [
         {
-          label: `When they earn ${formatXp(rules.referralThresholdXp)}`,
+          label: `Their first ${formatXp(rules.referralThresholdXp)}`,
           value: `${formatXp(rules.referralBonusXp)} each`,
         },
         {
-          label: 'Then, of their game, task and mining XP',
-          value: `You get ${rules.referralPerkPercent}%`,
+          label: 'Then your share of their game, task and mining XP',
+          value: `${rules.referralPerkPercent}%`,
         },
       ],
     },
