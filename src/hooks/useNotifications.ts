@@ -33,7 +33,7 @@ export function useMessageDelivery(): void {
 /** Keeps the phone's reminders consistent with Home, the toggles and the system's permission. */
 export function useReminderScheduling(): void {
   const dispatch = useStoreDispatch();
-  const { user, mining, streak } = useHome();
+  const { user, mining, streak, enteredDraws } = useHome();
   const permission = useStoreSelector(selectPermission);
   const disabledKinds = useStoreSelector(selectDisabledKinds);
   // Rounded, because network latency changes the offset slightly with every response.
@@ -44,8 +44,17 @@ export function useReminderScheduling(): void {
   useEffect(() => {
     if (permission !== null) {
       const isAllowed = permission === 'granted' && user.status === 'active';
-      const reminders = isAllowed ? planReminders({ mining, streak }) : [];
+      const reminders = isAllowed ? planReminders({ mining, streak, enteredDraws }) : [];
       dispatch(scheduleReminders(reminders.filter(({ kind }) => !disabledKinds.includes(kind))));
     }
-  }, [dispatch, permission, disabledKinds, user.status, mining, streak, clockOffsetMinutes]);
+  }, [
+    dispatch,
+    permission,
+    disabledKinds,
+    user.status,
+    mining,
+    streak,
+    enteredDraws,
+    clockOffsetMinutes,
+  ]);
 }

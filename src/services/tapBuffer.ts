@@ -14,7 +14,7 @@ export function createTapBuffer(center: NotificationCenter): TapBuffer {
   let isLaunchHandled = false;
 
   function acceptTap(message: PushMessage | null): void {
-    // Android can report the launching tap twice: as an event, and as the launch message.
+    // The system can report the launching tap twice: as an event, and as the launch message.
     if (message !== null && !tappedIds.has(message.id)) {
       tappedIds.add(message.id);
       pendingMessage = message;

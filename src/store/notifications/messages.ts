@@ -11,8 +11,14 @@ import {
 } from '../slices/notificationSlice';
 import { getKindEntry } from './messageKinds';
 
-const CONCERNED_TAGS: Partial<Record<NotificationKind, (typeof addTagTypes)[number][]>> = {
-  referralBonus: ['ledger'],
+const CONCERNED_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
+  drawResult: ['draws', 'ledger'],
+  redemptionChanged: ['redemptions', 'ledger'],
+  ticketReply: ['support'],
+  referralBonus: ['referrals', 'ledger'],
+  weeklyReward: ['arenas', 'leaderboards'],
+  operatorRedemption: ['redemptions'],
+  operatorTicket: ['support'],
 };
 
 /** Refreshes the data that `message` concerns, and shows it unless its toggle is off. */

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subHours } from 'date-fns/subHours';
@@ -5,7 +6,7 @@ import { subHours } from 'date-fns/subHours';
 import type { PushMessage, Reminder } from '../../services/notificationCenter';
 import { formatXp } from '../../utils/formatNumbers';
 import { formatDeadline } from '../../utils/formatTimes';
-import type { Home, MiningRun, Streak } from '../api/generatedApi';
+import type { EnteredDraw, Home, MiningRun, Streak } from '../api/generatedApi';
 import type { StoreThunk } from '../rootReducer';
 import { setScheduledReminders } from '../slices/notificationSlice';
 import { selectClockOffset } from '../slices/serverClockSlice';
@@ -13,6 +14,8 @@ import type { MessageKind } from './messageKinds';
 
 export const STREAK_REMINDER_HOUR = 20;
 const STREAK_FALLBACK_LEAD_HOURS = 2;
+/** The server picks a winner within this time of a draw's closing. */
+const DRAW_RESULT_DELAY_MINUTES = 5;
 
 export interface PlannedReminder extends PushMessage {
   kind: MessageKind;
@@ -28,6 +31,17 @@ function planMiningReminder(run: MiningRun): PlannedReminder {
     body: 'Claim your XP and start the next run.',
     refId: null,
     dueAt: new Date(run.endsAt),
+  };
+}
+
+function planDrawReminder(draw: EnteredDraw): PlannedReminder {
+  return {
+    id: `drawResult:${draw.id}`,
+    kind: 'drawResult',
+    title: 'The draw result is in',
+    body: `See who won ${draw.prizeTitle}.`,
+    refId: draw.id,
+    dueAt: addMinutes(draw.closesAt, DRAW_RESULT_DELAY_MINUTES),
   };
 }
 
@@ -54,10 +68,12 @@ export function planStreakReminder(streak: Streak): PlannedReminder {
 export function planReminders({
   mining,
   streak,
-}: Pick<Home, 'mining' | 'streak'>): PlannedReminder[] {
+  enteredDraws,
+}: Pick<Home, 'mining' | 'streak' | 'enteredDraws'>): PlannedReminder[] {
   return [
     ...(mining.run ? [planMiningReminder(mining.run)] : []),
     ...(streak.day > 0 ? [planStreakReminder(streak)] : []),
+    ...enteredDraws.map(planDrawReminder),
   ];
 }
 
