@@ -25,7 +25,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// These libraries publish no mock. MMKV switches to its own under Jest, but still imports Nitro.
+// These libraries export no mock. MMKV switches to its own under Jest, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({}));

@@ -87,13 +87,21 @@ test.each([
   ['ticketReply', 'GET /tickets/:id', 'player'],
   ['operatorRedemption', 'GET /operator/redemptions/:id', 'operator'],
   ['operatorTicket', 'GET /operator/tickets/:id', 'operator'],
-])('a %s row opens the screen that loads %s', async (kind, route, role) => {
+])('a row of kind %s opens the screen that loads %s', async (kind, route, role) => {
   const phone = await openInbox([{ kind, title: 'News', refId: 'record-1' }], role);
   phone.api.handlers[route] = () => createRefusal(404, 'not_found');
 
   await pressControl(/News/);
 
   expect(phone.api.listRequests(route)[0].id).toBe('record-1');
+});
+
+test('a referral bonus opens Refer', async () => {
+  await openInbox([{ kind: 'referralBonus', title: 'News' }]);
+
+  await pressControl(/News/);
+
+  expect(screen.getByRole('heading', { name: 'Invite friends' })).toBeOnTheScreen();
 });
 
 test('a weekly reward opens Arena', async () => {
@@ -105,7 +113,7 @@ test('a weekly reward opens Arena', async () => {
 });
 
 test.each(['operatorTicket', 'kindOfALaterVersion'])(
-  'a player who taps a %s row marks it read and stays in the inbox',
+  'a player who taps a row of kind %s marks it read and stays in the inbox',
   async kind => {
     await openInbox([{ kind, title: 'News' }]);
 
