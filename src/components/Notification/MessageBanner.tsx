@@ -30,7 +30,10 @@ export function MessageBanner() {
   }
   return (
     <SlideIn key={message.id}>
-      <View className="flex-row rounded-card border border-outlineStrong bg-outline py-1 pl-3">
+      <View
+        className="flex-row rounded-card border border-brandBright/70 bg-surface py-0.5 pl-3"
+        style={{ boxShadow: `0 10px 28px 8px ${palette.canvasDeep}` }}
+      >
         <View className="flex-1">
           <ListRow
             title={message.title}
