@@ -1,5 +1,3 @@
-import { AppState, type AppStateStatus } from 'react-native';
-
 import { addInboxItem } from '../dev/memoryApi/notifications';
 import type { PermissionState } from '../src/services/notificationCenter';
 import type { InboxItem } from '../src/store/api/generatedApi';
@@ -28,13 +26,3 @@ export function findReminder(phone: TestPhone, kind: string) {
 export function listDisplayedTitles(phone: TestPhone) {
   return phone.notificationCenter.getState().displayedMessages.map(({ title }) => title);
 }
-
-export async function changeAppState(appState: AppStateStatus) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await applyChange(() => subscriptions.forEach(([, listener]) => listener(appState)));
-}
-
-// The preset's AppState mock never forgets a listener, not even one of an earlier test's app.
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-});

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  changeAppState,
   createPhoneWithPermission,
   findReminder,
   sendNotification,
 } from '../../../test/notifications';
-import { launchApp, pressControl, relaunchApp } from '../../../test/testPhone';
+import { launchApp, pressControl, relaunchApp, setAppState } from '../../../test/testPhone';
 import { persistSession } from '../../store/session';
 
 async function openSettings(permission = 'granted', role = 'player') {
@@ -85,10 +84,10 @@ test('a denied permission offers the system settings', async () => {
 
 test('the permission is read again on return to the foreground', async () => {
   const phone = await openSettings('denied');
-  await changeAppState('background');
+  await setAppState('background');
   phone.notificationCenter.setPermission('granted');
 
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(screen.getByRole('switch', { name: /Mining done/ })).toBeChecked();
 });

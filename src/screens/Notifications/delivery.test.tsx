@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { addInboxItem } from '../../../dev/memoryApi/notifications';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import {
-  changeAppState,
   createPhoneWithPermission,
   listDisplayedTitles,
   sendNotification,
@@ -14,6 +13,7 @@ import {
   launchApp,
   pressControl,
   relaunchApp,
+  setAppState,
 } from '../../../test/testPhone';
 
 async function launchPhone(permission = 'granted') {
@@ -37,10 +37,10 @@ test('in the foreground, a message is a banner and no system notification', asyn
 
 test('in the background, a message is a system notification and no banner', async () => {
   const phone = await launchPhone();
-  await changeAppState('background');
+  await setAppState('background');
 
   await sendNotification(phone);
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(listDisplayedTitles(phone)).toEqual(['Support replied']);
   expect(queryBanner()).toBeNull();
