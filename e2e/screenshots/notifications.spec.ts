@@ -1,12 +1,18 @@
 import { advanceServerClock, callApi, createReturningUser } from '../support/devServer';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { createUniqueName } from '../support/guestSteps';
 import { openNotificationSettings, setPermission } from '../support/notifications';
 import { createDraw, enterDraw } from '../support/prizes';
 import { createTicket, redeemGiftCard } from '../support/tickets';
 
 test('banner and inbox', async ({ phone }) => {
-  const player = await createReturningUser({ xpBalance: 6420, ticketBalance: 12, streakDay: 4 });
+  const player = await createReturningUser({
+    displayName: createUniqueName('Nova'),
+    xpBalance: 6420,
+    ticketBalance: 12,
+    streakDay: 4,
+  });
   const operator = await createReturningUser({ role: 'operator' });
   const redemption = await redeemGiftCard(player);
   await callApi(operator, `POST /operator/redemptions/${redemption.id}/approve`);

@@ -11,15 +11,19 @@ interface NotificationSectionProps {
 }
 
 export function NotificationSection({ phoneWindow }: NotificationSectionProps) {
-  const center = phoneWindow.devControls.phone.notificationCenter;
+  // Kept from the first render, because the window has no controls while the phone reloads.
+  const [controls] = useState(phoneWindow.devControls);
+  const center = controls.phone.notificationCenter;
   const [{ permission, scheduledReminders, displayedMessages }, setState] = useState(
     center.getState,
   );
 
   useEffect(() => {
     const intervalId = setInterval(() => setState(center.getState()), POLL_INTERVAL_MS);
-    return () => clearInterval(intervalId);
-  }, [center]);
+    const stopPolling = () => clearInterval(intervalId);
+    phoneWindow.addEventListener('pagehide', stopPolling);
+    return stopPolling;
+  }, [center, phoneWindow]);
 
   function launchFromMessage(message: PushMessage): void {
     center.setLaunchMessage(message);
@@ -34,7 +38,7 @@ export function NotificationSection({ phoneWindow }: NotificationSectionProps) {
         <select
           value={permission}
           onChange={event =>
-            phoneWindow.devControls.setNotificationPermission(event.target.value as PermissionState)
+            controls.setNotificationPermission(event.target.value as PermissionState)
           }
         >
           {PERMISSION_STATES.map(state => (
