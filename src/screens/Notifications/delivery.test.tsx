@@ -80,13 +80,14 @@ test('a tapped banner marks its notification read', async () => {
 
 test('a message refetches the record that it concerns', async () => {
   const phone = await launchPhone();
-  phone.api.handlers['GET /redemptions/:id'] = () => createRefusal(404, 'not_found');
-  await sendNotification(phone, { kind: 'redemptionChanged', title: 'Approved' });
-  await pressControl(/Approved/);
+  phone.api.handlers['GET /draws/:id'] = () => createRefusal(404, 'not_found');
+  await sendNotification(phone, { kind: 'drawResult', title: 'You won' });
+  await pressControl(/You won/);
+  const requestCount = phone.api.listRequests('GET /draws/:id').length;
 
-  await sendNotification(phone, { kind: 'redemptionChanged', title: 'Paid' });
+  await sendNotification(phone, { kind: 'drawResult', title: 'You won again' });
 
-  expect(phone.api.listRequests('GET /redemptions/:id')).toHaveLength(2);
+  expect(phone.api.listRequests('GET /draws/:id')).toHaveLength(requestCount + 1);
 });
 
 test('a message missed while offline is shown on reconnect', async () => {
