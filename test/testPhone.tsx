@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { AppState, type AppStateStatus, View } from 'react-native';
 
 import { App } from '../App';
 import { createMemoryApi } from '../dev/memoryApi/createMemoryApi';
@@ -67,6 +67,8 @@ export async function createSignedInPhone() {
 }
 
 export async function launchApp(phone: { services: Services }) {
+  // The preset's AppState mock would keep the listeners of earlier launches.
+  jest.mocked(AppState.addEventListener).mockClear();
   render(<App services={phone.services} />);
   await advanceTimers();
 }
@@ -91,6 +93,11 @@ export async function applyChange(change: () => unknown) {
     change();
   });
   await advanceTimers();
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await applyChange(() => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

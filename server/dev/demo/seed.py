@@ -14,6 +14,7 @@ from dev.demo.draws import simulate_draws
 from dev.demo.drops import simulate_drops
 from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
+from dev.demo.notifications import simulate_inbox_reading
 from dev.demo.redemptions import simulate_redemptions
 from dev.demo.referrals import simulate_referrals
 from dev.demo.simulation import STEP_COUNT, STEP_INTERVAL, Simulation
@@ -31,6 +32,7 @@ from playlode.core.dependencies import Dependencies
 
 FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_arenas,
+    simulate_inbox_reading,
     simulate_streaks,
     simulate_drops,
     simulate_draws,

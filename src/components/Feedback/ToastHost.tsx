@@ -12,12 +12,9 @@ export function ToastHost() {
   const toasts = useStoreSelector(selectToasts);
   const insets = useSafeAreaInsets();
   return (
-    <View
-      className="absolute inset-x-0 gap-2 px-gutter"
-      style={[styles.overlay, { top: insets.top + 6 }]}
-    >
+    <View className="absolute inset-x-0 px-2.5" style={[styles.overlay, { top: insets.top }]}>
       <MessageBanner />
-      <View className="pointer-events-none items-center gap-2">
+      <View className="pointer-events-none items-center gap-2 px-2.5 pt-1.5">
         {toasts.map(toast => (
           <ToastBanner key={toast.id} toast={toast} />
         ))}
