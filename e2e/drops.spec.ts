@@ -16,8 +16,8 @@ test('acceptance 5: of two players who grab the last unit together, one sees "Al
   await createDrop({ title: 'Last one', quantity: 1 });
   const phones = [phone, secondPhone];
   const users = [await createReturningUser(), await createReturningUser()] as const;
-  await openPrizes(phone, users[0], 'Drops');
-  await openPrizes(secondPhone, users[1], 'Drops');
+  await phone.launchAs(users[0]);
+  await secondPhone.launchAs(users[1]);
 
   // Holds the first request until the second is sent, so that they reach the server together.
   const heldRoutes: Route[] = [];

@@ -22,8 +22,12 @@ async function captureState(phone: Phone, visibleText: string | RegExp, name: st
 }
 
 /** Display names are unique, and every viewport size runs on one database. */
+function createUniqueName(prefix: string) {
+  return `${prefix}${Date.now() % 10_000}`;
+}
+
 function createRival(namePrefix: string) {
-  return createUser({ displayName: `${namePrefix}${Date.now() % 10_000}`, ticketBalance: 5000 });
+  return createUser({ displayName: createUniqueName(namePrefix), ticketBalance: 5000 });
 }
 
 test('drops', async ({ phone }) => {
@@ -44,7 +48,9 @@ test('drops', async ({ phone }) => {
     closesAt: await getTimestamp(8 * HOUR),
   });
 
-  await phone.launchAs(await createReturningUser(BALANCES));
+  await phone.launchAs(
+    await createReturningUser({ ...BALANCES, displayName: createUniqueName('Nova') }),
+  );
   await phone.getButton('Grab Lunch drop').scrollIntoViewIfNeeded();
   await phone.saveScreenshot('home-drop');
   await phone.getTab('Prizes').click();
@@ -107,6 +113,8 @@ test('entering a draw', async ({ phone }) => {
 });
 
 test('results', async ({ phone }) => {
+  // Reduce Motion would hide the confetti.
+  await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
   const user = await createReturningUser(BALANCES);
   const wonDraw = await createDraw({ prizeTitle: 'Midweek jackpot', prizeTickets: 5 });
   const lostDraw = await createDraw({

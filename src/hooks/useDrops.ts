@@ -1,5 +1,5 @@
 import { type PlayerDrop, useGrabDropMutation } from '../store/api/generatedApi';
-import { cacheDrop } from '../store/api/prizeCache';
+import { cacheDrop, getGrabCacheKey } from '../store/api/prizeCache';
 import { formatAmount } from '../utils/formatNumbers';
 import { useActionLock } from './useActionLock';
 import { useServerClock } from './useServerClock';
@@ -42,7 +42,7 @@ export function usePhasedDrops(drops: PlayerDrop[]): PhasedDrop[] {
 export function useDropGrab({ id, title, amount, currency }: PlayerDrop): DropGrab {
   const dispatch = useStoreDispatch();
   const lockReason = useActionLock({ isPlayersOnly: true });
-  const [sendGrab, { isLoading }] = useGrabDropMutation();
+  const [sendGrab, { isLoading }] = useGrabDropMutation({ fixedCacheKey: getGrabCacheKey(id) });
   const { announceReward, announceFailure } = useToasts();
 
   async function grabDrop(): Promise<void> {

@@ -4,9 +4,9 @@ test.each([
   [2, 412, '1 in 206'],
   [3, 100, '1 in 34'],
   [1, 10, '1 in 10'],
-  [2, 3, '66%'],
-  [999, 1_000, '99%'],
-  [3, 3, '100%'],
+  [2, 3, '1 in 1.5'],
+  [999, 1_000, '1 in 1.1'],
+  [3, 3, '1 in 1'],
 ])('%i of %i entries is a chance of %s', (ownEntryCount, totalEntryCount, expectedText) => {
   expect(formatChance(ownEntryCount, totalEntryCount)).toBe(expectedText);
 });

@@ -17,11 +17,15 @@ export function formatPrize(prize: Prize): string {
   return formatPrizeParts(prize).join(' + ');
 }
 
-/** `1 in 206`, or `60%` above one in ten. Rounding never overstates the chance. */
+/** `Daily draw · 300 XP`, with no line break inside the prize. */
+export function formatTitleWithPrize(title: string, prize: string): string {
+  return `${title} · ${prize.replace(/ /g, '\u00A0')}`;
+}
+
+/** `1 in 206` or `1 in 2.5`. Rounding never overstates the chance. */
 export function formatChance(ownEntryCount: number, totalEntryCount: number): string {
-  return ownEntryCount * 10 > totalEntryCount
-    ? `${Math.floor((100 * ownEntryCount) / totalEntryCount)}%`
-    : `1 in ${formatInteger(Math.ceil(totalEntryCount / ownEntryCount))}`;
+  const ratio = Math.ceil((10 * totalEntryCount) / ownEntryCount) / 10;
+  return `1 in ${ratio < 10 ? ratio : formatInteger(Math.ceil(ratio))}`;
 }
 
 export function formatEntryNumber(entryNumber: number): string {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatChance, formatPrize } from '../../utils/formatDraws';
+import { formatChance, formatPrize, formatTitleWithPrize } from '../../utils/formatDraws';
 import { formatAmount, formatCount } from '../../utils/formatNumbers';
 import { formatCountdown } from '../../utils/formatTimes';
 import { Badge } from '../Feedback/Badge';
@@ -57,7 +57,7 @@ export function DrawRow({
     <Card className="flex-row items-center gap-2 px-3.5 py-1.5">
       <View className="flex-1">
         <ListRow
-          title={`${draw.prizeTitle} · ${formatPrize(draw)}`}
+          title={formatTitleWithPrize(draw.prizeTitle, formatPrize(draw))}
           subtitle={subtitle}
           leading={<Artwork name={draw.prizeXp ? 'xp' : 'ticket'} size={42} />}
           trailing={false}

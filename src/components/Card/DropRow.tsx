@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import type { DropPhase } from '../../hooks/useDrops';
 import type { PublicDrop } from '../../store/api/generatedApi';
-import { formatAmount, formatInteger } from '../../utils/formatNumbers';
+import { formatTitleWithPrize } from '../../utils/formatDraws';
+import { formatAmount } from '../../utils/formatNumbers';
 import { Badge } from '../Feedback/Badge';
 import { ListRow } from '../List/ListRow';
 import { Artwork } from '../Media/Artwork';
-import { Countdown } from '../Text/Countdown';
 import { Typography } from '../Text/Typography';
 import { Card } from './Card';
+import { DropStatus } from './DropStatus';
 
 const PHASE_BADGES: Partial<Record<DropPhase, ReactNode>> = {
   grabbed: <Badge tone="success">Grabbed</Badge>,
@@ -27,34 +28,18 @@ interface DropRowProps {
 
 export function DropRow({ drop, phase, action, lockReason = null }: DropRowProps) {
   const isLive = phase === 'live';
-  const isUpcoming = phase === 'upcoming';
   return (
     <Card tone={isLive ? 'success' : 'plain'} className="py-0.5 pl-2.5 pr-3.5">
       <ListRow
-        title={`${drop.title} · ${formatAmount(drop.amount, drop.currency)}`}
+        title={formatTitleWithPrize(drop.title, formatAmount(drop.amount, drop.currency))}
         leading={
-          <View className={`-mr-1 ${phase === 'exhausted' ? 'opacity-40' : 'opacity-100'}`}>
+          <View className={`-mx-1.5 ${phase === 'exhausted' ? 'opacity-40' : 'opacity-100'}`}>
             <Artwork name="parachute" size={48} />
           </View>
         }
         subtitle={
           <>
-            <Typography variant="caption" color="contentMuted">
-              {isLive && (
-                <>
-                  <Typography variant="caption" color="success">
-                    ● Live
-                  </Typography>
-                  {' · '}
-                </>
-              )}
-              {isUpcoming ? 'Opens in ' : `${formatInteger(drop.remaining)} left · `}
-              <Countdown
-                deadline={isUpcoming ? drop.opensAt : drop.closesAt}
-                variant="caption"
-                color="contentMuted"
-              />
-            </Typography>
+            <DropStatus drop={drop} phase={phase} />
             {isLive && lockReason !== null && (
               <Typography variant="caption" color="contentMuted">
                 {lockReason}

@@ -3,8 +3,17 @@ import type { StoreThunk } from '../rootReducer';
 import { api, updateHome } from './cacheTags';
 import type { PlayerDraw, PlayerDrop, PublicDraw, PublicDrop } from './generatedApi';
 
+/** The `fixedCacheKey` of the mutation that grabs a drop. */
+export function getGrabCacheKey(dropId: string): string {
+  return `grabDrop:${dropId}`;
+}
+
 export function cacheDrop(drop: PublicDrop | PlayerDrop): StoreThunk<void> {
-  return dispatch => {
+  return (dispatch, getState) => {
+    // The event of a grab can precede its response, and would tell the last winner "All gone".
+    if (api.endpoints.grabDrop.select(getGrabCacheKey(drop.id))(getState()).isLoading) {
+      return;
+    }
     dispatch(updateHome(home => upsertDrop(home.drops, drop)));
     dispatch(
       api.util.updateQueryData('listDrops', undefined, list => upsertDrop(list.items, drop)),

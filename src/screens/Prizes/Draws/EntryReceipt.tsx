@@ -39,7 +39,7 @@ export function EntryReceipt({ receipt, onClose }: EntryReceiptProps) {
       <EntryNumbers ranges={[newNumbers]} className="justify-center" />
       <Card tone="inset" className="px-3.5 py-2">
         <DetailRow
-          label="Your chance right now"
+          label="Chance now"
           value={formatChance(ownEntryCount, totalEntryCount)}
           color="success"
         />

@@ -30,7 +30,7 @@ export function EntrySummary({ draw, entryCount, ticketBalance }: EntrySummaryPr
         color={isAffordable ? 'content' : 'danger'}
       />
       <DetailRow
-        label="Your chance right now"
+        label="Chance now"
         value={
           <Typography variant="smallStrong" className="flex-1 text-right">
             {ownEntryCount > 0 && `${formatChance(ownEntryCount, totalEntryCount)} → `}

@@ -44,6 +44,17 @@ test('the player who takes the last unit sees "Grabbed", not "All gone"', async 
   expect(screen.queryByText('All gone')).toBeNull();
 });
 
+test('an event that precedes the response to a grab does not show "All gone"', async () => {
+  const drop = addDrop(phone.api, { remaining: 1 });
+  phone.api.handlers['POST /drops/:id/grab'] = () => new Promise(() => {});
+  await openDrops();
+  await pressControl('Grab Evening drop');
+
+  await emitDropChange({ ...drop, remaining: 0 });
+
+  expect(screen.queryByText('All gone')).toBeNull();
+});
+
 test('without the socket, grabbing an exhausted drop says "All gone" and removes the button', async () => {
   const drop = addDrop(phone.api);
   await openDrops();
