@@ -22,7 +22,7 @@ const MEMBER_SCORES_BY_TEAM = {
 
 /** Names are unique, so one that is taken gets a number. */
 async function createScorer(operator: TestUser, name: string, score: number) {
-  const player = await createReturningUser();
+  const player = await createReturningUser({ xpBalance: 1580, ticketBalance: 12 });
   const avatarKey = `avatar-${String(((score + name.length) % 12) + 1).padStart(2, '0')}`;
   for (const suffix of ['', '7', '21', '88', '99']) {
     if ((await sendRequest(player, 'PATCH /me', { displayName: name + suffix, avatarKey })).ok) {
@@ -76,8 +76,7 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
   const operator = await createUser({ role: 'operator' });
   await advanceToNextWeek(operator);
   await createTeams(operator, (await ensureArena(operator)).id);
-  const player = await createReturningUser({ xpBalance: 1580, ticketBalance: 12 });
-  await earnXp(operator, player, 1840);
+  const player = await createScorer(operator, 'StarMiner', 1840);
 
   await phone.launchAs(player);
   await phone.getTab('Arena').click();

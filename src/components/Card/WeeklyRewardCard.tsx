@@ -58,7 +58,7 @@ export function WeeklyRewardCard({ reward, onPress }: WeeklyRewardCardProps) {
   const details = (
     <>
       <Typography variant="caption" color="contentMuted">
-        {describeAchievement(reward)} · {formatWeekRange(reward.weekStart)}
+        {formatWeekRange(reward.weekStart)} · {describeAchievement(reward)}
       </Typography>
       <Typography variant="captionStrong" color={statusColor}>
         {status}

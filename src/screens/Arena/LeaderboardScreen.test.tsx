@@ -132,7 +132,7 @@ describe('the weekly reward', () => {
     phone.api.home.weeklyRewards = [WEEKLY_REWARD];
     await launchApp(phone);
 
-    await pressControl(/2nd place and top team · 28 Dec–3 Jan/);
+    await pressControl(/28 Dec–3 Jan · 2nd place and top team/);
 
     expect(screen.getByRole('button', { name: 'Claim weekly reward' })).toBeEnabled();
   });
