@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   ARENA,
@@ -117,12 +117,21 @@ describe('ranks', () => {
     expect(screen.getByText('Games, tasks, mining, your streak and drops.')).toBeOnTheScreen();
   });
 
-  test("another player's name can be reported", async () => {
-    await openLeaderboard(await createPhone());
+  test.each([
+    ['Players', /Rival_5/, { userId: 'rival-5' }],
+    ['Teams', /Quartz Crew/, { teamId: RIVAL_TEAM.id }],
+  ])('a name on the %s tab can be reported', async (tabName, name, expectedBody) => {
+    const phone = await createPhone();
+    phone.api.handlers['POST /name-reports'] = () => ({ id: 'ticket-1' });
+    await openLeaderboard(phone);
+    await pressControl(tabName, 'tab');
 
-    await pressControl(/Rival_5/);
+    await pressControl(name);
+    await pressControl('Report name');
+    await applyChange(() => fireEvent.press(screen.getAllByRole('radio')[0]));
+    await pressControl('Send report');
 
-    expect(screen.getByRole('button', { name: 'Report name' })).toBeEnabled();
+    expect(phone.api.listRequests('POST /name-reports')[0].body).toMatchObject(expectedBody);
   });
 });
 
