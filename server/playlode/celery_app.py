@@ -12,6 +12,8 @@ def create_celery_app(app: Flask) -> Celery:
         settings = get_settings()
     celery_app = Celery("playlode", broker=settings.redis_url)
     celery_app.conf.update(
+        # In memory: the jobs find their work in PostgreSQL, so beat needs no file of its own.
+        beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
         broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
         task_ignore_result=True,
