@@ -8,6 +8,7 @@ export class Phone {
 
   async launchApp() {
     await this.page.goto('/phone.html');
+    await this.page.waitForFunction(() => 'devControls' in window);
   }
 
   async launchAs(login: TestLogin) {
