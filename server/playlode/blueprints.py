@@ -24,6 +24,8 @@ import playlode.leaderboards.routes
 import playlode.ledger.routes
 import playlode.mining.routes
 import playlode.notifications.routes
+import playlode.operator_console.player_routes
+import playlode.operator_console.routes
 import playlode.profiles.routes
 import playlode.redemptions.operator_routes
 import playlode.redemptions.routes
@@ -54,6 +56,8 @@ BLUEPRINTS: list[APIBlueprint] = [
     playlode.ledger.routes.router.blueprint,
     playlode.mining.routes.router.blueprint,
     playlode.notifications.routes.router.blueprint,
+    playlode.operator_console.player_routes.router.blueprint,
+    playlode.operator_console.routes.router.blueprint,
     playlode.profiles.routes.router.blueprint,
     playlode.referrals.routes.router.blueprint,
     playlode.redemptions.operator_routes.router.blueprint,

@@ -10,6 +10,7 @@ from playlode.deletion.jobs import erase_due_accounts
 from playlode.draws.jobs import close_due_draws, notify_draw_entrants, refund_cancelled_entries
 from playlode.drops.jobs import broadcast_pending_drops, expire_due_drops
 from playlode.mining.jobs import complete_due_mining_sessions
+from playlode.operator_console.jobs import refresh_hourly_totals
 
 PERIODIC_JOBS = [
     PeriodicJob(close_due_draws, timedelta(seconds=10)),
@@ -21,6 +22,7 @@ PERIODIC_JOBS = [
     PeriodicJob(close_due_weeks, timedelta(minutes=1)),
     PeriodicJob(refresh_rankings, timedelta(minutes=1)),
     PeriodicJob(erase_due_accounts, timedelta(hours=1)),
+    PeriodicJob(refresh_hourly_totals, timedelta(minutes=1)),
     PeriodicJob(purge_expired_credentials, timedelta(hours=1)),
     PeriodicJob(purge_idempotency_records, timedelta(hours=1)),
 ]

@@ -141,6 +141,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_games")),
     )
     op.create_table(
+        "hourly_totals",
+        sa.Column("hour_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("issued_xp", sa.BigInteger(), nullable=False),
+        sa.Column("redeemed_xp", sa.BigInteger(), nullable=False),
+        sa.Column("net_xp", sa.BigInteger(), nullable=False),
+        sa.Column("active_player_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("hour_start", name=op.f("pk_hourly_totals")),
+    )
+    op.create_table(
         "score_buckets",
         sa.Column("week_start", sa.Date(), nullable=False),
         sa.Column("xp_earned", sa.Integer(), nullable=False),
@@ -175,6 +184,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
     )
     op.create_index(op.f("ix_tasks_date"), "tasks", ["date"], unique=False)
+    op.create_table(
+        "totals_refreshes",
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("refreshed_at", name=op.f("pk_totals_refreshes")),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -243,6 +257,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("display_name_key", name=op.f("uq_users_display_name_key")),
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
+    op.create_index(op.f("ix_users_created_at"), "users", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_users_display_name_key"),
         "users",
@@ -438,6 +453,9 @@ def upgrade() -> None:
             "event_key",
             name=op.f("uq_ledger_entries_user_id_currency_event_key"),
         ),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_created_at"), "ledger_entries", ["created_at"], unique=False
     )
     op.create_index(
         op.f("ix_ledger_entries_user_id_created_at_sequence_number"),
@@ -644,6 +662,33 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sign_ins_refreshed_at"), "sign_ins", ["refreshed_at"], unique=False)
     op.create_index(op.f("ix_sign_ins_user_id"), "sign_ins", ["user_id"], unique=False)
     op.create_table(
+        "status_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "suspended",
+                "deletionPending",
+                "erased",
+                name="userstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"], ["users.id"], name=op.f("fk_status_changes_operator_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_status_changes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_status_changes")),
+    )
+    op.create_index(op.f("ix_status_changes_user_id"), "status_changes", ["user_id"], unique=False)
+    op.create_table(
         "task_activities",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("day", sa.Date(), nullable=False),
@@ -720,6 +765,24 @@ def upgrade() -> None:
         "weekly_scores",
         ["week_start", sa.literal_column("xp_earned DESC"), "reached_at", "user_id"],
         unique=False,
+    )
+    op.create_table(
+        "adjustment_reasons",
+        sa.Column("ledger_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ledger_entry_id"],
+            ["ledger_entries.id"],
+            name=op.f("fk_adjustment_reasons_ledger_entry_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_adjustment_reasons_user_id")
+        ),
+        sa.PrimaryKeyConstraint("ledger_entry_id", name=op.f("pk_adjustment_reasons")),
+    )
+    op.create_index(
+        op.f("ix_adjustment_reasons_user_id"), "adjustment_reasons", ["user_id"], unique=False
     )
     op.create_table(
         "draw_entries",
@@ -917,6 +980,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_settled"),
     )
     op.drop_table("draw_entries")
+    op.drop_index(op.f("ix_adjustment_reasons_user_id"), table_name="adjustment_reasons")
+    op.drop_table("adjustment_reasons")
     op.drop_index("ix_weekly_scores_player_order", table_name="weekly_scores")
     op.drop_table("weekly_scores")
     op.drop_table("weekly_rewards")
@@ -925,6 +990,8 @@ def downgrade() -> None:
     op.drop_table("teams")
     op.drop_table("task_claims")
     op.drop_table("task_activities")
+    op.drop_index(op.f("ix_status_changes_user_id"), table_name="status_changes")
+    op.drop_table("status_changes")
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
     op.drop_index(op.f("ix_sign_ins_refreshed_at"), table_name="sign_ins")
     op.drop_table("sign_ins")
@@ -966,6 +1033,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_ledger_entries_user_id_created_at_sequence_number"), table_name="ledger_entries"
     )
+    op.drop_index(op.f("ix_ledger_entries_created_at"), table_name="ledger_entries")
     op.drop_table("ledger_entries")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
@@ -994,10 +1062,13 @@ def downgrade() -> None:
         table_name="users",
         postgresql_ops={"display_name_key": "text_pattern_ops"},
     )
+    op.drop_index(op.f("ix_users_created_at"), table_name="users")
     op.drop_table("users")
+    op.drop_table("totals_refreshes")
     op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("score_buckets")
+    op.drop_table("hourly_totals")
     op.drop_table("games")
     op.drop_index(op.f("ix_failed_attempts_email_digest"), table_name="failed_attempts")
     op.drop_table("failed_attempts")

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from playlode.core.database import Base, UuidPrimaryKey
@@ -74,9 +74,22 @@ class User(Base):
     ticket_balance: Mapped[int] = mapped_column(BigInteger, default=0)
     streak_day: Mapped[int] = mapped_column(default=0)
     last_streak_date: Mapped[date | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     """Also when the user accepted the terms and declared being 18 or older."""
     erases_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class StatusChange(Base):
+    """An operator's suspension or restoration of a user. `reason` is personal."""
+
+    __tablename__ = "status_changes"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    operator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[UserStatus]
+    reason: Mapped[str]
+    created_at: Mapped[datetime]
 
 
 class DeviceLink(Base):

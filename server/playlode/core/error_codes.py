@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     OPERATOR_REQUIRED = auto()
     OPERATOR_NOT_ELIGIBLE = auto()
     LAST_OPERATOR = auto()
+    PLAYER_STATUS_CHANGED = auto()
 
     # Earning
     ALREADY_CLAIMED = auto()

@@ -4,19 +4,28 @@ from uuid import UUID
 
 from sqlalchemy import Text, cast, delete, func, select, update
 
-from playlode.accounts.models import AvatarKey, DeviceLink, User, UserStatus
+from playlode.accounts.models import AvatarKey, DeviceLink, StatusChange, User, UserStatus
 from playlode.accounts.users import lock_user
 from playlode.arenas.models import Team
 from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
 from playlode.core.idempotency import IdempotencyRecord
 from playlode.core.jobs import process_due_items
+from playlode.ledger.models import AdjustmentReason
 from playlode.notifications.models import Notification
 from playlode.redemptions.models import PinnedGoal, Redemption
 from playlode.redemptions.service import reject_open_redemptions
 from playlode.support.models import SupportTicket
 
-_DELETED_MODELS = (DeviceLink, IdempotencyRecord, Notification, PinnedGoal, SupportTicket)
+_DELETED_MODELS = (
+    AdjustmentReason,
+    DeviceLink,
+    IdempotencyRecord,
+    Notification,
+    PinnedGoal,
+    StatusChange,
+    SupportTicket,
+)
 
 
 def erase_due_accounts() -> None:

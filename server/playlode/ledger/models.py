@@ -60,4 +60,14 @@ class LedgerEntry(Base):
     ref_id: Mapped[UUID | None]
     event_key: Mapped[str]
     description: Mapped[str]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AdjustmentReason(Base):
+    """What an operator typed for an adjustment. It is personal, so it is not in the entry."""
+
+    __tablename__ = "adjustment_reasons"
+
+    ledger_entry_id: Mapped[UUID] = mapped_column(ForeignKey("ledger_entries.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    reason: Mapped[str]

@@ -5,10 +5,12 @@ from sqlalchemy import select
 from playlode.core.database import db
 from playlode.core.errors import NotFoundError
 from playlode.core.pagination import fetch_page
-from playlode.ledger.models import LedgerEntry
+from playlode.ledger.models import AdjustmentReason, LedgerEntry
 from playlode.ledger.schemas import LedgerItem, LedgerPage, LedgerQuery
 
-_ITEM_SELECT = select(*(getattr(LedgerEntry, name) for name in LedgerItem.model_fields))
+_ITEM_SELECT = select(
+    LedgerEntry.__table__, AdjustmentReason.reason.label("adjustment_reason")
+).outerjoin_from(LedgerEntry, AdjustmentReason)
 
 
 def list_entries(user_id: UUID, query: LedgerQuery) -> LedgerPage:

@@ -21,6 +21,7 @@ class LedgerItem(ApiModel):
     source: LedgerSource
     ref_id: UUID | None
     description: str
+    adjustment_reason: str | None = None
     created_at: datetime
 
 

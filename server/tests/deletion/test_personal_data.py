@@ -16,8 +16,9 @@ from tests.support.arenas import claim_reward, close_week, create_arena, create_
 from tests.support.clients import UserClient
 from tests.support.context import open_transaction
 from tests.support.deletion import erase_account
-from tests.support.factories import create_operator, create_player, suspend_user, update_user
+from tests.support.factories import create_operator, create_player, update_user
 from tests.support.games import create_game, play_game
+from tests.support.moderation import adjust_balance, restore_player, suspend_player
 from tests.support.prizes import create_draw, create_drop, enter_draw, grab_drop
 from tests.support.redemptions import (
     approve_redemption,
@@ -37,10 +38,14 @@ TYPED_VALUES = {
     "ticket_subject": "Moving to Leeds",
     "ticket_body": "My new address is 12 Quarry Lane.",
     "ticket_reply": "Thanks Amara, we have noted it.",
+    "adjustment_reason": "For the outage in Leeds.",
+    "past_suspension_reason": "Shares a phone with Chidi.",
+    "restoration_reason": "Chidi is her brother.",
     "idempotency_key": "amara-phone-1",
 }
 
 ERASED_TABLE_NAMES = {
+    "adjustment_reasons",
     "device_links",
     "email_codes",
     "email_verifications",
@@ -49,6 +54,7 @@ ERASED_TABLE_NAMES = {
     "notifications",
     "redemptions",
     "sign_ins",
+    "status_changes",
     "support_tickets",
     "teams",
     "ticket_messages",
@@ -103,6 +109,13 @@ def use_support(player, operator):
     assert report.status_code == 201
 
 
+def apply_moderation(player, operator):
+    adjust_balance(operator, player, 50, reason=TYPED_VALUES["adjustment_reason"])
+    suspend_player(operator, player, TYPED_VALUES["past_suspension_reason"])
+    restore_player(operator, player, TYPED_VALUES["restoration_reason"])
+    suspend_player(operator, player)
+
+
 @pytest.fixture
 def used_account(clock):
     player = create_player(referrer=create_player(), xp_balance=10_000, ticket_balance=3)
@@ -112,7 +125,7 @@ def used_account(clock):
     use_support(player, operator)
     request_code(player.email, "passwordReset")
     player.create_session(password="wrong password")
-    suspend_user(player)
+    apply_moderation(player, operator)
     update_user(player, password_hash=hash_password("unlike the other test users"))
     with open_transaction() as session:
         user = session.get(User, player.id)

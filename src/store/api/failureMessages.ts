@@ -26,6 +26,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   account_pending_deletion: 'This account is pending deletion.',
   operator_required: 'Only operators can do that.',
   operator_not_eligible: "Operator accounts can't do that.",
+  player_status_changed: "This account's status has just changed.",
   last_operator: 'Playlode needs at least one operator. Add another first.',
 
   already_claimed: "You've already claimed this.",

@@ -13,6 +13,8 @@ export const addTagTypes = [
   'ledger',
   'mining',
   'notifications',
+  'players',
+  'console',
   'profiles',
   'referrals',
   'redemptions',
@@ -359,6 +361,167 @@ const injectedRtkApi = api
       markInboxRead: build.mutation<MarkInboxReadApiResponse, MarkInboxReadApiArg>({
         query: () => ({ url: `/notifications/read`, method: 'POST' }),
         invalidatesTags: ['notifications'],
+      }),
+      searchPlayers: build.query<SearchPlayersApiResponse, SearchPlayersApiArg>({
+        query: queryArg => ({
+          url: `/operator/players`,
+          params: {
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      getPlayer: build.query<GetPlayerApiResponse, GetPlayerApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerLedgerEntries: build.query<
+        ListPlayerLedgerEntriesApiResponse,
+        ListPlayerLedgerEntriesApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/ledger`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            currency: queryArg.currency,
+            direction: queryArg.direction,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerRedemptions: build.query<
+        ListPlayerRedemptionsApiResponse,
+        ListPlayerRedemptionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/redemptions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerTickets: build.query<ListPlayerTicketsApiResponse, ListPlayerTicketsApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerReferrals: build.query<ListPlayerReferralsApiResponse, ListPlayerReferralsApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/referrals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerDevices: build.query<ListPlayerDevicesApiResponse, ListPlayerDevicesApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/devices`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerTeams: build.query<ListPlayerTeamsApiResponse, ListPlayerTeamsApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/teams`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      listPlayerStatusChanges: build.query<
+        ListPlayerStatusChangesApiResponse,
+        ListPlayerStatusChangesApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/status-changes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['players'],
+      }),
+      suspendPlayer: build.mutation<SuspendPlayerApiResponse, SuspendPlayerApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/suspend`,
+          method: 'POST',
+          body: queryArg.statusChangeRequest,
+        }),
+        invalidatesTags: ['players'],
+      }),
+      restorePlayer: build.mutation<RestorePlayerApiResponse, RestorePlayerApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/restore`,
+          method: 'POST',
+          body: queryArg.statusChangeRequest,
+        }),
+        invalidatesTags: ['players'],
+      }),
+      renamePlayer: build.mutation<RenamePlayerApiResponse, RenamePlayerApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/rename`,
+          method: 'POST',
+          body: queryArg.playerRenameRequest,
+        }),
+        invalidatesTags: ['players'],
+      }),
+      unlinkDevice: build.mutation<UnlinkDeviceApiResponse, UnlinkDeviceApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/unlink-device`,
+          method: 'POST',
+          body: queryArg.deviceUnlinkRequest,
+        }),
+        invalidatesTags: ['players'],
+      }),
+      adjustBalance: build.mutation<AdjustBalanceApiResponse, AdjustBalanceApiArg>({
+        query: queryArg => ({
+          url: `/operator/players/${encodeURIComponent(String(queryArg.id))}/adjustments`,
+          method: 'POST',
+          body: queryArg.adjustmentRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['players'],
+      }),
+      renameTeam: build.mutation<RenameTeamApiResponse, RenameTeamApiArg>({
+        query: queryArg => ({
+          url: `/operator/teams/${encodeURIComponent(String(queryArg.id))}/rename`,
+          method: 'POST',
+          body: queryArg.teamRenameRequest,
+        }),
+        invalidatesTags: ['players'],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: () => ({ url: `/operator/dashboard` }),
+        providesTags: ['console'],
+      }),
+      listAuditEntries: build.query<ListAuditEntriesApiResponse, ListAuditEntriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['console'],
       }),
       getLifetimeFigures: build.query<GetLifetimeFiguresApiResponse, GetLifetimeFiguresApiArg>({
         query: () => ({ url: `/me/figures` }),
@@ -833,6 +996,97 @@ export type MarkNotificationReadApiArg = {
 };
 export type MarkInboxReadApiResponse = /** status 200 OK */ Acknowledgement;
 export type MarkInboxReadApiArg = void;
+export type SearchPlayersApiResponse = /** status 200 OK */ PlayerSearchResult;
+export type SearchPlayersApiArg = {
+  /** The start of a display name, or a whole e-mail address or referral code. */
+  search?: string;
+};
+export type GetPlayerApiResponse = /** status 200 OK */ PlayerDetail;
+export type GetPlayerApiArg = {
+  id: string;
+};
+export type ListPlayerLedgerEntriesApiResponse = /** status 200 OK */ LedgerPage;
+export type ListPlayerLedgerEntriesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+  currency?: Currency | null;
+  direction?: ('credit' | 'debit') | null;
+};
+export type ListPlayerRedemptionsApiResponse = /** status 200 OK */ RedemptionPage;
+export type ListPlayerRedemptionsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPlayerTicketsApiResponse = /** status 200 OK */ TicketPage;
+export type ListPlayerTicketsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPlayerReferralsApiResponse = /** status 200 OK */ ReferredFriendPage;
+export type ListPlayerReferralsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPlayerDevicesApiResponse = /** status 200 OK */ PlayerDevicePage;
+export type ListPlayerDevicesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPlayerTeamsApiResponse = /** status 200 OK */ PlayerTeamPage;
+export type ListPlayerTeamsApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPlayerStatusChangesApiResponse = /** status 200 OK */ StatusChangePage;
+export type ListPlayerStatusChangesApiArg = {
+  id: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type SuspendPlayerApiResponse = /** status 200 OK */ PlayerDetail;
+export type SuspendPlayerApiArg = {
+  id: string;
+  statusChangeRequest: StatusChangeRequest;
+};
+export type RestorePlayerApiResponse = /** status 200 OK */ PlayerDetail;
+export type RestorePlayerApiArg = {
+  id: string;
+  statusChangeRequest: StatusChangeRequest;
+};
+export type RenamePlayerApiResponse = /** status 200 OK */ PlayerDetail;
+export type RenamePlayerApiArg = {
+  id: string;
+  playerRenameRequest: PlayerRenameRequest;
+};
+export type UnlinkDeviceApiResponse = /** status 200 OK */ Acknowledgement;
+export type UnlinkDeviceApiArg = {
+  id: string;
+  deviceUnlinkRequest: DeviceUnlinkRequest;
+};
+export type AdjustBalanceApiResponse = /** status 201 Created */ LedgerItem;
+export type AdjustBalanceApiArg = {
+  'Idempotency-Key': string;
+  id: string;
+  adjustmentRequest: AdjustmentRequest;
+};
+export type RenameTeamApiResponse = /** status 200 OK */ Acknowledgement;
+export type RenameTeamApiArg = {
+  id: string;
+  teamRenameRequest: TeamRenameRequest;
+};
+export type GetDashboardApiResponse = /** status 200 OK */ Dashboard;
+export type GetDashboardApiArg = void;
+export type ListAuditEntriesApiResponse = /** status 200 OK */ AuditPage;
+export type ListAuditEntriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type GetLifetimeFiguresApiResponse = /** status 200 OK */ LifetimeFigures;
 export type GetLifetimeFiguresApiArg = void;
 export type GetReferralSummaryApiResponse = /** status 200 OK */ ReferralSummary;
@@ -1046,6 +1300,7 @@ export type ErrorCode =
   | 'operator_required'
   | 'operator_not_eligible'
   | 'last_operator'
+  | 'player_status_changed'
   | 'already_claimed'
   | 'claim_expired'
   | 'mining_in_progress'
@@ -1642,6 +1897,7 @@ export type LedgerItem = {
   source: LedgerSource;
   refId: string | null;
   description: string;
+  adjustmentReason?: string | null;
   createdAt: string;
 };
 export type LedgerPage = {
@@ -1652,16 +1908,19 @@ export type InboxPage = {
   items: InboxItem[];
   nextCursor: string | null;
 };
-export type SourceTotal = {
-  source: LedgerSource;
-  xpAmount: number;
+export type PlayerSummary = {
+  id: string;
+  displayName: string;
+  /** Null after erasure. */
+  email: string | null;
+  avatarKey: AvatarKey;
+  role: Role;
+  status: UserStatus;
+  xpBalance: number;
 };
-export type LifetimeFigures = {
-  /** The XP credited by each source, largest first, without refunds and adjustments. */
-  sourceTotals: SourceTotal[];
-  playedSeconds: number;
-  friendCount: number;
-  paidRedemptionCount: number;
+export type PlayerSearchResult = {
+  items: PlayerSummary[];
+  isTruncated: boolean;
 };
 export type ReferralSummary = {
   friendCount: number;
@@ -1669,6 +1928,72 @@ export type ReferralSummary = {
   xpEarned: number;
   /** The user's progress to the bonus threshold, if they signed up with a code. */
   ownProgressXp: number | null;
+};
+export type PlayerDetail = {
+  id: string;
+  displayName: string;
+  /** Null after erasure. */
+  email: string | null;
+  avatarKey: AvatarKey;
+  role: Role;
+  status: UserStatus;
+  xpBalance: number;
+  ticketBalance: number;
+  referralCode: string | null;
+  suspensionReason: string | null;
+  lastStreakDate: string | null;
+  createdAt: string;
+  erasesAt: string | null;
+  referrer: PlayerSummary | null;
+  referrals: ReferralSummary;
+  maxAdjustmentAmount: number;
+};
+export type RedemptionState = 'pending' | 'approved' | 'paid' | 'rejected' | 'cancelled';
+export type RedemptionSummary = {
+  type: RewardType;
+  name: string;
+  /** In the minor unit of `currency`. */
+  valueCents: number;
+  currency: string;
+  xpCost: number;
+  id: string;
+  userId: string;
+  itemId: string;
+  destination: string | null;
+  state: RedemptionState;
+  reason: string | null;
+  createdAt: string;
+  approvedAt: string | null;
+  closedAt: string | null;
+  updatedAt: string;
+};
+export type RedemptionPage = {
+  items: RedemptionSummary[];
+  nextCursor: string | null;
+};
+export type TicketCategory = 'account' | 'rewards' | 'redemption' | 'other';
+export type TicketState = 'open' | 'answered' | 'closed';
+export type ThreadMessage = {
+  id: string;
+  ticketId: string;
+  authorRole: Role;
+  body: string;
+  createdAt: string;
+};
+export type TicketSummary = {
+  id: string;
+  userId: string;
+  category: TicketCategory;
+  subject: string;
+  state: TicketState;
+  lastMessage: ThreadMessage;
+  createdAt: string;
+  updatedAt: string;
+  stateChangedAt: string;
+};
+export type TicketPage = {
+  items: TicketSummary[];
+  nextCursor: string | null;
 };
 export type ReferredFriend = {
   id: string;
@@ -1684,6 +2009,130 @@ export type ReferredFriend = {
 export type ReferredFriendPage = {
   items: ReferredFriend[];
   nextCursor: string | null;
+};
+export type PlayerDevice = {
+  deviceId: string;
+  createdAt: string;
+  isSignedIn: boolean;
+  otherPlayers: PlayerSummary[];
+};
+export type PlayerDevicePage = {
+  items: PlayerDevice[];
+  nextCursor: string | null;
+};
+export type PlayerTeam = {
+  id: string;
+  name: string;
+  memberCount: number;
+  arenaName: string;
+  weekStart: string;
+};
+export type PlayerTeamPage = {
+  items: PlayerTeam[];
+  nextCursor: string | null;
+};
+export type StatusChangeItem = {
+  id: number;
+  status: UserStatus;
+  reason: string;
+  operatorName: string;
+  createdAt: string;
+};
+export type StatusChangePage = {
+  items: StatusChangeItem[];
+  nextCursor: string | null;
+};
+export type StatusChangeRequest = {
+  reason: string;
+};
+export type PlayerRenameRequest = {
+  displayName: string;
+};
+export type DeviceUnlinkRequest = {
+  deviceId: string;
+};
+export type AdjustmentRequest = {
+  currency: Currency;
+  /** Positive to add, negative to deduct. */
+  amount: number;
+  reason: string;
+};
+export type TeamRenameRequest = {
+  name: string;
+};
+export type MoneyTotal = {
+  currency: string;
+  valueCents: number;
+};
+export type RedemptionTotals = {
+  openCount: number;
+  oldestCreatedAt: string | null;
+  amountsDue: MoneyTotal[];
+};
+export type TicketQueueSummary = {
+  waitingCount: number;
+  /** True when counting stopped at `waitingCount`, so more tickets may be open. */
+  isCountCapped: boolean;
+  oldestWaitingSince: string | null;
+};
+export type DashboardDay = {
+  date: string;
+  issuedXp: number;
+  redeemedXp: number;
+  activePlayerCount: number;
+};
+export type Dashboard = {
+  redemptionQueue: RedemptionTotals;
+  ticketQueue: TicketQueueSummary;
+  /** When the fields below were computed; null until the job has run. The queues are live. */
+  refreshedAt: string | null;
+  /** Consecutive UTC days, the last of which is today. */
+  days: DashboardDay[];
+  outstandingXp: number;
+  /** For each currency, the cost if all outstanding XP bought its best-value active item. */
+  outstandingCosts: MoneyTotal[];
+};
+export type AuditTargetKind =
+  | 'player'
+  | 'team'
+  | 'redemption'
+  | 'ticket'
+  | 'game'
+  | 'task'
+  | 'drop'
+  | 'draw'
+  | 'arena'
+  | 'reward';
+export type AuditTarget = {
+  kind: AuditTargetKind;
+  id: string;
+  /** The current name. For a redemption or a ticket, that of its player. */
+  name: string;
+};
+export type AuditItem = {
+  id: number;
+  operatorName: string;
+  operatorAvatarKey: AvatarKey;
+  /** The words between the operator's name and the target's, such as `renamed the team`. */
+  description: string;
+  /** Null if the target no longer exists. */
+  target: AuditTarget | null;
+  createdAt: string;
+};
+export type AuditPage = {
+  items: AuditItem[];
+  nextCursor: string | null;
+};
+export type SourceTotal = {
+  source: LedgerSource;
+  xpAmount: number;
+};
+export type LifetimeFigures = {
+  /** The XP credited by each source, largest first, without refunds and adjustments. */
+  sourceTotals: SourceTotal[];
+  playedSeconds: number;
+  friendCount: number;
+  paidRedemptionCount: number;
 };
 export type Reward = {
   type: RewardType;
@@ -1704,7 +2153,6 @@ export type RewardInput = {
   xpCost: number;
   active?: boolean;
 };
-export type RedemptionState = 'pending' | 'approved' | 'paid' | 'rejected' | 'cancelled';
 export type RedemptionPlayer = {
   /** Null after erasure. */
   displayName: string | null;
@@ -1746,15 +2194,6 @@ export type RedemptionQueuePage = {
   items: RedemptionQueueItem[];
   nextCursor: string | null;
 };
-export type MoneyTotal = {
-  currency: string;
-  valueCents: number;
-};
-export type RedemptionTotals = {
-  openCount: number;
-  oldestCreatedAt: string | null;
-  amountsDue: MoneyTotal[];
-};
 export type SourceXp = {
   source: LedgerSource;
   xp: number;
@@ -1783,24 +2222,6 @@ export type RedemptionReview = {
   riskFlags: RiskFlag[];
   fulfilmentReference: string | null;
   xpBySource: SourceXp[];
-};
-export type RedemptionSummary = {
-  type: RewardType;
-  name: string;
-  /** In the minor unit of `currency`. */
-  valueCents: number;
-  currency: string;
-  xpCost: number;
-  id: string;
-  userId: string;
-  itemId: string;
-  destination: string | null;
-  state: RedemptionState;
-  reason: string | null;
-  createdAt: string;
-  approvedAt: string | null;
-  closedAt: string | null;
-  updatedAt: string;
 };
 export type RedemptionTakeover = {
   expectedOperatorId: string;
@@ -1836,10 +2257,6 @@ export type DestinationCheck = {
 export type DestinationCheckRequest = {
   type: RewardType;
   destination: string;
-};
-export type RedemptionPage = {
-  items: RedemptionSummary[];
-  nextCursor: string | null;
 };
 export type RedemptionRequest = {
   itemId: string;
@@ -1896,15 +2313,6 @@ export type StreakClaim = {
   balances: Balances;
   streakDay: number;
 };
-export type TicketCategory = 'account' | 'rewards' | 'redemption' | 'other';
-export type TicketState = 'open' | 'answered' | 'closed';
-export type ThreadMessage = {
-  id: string;
-  ticketId: string;
-  authorRole: Role;
-  body: string;
-  createdAt: string;
-};
 export type TicketOwner = {
   id: string;
   displayName: string;
@@ -1929,12 +2337,6 @@ export type QueuedTicket = {
 export type TicketQueuePage = {
   items: QueuedTicket[];
   nextCursor: string | null;
-};
-export type TicketQueueSummary = {
-  waitingCount: number;
-  /** True when counting stopped at `waitingCount`, so more tickets may be open. */
-  isCountCapped: boolean;
-  oldestWaitingSince: string | null;
 };
 export type ReportedName = {
   id: string;
@@ -1963,21 +2365,6 @@ export type ThreadMessagePage = {
 };
 export type ReplyRequest = {
   body: string;
-};
-export type TicketSummary = {
-  id: string;
-  userId: string;
-  category: TicketCategory;
-  subject: string;
-  state: TicketState;
-  lastMessage: ThreadMessage;
-  createdAt: string;
-  updatedAt: string;
-  stateChangedAt: string;
-};
-export type TicketPage = {
-  items: TicketSummary[];
-  nextCursor: string | null;
 };
 export type TicketDetail = {
   id: string;
@@ -2054,6 +2441,23 @@ export const {
   useListNotificationsQuery,
   useMarkNotificationReadMutation,
   useMarkInboxReadMutation,
+  useSearchPlayersQuery,
+  useGetPlayerQuery,
+  useListPlayerLedgerEntriesQuery,
+  useListPlayerRedemptionsQuery,
+  useListPlayerTicketsQuery,
+  useListPlayerReferralsQuery,
+  useListPlayerDevicesQuery,
+  useListPlayerTeamsQuery,
+  useListPlayerStatusChangesQuery,
+  useSuspendPlayerMutation,
+  useRestorePlayerMutation,
+  useRenamePlayerMutation,
+  useUnlinkDeviceMutation,
+  useAdjustBalanceMutation,
+  useRenameTeamMutation,
+  useGetDashboardQuery,
+  useListAuditEntriesQuery,
   useGetLifetimeFiguresQuery,
   useGetReferralSummaryQuery,
   useListReferredFriendsQuery,
