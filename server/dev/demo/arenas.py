@@ -1,19 +1,16 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
+from dev.demo.content import find_live_content
 from dev.demo.simulation import Simulation
 from playlode.arenas.models import Arena, WeeklyReward
-from playlode.arenas.schemas import ArenaRequest, TeamRequest
-from playlode.arenas.service import create_arena, create_team, join_team
+from playlode.arenas.schemas import TeamRequest
+from playlode.arenas.service import create_team, join_team
 from playlode.arenas.weeks import claim_weekly_reward
 from playlode.core.clock import get_week_start
 from playlode.core.database import db
 
-TEAM_SIZE = 5
-FORMING_DURATION = timedelta(minutes=2)
-"""Each action takes a second, and the week must not end among them."""
 RIVAL_MEMBER_COUNTS = {
     "Quartz Crew": 5,
     "Deep Diggers": 5,
@@ -31,27 +28,21 @@ def simulate_arenas(simulation: Simulation) -> None:
 
     In the present week `saver` has no team, and the previous week's rewards stay unclaimed.
     """
-    now = simulation.clock.get_time()
-    week_start = get_week_start(now.date())
-    if week_start != get_week_start((now + FORMING_DURATION).date()):
+    arena = find_live_content(simulation, Arena, team_count=0)
+    if arena is None:
         return
-    with simulation.run_action():
-        if db.session.scalar(select(Arena.id).filter_by(week_start=week_start)) is not None:
-            return
-        request = ArenaRequest(name="Crystal Cup", week_start=week_start, team_size=TEAM_SIZE)
-        arena_id = create_arena(request).id
 
     login_ids = simulation.login_ids
     free_ids = [user_id for user_id in simulation.player_ids if user_id not in login_ids.values()]
     simulation.random.shuffle(free_ids)
     own_member_ids = [login_ids["player"], free_ids.pop(), free_ids.pop()]
-    if week_start < get_week_start(simulation.end_time.date()):
+    if arena.week_start < get_week_start(simulation.end_time.date()):
         own_member_ids += [login_ids["saver"], free_ids.pop()]
         _claim_rewards(simulation)
-    _form_team(simulation, TeamRequest(arena_id=arena_id, name="Night Owls"), own_member_ids)
+    _form_team(simulation, TeamRequest(arena_id=arena.id, name="Night Owls"), own_member_ids)
     for name, member_count in RIVAL_MEMBER_COUNTS.items():
         member_ids = [free_ids.pop() for _ in range(member_count)]
-        _form_team(simulation, TeamRequest(arena_id=arena_id, name=name), member_ids)
+        _form_team(simulation, TeamRequest(arena_id=arena.id, name=name), member_ids)
 
 
 def _form_team(simulation: Simulation, request: TeamRequest, member_ids: list[UUID]) -> None:

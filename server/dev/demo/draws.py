@@ -1,54 +1,40 @@
-from datetime import timedelta
 from uuid import UUID
 
+from dev.demo.content import find_live_content
 from dev.demo.simulation import Simulation
 from playlode.accounts.users import lock_user
 from playlode.draws.entries import enter_draw
 from playlode.draws.models import Draw
 from playlode.draws.rules import select_winning_number
-from playlode.draws.schemas import DrawRequest
-from playlode.draws.service import cancel_draw, create_draw
-
-DAILY_DRAW = {"prize_title": "Daily draw", "prize_xp": 300, "ticket_cost": 1}
-JACKPOT = {"prize_title": "Weekly jackpot", "prize_xp": 2_500, "ticket_cost": 3}
-TICKET_STORM = {"prize_title": "Ticket storm", "prize_tickets": 25, "ticket_cost": 2}
-LUCKY_DIP = {"prize_title": "Lucky dip", "prize_xp": 500, "prize_tickets": 5, "ticket_cost": 1}
-BONUS_DRAW = {"prize_title": "Bonus draw", "prize_xp": 750, "ticket_cost": 2}
+from playlode.draws.service import cancel_draw
+from playlode.operator_console.content_seed import DAILY_DRAW_TITLE, JACKPOT_TITLE
 
 
 def simulate_draws(simulation: Simulation) -> None:
+    """The steps that enter the daily draw are over 24 hours apart, so each finds it empty."""
+    daily_draw = find_live_content(simulation, Draw, prize_title=DAILY_DRAW_TITLE)
+    jackpot = find_live_content(simulation, Draw, prize_title=JACKPOT_TITLE)
+    if daily_draw is None or jackpot is None:
+        return
     match simulation.remaining_step_count:
         case 0:
-            _fill_draw(simulation, _create_draw(simulation, JACKPOT, hours=52), rival_count=24)
-            _fill_draw(simulation, _create_draw(simulation, DAILY_DRAW, hours=5), rival_count=8)
-            _create_draw(simulation, TICKET_STORM, hours=76)
+            _fill_draw(simulation, jackpot, rival_count=24)
+            _fill_draw(simulation, daily_draw, rival_count=8)
         case 3:
-            _arrange_player_win(simulation, _create_draw(simulation, LUCKY_DIP, hours=8))
+            _arrange_player_win(simulation, daily_draw)
         case 9:
-            draw = _create_draw(simulation, BONUS_DRAW, hours=24)
-            _fill_draw(simulation, draw, rival_count=2)
+            _fill_draw(simulation, daily_draw, rival_count=2)
             with simulation.run_action():
-                cancel_draw(draw.id)
-        case 6 | 12 | 18 | 24:
-            _fill_draw(simulation, _create_draw(simulation, DAILY_DRAW, hours=8), rival_count=6)
-        case 15 | 36:
-            _fill_draw(simulation, _create_draw(simulation, JACKPOT, hours=24), rival_count=8)
-        case 30:
-            _create_draw(simulation, TICKET_STORM, hours=1)
-
-
-def _create_draw(simulation: Simulation, terms: dict[str, object], hours: int) -> Draw:
-    closes_at = simulation.clock.get_time() + timedelta(hours=hours)
-    request = DrawRequest.model_validate(
-        terms | {"max_entries_per_user": 10, "closes_at": closes_at}
-    )
-    with simulation.run_action():
-        return create_draw(request)
+                cancel_draw(daily_draw.id)
+        case 22 | 40:
+            _fill_draw(simulation, jackpot, rival_count=8)
+        case step_count if step_count % 3 == 0:
+            _fill_draw(simulation, daily_draw, rival_count=4)
 
 
 def _fill_draw(simulation: Simulation, draw: Draw, rival_count: int) -> None:
     for login_name in ("player", "saver"):
-        _enter_if_affordable(simulation, simulation.login_ids[login_name], draw, 2)
+        _enter_if_affordable(simulation, simulation.login_ids[login_name], draw, 1)
     for user_id in simulation.random.sample(simulation.rival_ids, rival_count):
         _enter_if_affordable(simulation, user_id, draw, simulation.random.randint(1, 4))
 

@@ -6,7 +6,6 @@ from dev.demo.simulation import Simulation
 from playlode.core.database import db
 from playlode.games.models import Game
 from playlode.games.schemas import GameSessionSubmission
-from playlode.games.seed import seed_games
 from playlode.games.sessions import start_session, submit_session
 
 SESSION_DURATION = timedelta(minutes=5)
@@ -15,7 +14,6 @@ SESSION_DURATION = timedelta(minutes=5)
 def simulate_games(simulation: Simulation) -> None:
     """The players' sessions run side by side, so one step takes `SESSION_DURATION`."""
     with simulation.run_action():
-        seed_games()
         game_ids = db.session.scalars(select(Game.id).order_by(Game.sequence_number)).all()
 
     login_ids = [simulation.login_ids["player"], simulation.login_ids["saver"]]

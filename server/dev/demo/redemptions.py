@@ -12,7 +12,6 @@ from playlode.redemptions.catalogue import get_catalogue
 from playlode.redemptions.fulfilment import approve_redemption, pay_redemption, reject_redemption
 from playlode.redemptions.models import RedemptionState, RewardType
 from playlode.redemptions.schemas import RedemptionRequest
-from playlode.redemptions.seed import seed_catalogue
 from playlode.redemptions.service import cancel_redemption, create_redemption, list_redemptions
 
 SHARED_PHONE_NUMBER = "+12015550123"
@@ -54,7 +53,6 @@ DEMO_REQUESTS = [
 def simulate_redemptions(simulation: Simulation) -> None:
     if simulation.step_index == 0:
         with simulation.run_action():
-            seed_catalogue()
             _fund_player_login(simulation)
 
     for request in DEMO_REQUESTS:

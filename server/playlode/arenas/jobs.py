@@ -2,6 +2,7 @@ from sqlalchemy import Date, cast, func, select
 
 from playlode.arenas.models import Arena
 from playlode.arenas.rules import WEEK_DURATION, get_last_due_week
+from playlode.arenas.service import ARENA_CONTENT
 from playlode.arenas.standings import refresh_team_standings
 from playlode.arenas.weeks import close_week
 from playlode.core.clock import get_week_start
@@ -11,6 +12,11 @@ from playlode.core.transactions import run_transaction
 from playlode.leaderboards.models import ClosedWeek, WeeklyScore
 from playlode.leaderboards.scores import is_week_closed, lock_week
 from playlode.leaderboards.service import rebuild_score_histogram
+from playlode.recurrence.service import create_due_occurrences
+
+
+def create_repeating_arenas() -> None:
+    create_due_occurrences(ARENA_CONTENT)
 
 
 def refresh_rankings() -> None:

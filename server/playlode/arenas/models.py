@@ -1,21 +1,28 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from playlode.core.database import Base, UuidPrimaryKey
+from playlode.recurrence.models import ScheduledContent
 
 
-class Arena(Base):
+class Arena(ScheduledContent):
     """Its state is that of its week: see `select_week_state`."""
 
     __tablename__ = "arenas"
+    __table_args__ = (UniqueConstraint("series_id", "period_start"),)
 
-    id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
     week_start: Mapped[date] = mapped_column(index=True)
+    opens_at: Mapped[datetime] = mapped_column(
+        Computed("timezone('UTC', week_start::timestamp)", persisted=True)
+    )
+    closes_at: Mapped[datetime] = mapped_column(
+        Computed("timezone('UTC', (week_start + 7)::timestamp)", persisted=True)
+    )
     team_size: Mapped[int]
     team_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]

@@ -49,7 +49,7 @@ def select_week_state(week_start: SQLColumnExpression[date]) -> ColumnElement[st
     )
 
 
-ARENAS_SELECT = select(
+ALL_ARENAS_SELECT = select(
     Arena.id,
     Arena.name,
     Arena.week_start,
@@ -58,7 +58,8 @@ ARENAS_SELECT = select(
     Arena.team_count,
     literal(TOP_TEAM_REWARD_XP).label("reward_xp"),
     select_week_state(Arena.week_start).label("state"),
-).order_by(Arena.created_at, Arena.name)
+)
+ARENAS_SELECT = ALL_ARENAS_SELECT.where(~Arena.is_cancelled).order_by(Arena.sequence_number)
 
 _REWARD_STATE = case(
     (WeeklyReward.claimed_at.is_not(None), WeeklyRewardState.CLAIMED.value),

@@ -1,16 +1,18 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
 from playlode.accounts.models import AvatarKey
-from playlode.arenas.rules import MAX_TEAM_SIZE
+from playlode.arenas.rules import MAX_TEAM_SIZE, WEEK_DURATION
+from playlode.core.clock import get_day_start
 from playlode.core.fields import Nickname
 from playlode.core.pagination import Page, PageQuery
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.leaderboards.schemas import PlayerScore, WeekStart
+from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
 
 
 class WeekState(StrEnum):
@@ -27,10 +29,32 @@ class WeeklyRewardState(StrEnum):
     EXPIRED = "expired"
 
 
-class ArenaRequest(RequestModel):
+class ArenaRequest(ScheduledTerms):
     name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
     week_start: WeekStart
     team_size: int = Field(ge=1, le=MAX_TEAM_SIZE)
+
+    def get_window(self) -> Window:
+        opens_at = get_day_start(self.week_start)
+        return Window(opens_at, opens_at + WEEK_DURATION)
+
+    def shift_window(self, offset: timedelta) -> Self:
+        return self.model_copy(update={"week_start": self.week_start + offset})
+
+
+class NewArenaRequest(ArenaRequest, RepeatOption):
+    pass
+
+
+class ScheduledArena(ScheduledRecord):
+    name: str
+    week_start: date
+    team_size: int
+    team_count: int
+
+
+class ScheduledArenaPage(Page[ScheduledArena]):
+    pass
 
 
 class ArenaRecord(ApiModel):

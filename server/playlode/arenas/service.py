@@ -1,36 +1,60 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
+
+from sqlalchemy import func, select
 
 from playlode.accounts.users import lock_user, require_eligible_player
 from playlode.arenas.models import Arena, Team, TeamMember, TeamStanding
-from playlode.arenas.queries import ARENAS_SELECT
+from playlode.arenas.queries import ALL_ARENAS_SELECT
 from playlode.arenas.schemas import ArenaRecord, ArenaRequest, TeamRequest
 from playlode.core.clock import get_week_start
-from playlode.core.database import db, get_row, lock_row
+from playlode.core.database import acquire_advisory_lock, assign_columns, db, get_row, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError, UnprocessableError
 from playlode.core.fields import get_nickname_key
 from playlode.core.transactions import flush_unique
+from playlode.recurrence.rules import require_not_ended, require_unchanged
+from playlode.recurrence.service import ContentType
 
 
-def create_arena(request: ArenaRequest) -> ArenaRecord:
+def create_arena(request: ArenaRequest) -> Arena:
     now = get_current_time()
-    if request.week_start < get_week_start(now.date()):
-        raise UnprocessableError(
-            ErrorCode.VALIDATION_FAILED,
-            f"weekStart={request.week_start} is before the current week",
-            field_name="weekStart",
-        )
-    arena = Arena(
-        name=request.name,
-        week_start=request.week_start,
-        team_size=request.team_size,
-        created_at=now,
-    )
+    _validate_week(request.week_start, now)
+    arena = Arena(created_at=now, **dict(request))
     db.session.add(arena)
     db.session.flush()
-    row = db.session.execute(ARENAS_SELECT.where(Arena.id == arena.id), {"now": now}).one()
+    return arena
+
+
+def update_arena(arena_id: UUID, request: ArenaRequest) -> None:
+    _lock_team_size(arena_id, is_shared=False)
+    arena = lock_row(Arena, arena_id)
+    now = get_current_time()
+    require_not_ended(arena, now)
+    _validate_week(request.week_start, now)
+    if arena.team_count > 0:
+        require_unchanged(arena, request, ["week_start"], ErrorCode.CONTENT_IN_USE)
+        _require_teams_fit(arena, request.team_size)
+    assign_columns(arena, request)
+
+
+def cancel_arena(arena_id: UUID) -> None:
+    arena = lock_row(Arena, arena_id)
+    require_not_ended(arena, get_current_time())
+    if arena.team_count > 0:
+        raise ConflictError(
+            ErrorCode.CONTENT_IN_USE, f"arena_id={arena_id} has team_count={arena.team_count}"
+        )
+    arena.is_cancelled = True
+
+
+ARENA_CONTENT = ContentType(Arena, ArenaRequest, create_arena, update_arena, cancel_arena)
+
+
+def get_arena_record(arena_id: UUID) -> ArenaRecord:
+    statement = ALL_ARENAS_SELECT.where(Arena.id == arena_id)
+    row = db.session.execute(statement, {"now": get_current_time()}).one()
     return ArenaRecord.model_validate(row)
 
 
@@ -62,6 +86,7 @@ def create_team(user_id: UUID, request: TeamRequest) -> UUID:
 def join_team(user_id: UUID, team_id: UUID) -> None:
     require_eligible_player(lock_user(user_id))
     team = lock_row(Team, team_id)
+    _lock_team_size(team.arena_id, is_shared=True)
     now = get_current_time()
     arena = get_row(Arena, team.arena_id)
     _require_can_enter(user_id, arena, now)
@@ -82,7 +107,34 @@ def rename_team(team: Team, name: str, *, named_by_id: UUID | None) -> None:
     )
 
 
+def _lock_team_size(arena_id: UUID, *, is_shared: bool) -> None:
+    """Joins share this lock, so they wait for an edit of `team_size` and not for each other."""
+    acquire_advisory_lock(f"teamSize:{arena_id}", is_shared=is_shared)
+
+
+def _validate_week(week_start: date, now: datetime) -> None:
+    if week_start < get_week_start(now.date()):
+        raise UnprocessableError(
+            ErrorCode.VALIDATION_FAILED,
+            f"weekStart={week_start} is before the current week",
+            field_name="weekStart",
+        )
+
+
+def _require_teams_fit(arena: Arena, team_size: int) -> None:
+    largest_count = select(func.max(Team.member_count)).where(Team.arena_id == arena.id)
+    member_count = db.session.scalars(largest_count).one()
+    if team_size < member_count:
+        raise ConflictError(
+            ErrorCode.TEAM_SIZE_BELOW_MEMBERS,
+            f"team_size={team_size} is below a team's member_count={member_count}",
+            field_name="teamSize",
+        )
+
+
 def _require_can_enter(user_id: UUID, arena: Arena, now: datetime) -> None:
+    if arena.is_cancelled:
+        raise ConflictError(ErrorCode.ARENA_CLOSED, f"arena_id={arena.id} is cancelled")
     if arena.week_start != get_week_start(now.date()):
         raise ConflictError(
             ErrorCode.ARENA_CLOSED, f"now={now} is outside the week of {arena.week_start}"

@@ -2,10 +2,11 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import ARRAY, CheckConstraint, Computed, ForeignKey, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
-from playlode.core.database import Base, UuidPrimaryKey
+from playlode.core.database import Base
+from playlode.recurrence.models import ScheduledContent
 
 
 class TaskKind(StrEnum):
@@ -15,7 +16,7 @@ class TaskKind(StrEnum):
     SHARE = "share"
 
 
-class Task(Base):
+class Task(ScheduledContent):
     """A goal that every user has on one UTC day."""
 
     __tablename__ = "tasks"
@@ -23,9 +24,9 @@ class Task(Base):
         CheckConstraint("target > 0", name="target_positive"),
         CheckConstraint("xp_reward > 0", name="xp_reward_positive"),
         CheckConstraint("ticket_reward >= 0", name="ticket_reward_not_negative"),
+        UniqueConstraint("series_id", "period_start"),
     )
 
-    id: Mapped[UuidPrimaryKey]
     title: Mapped[str]
     kind: Mapped[TaskKind]
     target: Mapped[int]
@@ -33,6 +34,12 @@ class Task(Base):
     xp_reward: Mapped[int]
     ticket_reward: Mapped[int]
     date: Mapped[datetime.date] = mapped_column(index=True)
+    opens_at: Mapped[datetime.datetime] = mapped_column(
+        Computed("timezone('UTC', date::timestamp)", persisted=True)
+    )
+    closes_at: Mapped[datetime.datetime] = mapped_column(
+        Computed("timezone('UTC', (date + 1)::timestamp)", persisted=True)
+    )
     created_at: Mapped[datetime.datetime]
 
 
@@ -46,6 +53,8 @@ class TaskActivity(Base):
     kind: Mapped[TaskKind] = mapped_column(primary_key=True)
     amount: Mapped[int]
     """Seconds for `playMinutes`; a number of times for the other kinds."""
+    missed_task_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    """The tasks that were cancelled before `amount` reached their target."""
 
 
 class TaskClaim(Base):

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import DateTime, and_, bindparam, case, cast, func, or_, select
+from sqlalchemy import DateTime, all_, and_, bindparam, case, cast, func, or_, select
 
 from playlode.core.database import db
 from playlode.core.statements import TODAY, USER_ID
@@ -15,6 +15,9 @@ _PROGRESS = func.least(
     Task.target,
 )
 _IS_CLAIMED = TaskClaim.task_id.is_not(None)
+_WAS_COMPLETED_IN_TIME = and_(
+    Task.target == _PROGRESS, Task.id != all_(TaskActivity.missed_task_ids)
+)
 _EXPIRES_AT = func.timezone("UTC", cast(Task.date + GRACE_DAY_COUNT + 1, DateTime))
 
 _DAILY_TASK_SELECT = (
@@ -33,7 +36,8 @@ _DAILY_TASK_SELECT = (
         ),
     )
     .outerjoin(TaskClaim, and_(TaskClaim.task_id == Task.id, TaskClaim.user_id == USER_ID))
-    .order_by(Task.date.desc(), Task.created_at, Task.title, Task.id)
+    .where(or_(~Task.is_cancelled, _WAS_COMPLETED_IN_TIME))
+    .order_by(Task.date.desc(), Task.sequence_number)
 )
 
 # An earlier task that was claimed today stays in the list, so that the user sees it as claimed.

@@ -1,17 +1,20 @@
 import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, ValidationInfo, field_validator
 
+from playlode.core.clock import get_day_start
 from playlode.core.fields import BoundedDate
-from playlode.core.schemas import ApiModel, RequestModel
+from playlode.core.pagination import Page
+from playlode.core.schemas import ApiModel
 from playlode.daily_tasks.models import TaskKind
 from playlode.daily_tasks.rules import MAX_TARGETS
 from playlode.earnings.schemas import XpGrant
+from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
 
 
-class TaskRequest(RequestModel):
+class TaskRequest(ScheduledTerms):
     title: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
     kind: TaskKind
     target: int = Field(ge=1, le=max(MAX_TARGETS.values()))
@@ -28,6 +31,17 @@ class TaskRequest(RequestModel):
             raise ValueError(f"target={target} exceeds {MAX_TARGETS[kind]} for kind={kind}")
         return target
 
+    def get_window(self) -> Window:
+        opens_at = get_day_start(self.date)
+        return Window(opens_at, opens_at + datetime.timedelta(days=1))
+
+    def shift_window(self, offset: datetime.timedelta) -> Self:
+        return self.model_copy(update={"date": self.date + offset})
+
+
+class NewTaskRequest(TaskRequest, RepeatOption):
+    pass
+
 
 class TaskDefinition(ApiModel):
     id: UUID
@@ -37,6 +51,14 @@ class TaskDefinition(ApiModel):
     xp_reward: int
     ticket_reward: int
     date: datetime.date
+
+
+class ScheduledTask(TaskDefinition, ScheduledRecord):
+    pass
+
+
+class ScheduledTaskPage(Page[ScheduledTask]):
+    pass
 
 
 class DailyTask(TaskDefinition):

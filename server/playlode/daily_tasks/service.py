@@ -4,10 +4,10 @@ from uuid import UUID, uuid4
 
 from playlode.accounts.users import lock_user, require_active
 from playlode.core.clock import get_day_start
-from playlode.core.database import db
+from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, NotFoundError
+from playlode.core.errors import ConflictError, NotFoundError, UnprocessableError
 from playlode.core.statements import execute_for_user
 from playlode.daily_tasks.activity import record_task_activity
 from playlode.daily_tasks.models import Task, TaskClaim, TaskKind
@@ -17,12 +17,36 @@ from playlode.daily_tasks.schemas import DailyTask, DailyTaskList, TaskGrant, Ta
 from playlode.earnings.service import grant_earned_xp, lock_earner
 from playlode.ledger.models import Currency, LedgerSource
 from playlode.ledger.service import Posting, post_entry
+from playlode.recurrence.rules import require_not_ended
+from playlode.recurrence.service import ContentType
 
 
 def create_task(request: TaskRequest) -> Task:
-    task = Task(id=uuid4(), created_at=get_current_time(), **dict(request))
+    now = get_current_time()
+    _validate_date(request.date, now.date())
+    task = Task(id=uuid4(), created_at=now, **dict(request))
     db.session.add(task)
     return task
+
+
+def update_task(task_id: UUID, request: TaskRequest) -> None:
+    task = lock_row(Task, task_id)
+    now = get_current_time()
+    require_not_ended(task, now)
+    _validate_date(request.date, now.date())
+    if task.opens_at <= now:
+        _require_completions_kept(task, request)
+    assign_columns(task, request)
+
+
+def cancel_task(task_id: UUID) -> None:
+    """Withdraw a task from every user who has not completed it."""
+    task = lock_row(Task, task_id)
+    require_not_ended(task, get_current_time())
+    task.is_cancelled = True
+
+
+TASK_CONTENT = ContentType(Task, TaskRequest, create_task, update_task, cancel_task)
 
 
 def list_tasks(user_id: UUID) -> DailyTaskList:
@@ -66,6 +90,30 @@ def claim_task(user_id: UUID, task_id: UUID) -> TaskGrant:
         post_entry(earner.user, ticket_posting, now)
     xp_grant = grant_earned_xp(earner, xp_posting, now)
     return TaskGrant(**dict(xp_grant), tickets_granted=task.ticket_reward)
+
+
+def _validate_date(task_date: date, today: date) -> None:
+    if task_date < today:
+        raise UnprocessableError(
+            ErrorCode.VALIDATION_FAILED,
+            f"date={task_date} is before today={today}",
+            field_name="date",
+        )
+
+
+def _require_completions_kept(task: Task, request: TaskRequest) -> None:
+    """Refuse an edit after which a user who has completed `task` would get less."""
+    is_worse_by_field = {
+        "kind": request.kind != task.kind,
+        "date": request.date != task.date,
+        "target": request.target > task.target,
+        "xpReward": request.xp_reward < task.xp_reward,
+        "ticketReward": request.ticket_reward < task.ticket_reward,
+    }
+    for field_name, is_worse in is_worse_by_field.items():
+        if is_worse:
+            message = f"task_id={task.id} is live, so {field_name} cannot become less favourable"
+            raise ConflictError(ErrorCode.CONTENT_IN_USE, message, field_name=field_name)
 
 
 def _require_claimable(task: DailyTask, now: datetime) -> None:

@@ -3,10 +3,15 @@ from sqlalchemy import exists, select
 from playlode.core.dependencies import get_current_time
 from playlode.core.jobs import process_due_items
 from playlode.draws.models import Draw, DrawEntry, DrawState
-from playlode.draws.service import close_draw
+from playlode.draws.service import DRAW_CONTENT, close_draw
 from playlode.draws.settlement import notify_entrant_batch, publish_result, refund_entry
+from playlode.recurrence.service import create_due_occurrences
 
 REFUND_BATCH_SIZE = 500
+
+
+def create_repeating_draws() -> None:
+    create_due_occurrences(DRAW_CONTENT)
 
 
 def close_due_draws() -> None:

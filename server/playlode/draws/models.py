@@ -2,10 +2,19 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from playlode.core.database import Base, UuidPrimaryKey
+from playlode.recurrence.models import ScheduledContent
 
 
 class DrawState(StrEnum):
@@ -15,19 +24,17 @@ class DrawState(StrEnum):
     CANCELLED = "cancelled"
 
 
-class Draw(Base):
+class Draw(ScheduledContent):
     __tablename__ = "draws"
-    __table_args__ = (Index(None, "ended_at", "id"),)
+    __table_args__ = (Index(None, "ended_at", "id"), UniqueConstraint("series_id", "period_start"))
 
-    id: Mapped[UuidPrimaryKey]
     prize_title: Mapped[str]
     prize_xp: Mapped[int | None]
     prize_tickets: Mapped[int | None]
     ticket_cost: Mapped[int]
     max_entries_per_user: Mapped[int]
-    opens_at: Mapped[datetime]
-    closes_at: Mapped[datetime]
     state: Mapped[DrawState] = mapped_column(default=DrawState.OPEN)
+    is_cancelled: Mapped[bool] = mapped_column(Computed("state = 'cancelled'", persisted=True))
     seed: Mapped[bytes]
     """Secret until `state` is `drawn`."""
     total_entry_count: Mapped[int] = mapped_column(BigInteger, default=0)

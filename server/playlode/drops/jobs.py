@@ -6,7 +6,12 @@ from playlode.core.database import lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.jobs import process_due_items
 from playlode.drops.models import Drop
-from playlode.drops.service import broadcast_drop
+from playlode.drops.service import DROP_CONTENT, broadcast_drop
+from playlode.recurrence.service import create_due_occurrences
+
+
+def create_repeating_drops() -> None:
+    create_due_occurrences(DROP_CONTENT)
 
 
 def expire_due_drops() -> None:

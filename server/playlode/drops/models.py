@@ -1,28 +1,27 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from playlode.core.database import Base, UuidPrimaryKey
+from playlode.core.database import Base
 from playlode.ledger.models import Currency
+from playlode.recurrence.models import ScheduledContent
 
 
-class Drop(Base):
+class Drop(ScheduledContent):
     __tablename__ = "drops"
     __table_args__ = (
         CheckConstraint("remaining BETWEEN 0 AND quantity", name="remaining_within_quantity"),
         Index("ix_drops_unexpired", "closes_at", postgresql_where=text("NOT is_expired")),
+        UniqueConstraint("series_id", "period_start"),
     )
 
-    id: Mapped[UuidPrimaryKey]
     title: Mapped[str]
     currency: Mapped[Currency]
     amount: Mapped[int]
     quantity: Mapped[int]
     remaining: Mapped[int]
-    opens_at: Mapped[datetime]
-    closes_at: Mapped[datetime]
     is_expired: Mapped[bool] = mapped_column(default=False)
     broadcast_at: Mapped[datetime | None]
     """When a grab last sent `dropChanged`. Stored here, the throttle holds across processes."""

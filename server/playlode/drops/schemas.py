@@ -1,22 +1,36 @@
-from datetime import datetime
-from typing import Annotated
+from datetime import datetime, timedelta
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
 from playlode.core.fields import UtcDatetime
-from playlode.core.schemas import ApiModel, RequestModel
+from playlode.core.pagination import Page
+from playlode.core.schemas import ApiModel
 from playlode.earnings.schemas import XpGrant
 from playlode.ledger.models import Currency
+from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
 
 
-class DropRequest(RequestModel):
+class DropRequest(ScheduledTerms):
     title: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
     currency: Currency
     amount: int = Field(ge=1, le=100_000)
     quantity: int = Field(ge=1, le=10_000_000)
     opens_at: UtcDatetime
     closes_at: UtcDatetime
+
+    def get_window(self) -> Window:
+        return Window(self.opens_at, self.closes_at)
+
+    def shift_window(self, offset: timedelta) -> Self:
+        return self.model_copy(
+            update={"opens_at": self.opens_at + offset, "closes_at": self.closes_at + offset}
+        )
+
+
+class NewDropRequest(DropRequest, RepeatOption):
+    pass
 
 
 class PublicDrop(ApiModel):
@@ -30,6 +44,14 @@ class PublicDrop(ApiModel):
     remaining: int
     opens_at: datetime
     closes_at: datetime
+
+
+class ScheduledDrop(PublicDrop, ScheduledRecord):
+    pass
+
+
+class ScheduledDropPage(Page[ScheduledDrop]):
+    pass
 
 
 class PlayerDrop(PublicDrop):

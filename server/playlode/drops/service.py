@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from playlode.accounts.users import require_eligible_player
-from playlode.core.database import db, lock_row
+from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
@@ -15,8 +15,11 @@ from playlode.earnings.service import Earner, grant_earned_xp, lock_earner
 from playlode.ledger.models import Currency, LedgerSource
 from playlode.ledger.schemas import Balances
 from playlode.ledger.service import Posting, post_entry
+from playlode.recurrence.rules import require_not_ended, require_unchanged
+from playlode.recurrence.service import ContentType
 
 MIN_BROADCAST_INTERVAL = timedelta(milliseconds=500)
+FIELDS_FROZEN_BY_CLAIMS = ["currency", "amount", "opens_at"]
 
 
 def create_drop(request: DropRequest) -> Drop:
@@ -24,9 +27,47 @@ def create_drop(request: DropRequest) -> Drop:
     validate_period(request.opens_at, request.closes_at, now)
     drop = Drop(id=uuid4(), remaining=request.quantity, **dict(request))
     db.session.add(drop)
-    if drop.opens_at <= now + LISTING_LEAD_TIME:
+    if _is_listed(drop, now):
         broadcast_drop(drop)
     return drop
+
+
+def update_drop(drop_id: UUID, request: DropRequest) -> None:
+    drop = lock_row(Drop, drop_id)
+    now = get_current_time()
+    require_not_ended(drop, now)
+    validate_period(request.opens_at, request.closes_at, now)
+    claim_count = drop.quantity - drop.remaining
+    if request.quantity < claim_count:
+        raise ConflictError(
+            ErrorCode.QUANTITY_BELOW_CLAIMS,
+            f"quantity={request.quantity} is below claim_count={claim_count}",
+            field_name="quantity",
+        )
+    if claim_count > 0:
+        require_unchanged(drop, request, FIELDS_FROZEN_BY_CLAIMS, ErrorCode.CONTENT_IN_USE)
+
+    was_listed = _is_listed(drop, now)
+    assign_columns(drop, request)
+    drop.remaining = request.quantity - claim_count
+    if was_listed or _is_listed(drop, now):
+        broadcast_drop(drop)
+
+
+def cancel_drop(drop_id: UUID) -> None:
+    """Withdraw a drop. Users who have grabbed it keep the reward."""
+    drop = lock_row(Drop, drop_id)
+    now = get_current_time()
+    require_not_ended(drop, now)
+    drop.is_cancelled = True
+    drop.is_expired = True
+    drop.is_broadcast_pending = False
+    if _is_listed(drop, now):
+        closed_drop = PublicDrop.model_validate(drop).model_copy(update={"closes_at": now})
+        emit_to_all(SocketEvent.DROP_CHANGED, closed_drop)
+
+
+DROP_CONTENT = ContentType(Drop, DropRequest, create_drop, update_drop, cancel_drop)
 
 
 def grab_drop(user_id: UUID, drop_id: UUID) -> DropGrant:
@@ -53,11 +94,17 @@ def broadcast_drop(locked_drop: Drop) -> None:
     emit_to_all(SocketEvent.DROP_CHANGED, PublicDrop.model_validate(locked_drop))
 
 
+def _is_listed(drop: Drop, now: datetime) -> bool:
+    return drop.opens_at <= now + LISTING_LEAD_TIME
+
+
 def _require_grabbable(drop: Drop, user_id: UUID, now: datetime) -> None:
     if db.session.get(DropClaim, (drop.id, user_id)) is not None:
         raise ConflictError(
             ErrorCode.ALREADY_CLAIMED, f"user_id={user_id} has grabbed drop_id={drop.id}"
         )
+    if drop.is_cancelled:
+        raise ConflictError(ErrorCode.DROP_NOT_LIVE, f"drop_id={drop.id} is cancelled")
     if not drop.opens_at <= now < drop.closes_at:
         raise ConflictError(
             ErrorCode.DROP_NOT_LIVE, f"now={now} is outside {drop.opens_at}..{drop.closes_at}"

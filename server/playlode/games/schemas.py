@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, HttpUrl, StringConstraints
 
+from playlode.core.pagination import Page
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.games.rules import DEFAULT_DAILY_XP_CAP, SUBMISSION_WINDOW
 
@@ -51,6 +52,10 @@ class GameRecord(ApiModel):
     xp_per_minute: int
     daily_xp_cap: int
     active: bool
+
+
+class GameRecordPage(Page[GameRecord]):
+    pass
 
 
 class GameListing(GameRecord):

@@ -3,12 +3,15 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+
 from playlode.core.clock import get_day_start
-from playlode.core.database import db
+from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
+from playlode.core.pagination import PageQuery, fetch_page
 from playlode.games.models import Game
 from playlode.games.queries import ACTIVE_LISTINGS_SELECT
-from playlode.games.schemas import GameInput, GameList, GameListing
+from playlode.games.schemas import GameInput, GameList, GameListing, GameRecordPage
 
 
 def list_games(user_id: UUID) -> GameList:
@@ -24,3 +27,16 @@ def create_game(game_input: GameInput) -> Game:
     game = Game(id=uuid4(), created_at=get_current_time(), **game_input.model_dump(by_alias=False))
     db.session.add(game)
     return game
+
+
+def update_game(game_id: UUID, game_input: GameInput) -> Game:
+    """Sessions that have started keep their own rate and cap."""
+    game = lock_row(Game, game_id)
+    assign_columns(game, game_input)
+    return game
+
+
+def list_game_records(query: PageQuery) -> GameRecordPage:
+    """Return active and inactive games, newest first."""
+    rows = fetch_page(select(Game.__table__), [Game.sequence_number], query)
+    return GameRecordPage.model_validate(rows)

@@ -2,8 +2,12 @@ from http import HTTPStatus
 
 from playlode.accounts.guards import get_current_user_id
 from playlode.audit.router import OperatorRouter
+from playlode.core.database import get_row
+from playlode.core.idempotency import OptionalIdempotencyHeader, run_idempotently
+from playlode.core.pagination import PageQuery
 from playlode.core.schemas import IdPath
 from playlode.redemptions import catalogue, fulfilment, operator_queries
+from playlode.redemptions.models import CatalogueItem
 from playlode.redemptions.operator_schemas import (
     RedemptionFulfilment,
     RedemptionQueuePage,
@@ -13,14 +17,27 @@ from playlode.redemptions.operator_schemas import (
     RedemptionTakeover,
     RedemptionTotals,
 )
-from playlode.redemptions.schemas import RedemptionSummary, Reward, RewardInput
+from playlode.redemptions.schemas import RedemptionSummary, Reward, RewardInput, RewardPage
 
 router = OperatorRouter("redemptions")
 
 
+@router.get("/operator/catalogue")
+def list_catalogue_items(query: PageQuery) -> RewardPage:
+    return catalogue.list_items(query)
+
+
 @router.post("/operator/catalogue", HTTPStatus.CREATED)
-def create_catalogue_item(body: RewardInput) -> Reward:
-    return catalogue.create_item(body)
+def create_catalogue_item(header: OptionalIdempotencyHeader, body: RewardInput) -> Reward:
+    item_id = run_idempotently(
+        get_current_user_id(), header, body, lambda: catalogue.create_item(body).id
+    )
+    return Reward.model_validate(get_row(CatalogueItem, item_id))
+
+
+@router.put("/operator/catalogue/<id>")
+def update_catalogue_item(path: IdPath, body: RewardInput) -> Reward:
+    return catalogue.update_item(path.id, body)
 
 
 @router.get("/operator/redemptions")

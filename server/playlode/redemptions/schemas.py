@@ -30,6 +30,10 @@ class Reward(RewardTerms):
     active: bool
 
 
+class RewardPage(Page[Reward]):
+    pass
+
+
 class RewardInput(RequestModel):
     type: RewardType
     name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=40)]

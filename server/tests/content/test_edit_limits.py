@@ -1,0 +1,45 @@
+import pytest
+
+from tests.support.clients import get_refusal
+from tests.support.content import (
+    SCHEDULED_BODIES,
+    cancel_content,
+    create_content,
+    edit_content,
+    get_field_refusal,
+)
+from tests.support.games import create_game
+from tests.support.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
+
+
+@pytest.mark.parametrize("segment", SCHEDULED_BODIES)
+@pytest.mark.parametrize("change_content", [edit_content, cancel_content])
+def test_ended_content_cannot_change(operator, clock, segment, change_content):
+    content_id = create_content(operator, segment).json["id"]
+    clock.advance_time(days=5)
+
+    assert get_refusal(change_content(operator, segment, content_id)) == (409, "content_ended")
+
+
+@pytest.mark.parametrize("segment", SCHEDULED_BODIES)
+def test_cancelled_content_cannot_be_edited(operator, segment):
+    content_id = create_content(operator, segment).json["id"]
+    cancel_content(operator, segment, content_id)
+
+    assert get_refusal(edit_content(operator, segment, content_id)) == (409, "content_ended")
+
+
+def test_item_cannot_be_edited_to_under_5000_xp(operator):
+    item = create_catalogue_item()
+
+    response = operator.put(f"/operator/catalogue/{item.id}", GIFT_CARD_FIELDS | {"xpCost": 4_999})
+
+    assert get_field_refusal(response) == ("validation_failed", "xpCost")
+
+
+def test_game_cannot_be_edited_to_an_http_address(operator):
+    body = {"title": "Gem Merge", "url": "http://games.example/gems", "xpPerMinute": 5}
+
+    response = operator.put(f"/operator/games/{create_game()}", body)
+
+    assert get_field_refusal(response) == ("validation_failed", "url")
