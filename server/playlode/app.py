@@ -14,6 +14,7 @@ from playlode.core.mail import init_mail
 from playlode.core.rate_limits import init_rate_limits
 from playlode.core.sockets import init_sockets, socketio
 from playlode.ledger.commands import ledger_commands
+from playlode.operator_console.content_commands import content_commands
 from playlode.operator_console.role_commands import operator_commands
 
 MAX_BODY_BYTES = 64 * 1024
@@ -55,6 +56,7 @@ def create_app(dependencies: Dependencies) -> OpenAPI:
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         _register_routes(app, blueprint)
+    app.cli.add_command(content_commands)
     app.cli.add_command(ledger_commands)
     app.cli.add_command(operator_commands)
     return app

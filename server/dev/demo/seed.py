@@ -9,6 +9,7 @@ from sqlalchemy import exists, select
 from dev.clocks import ManualClock
 from dev.demo.accounts import create_demo_accounts
 from dev.demo.arenas import simulate_arenas
+from dev.demo.content import simulate_content
 from dev.demo.daily_tasks import simulate_tasks
 from dev.demo.draws import simulate_draws
 from dev.demo.drops import simulate_drops
@@ -31,6 +32,7 @@ from playlode.core.database import db
 from playlode.core.dependencies import Dependencies
 
 FEATURE_STEPS: list[Callable[[Simulation], None]] = [
+    simulate_content,
     simulate_arenas,
     simulate_inbox_reading,
     simulate_streaks,

@@ -2,23 +2,13 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
-    op.create_table(
-        "arenas",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("week_start", sa.Date(), nullable=False),
-        sa.Column("team_size", sa.Integer(), nullable=False),
-        sa.Column("team_count", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_arenas")),
-    )
-    op.create_index(op.f("ix_arenas_week_start"), "arenas", ["week_start"], unique=False)
     op.create_table(
         "catalogue_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -42,35 +32,6 @@ def upgrade() -> None:
         sa.Column("week_start", sa.Date(), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("week_start", name=op.f("pk_closed_weeks")),
-    )
-    op.create_table(
-        "drops",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column(
-            "currency",
-            sa.Enum("xp", "ticket", name="currency", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("amount", sa.Integer(), nullable=False),
-        sa.Column("quantity", sa.Integer(), nullable=False),
-        sa.Column("remaining", sa.Integer(), nullable=False),
-        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_expired", sa.Boolean(), nullable=False),
-        sa.Column("broadcast_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("is_broadcast_pending", sa.Boolean(), nullable=False),
-        sa.CheckConstraint(
-            "remaining BETWEEN 0 AND quantity", name=op.f("ck_drops_remaining_within_quantity")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_drops")),
-    )
-    op.create_index(
-        "ix_drops_unexpired",
-        "drops",
-        ["closes_at"],
-        unique=False,
-        postgresql_where=sa.text("NOT is_expired"),
     )
     op.create_table(
         "email_codes",
@@ -157,33 +118,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("week_start", "xp_earned", name=op.f("pk_score_buckets")),
     )
     op.create_table(
-        "tasks",
+        "series",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("content_table", sa.Text(), nullable=False),
         sa.Column(
-            "kind",
-            sa.Enum(
-                "playMinutes",
-                "mineOnce",
-                "enterDraw",
-                "share",
-                name="taskkind",
-                native_enum=False,
-                length=32,
-            ),
+            "frequency",
+            sa.Enum("daily", "weekly", name="frequency", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("target", sa.Integer(), nullable=False),
-        sa.Column("xp_reward", sa.Integer(), nullable=False),
-        sa.Column("ticket_reward", sa.Integer(), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("target > 0", name=op.f("ck_tasks_target_positive")),
-        sa.CheckConstraint("ticket_reward >= 0", name=op.f("ck_tasks_ticket_reward_not_negative")),
-        sa.CheckConstraint("xp_reward > 0", name=op.f("ck_tasks_xp_reward_positive")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.Column("next_terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_stopped", sa.Boolean(), nullable=False),
+        sa.Column("seed_key", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_series")),
+        sa.UniqueConstraint("seed_key", name=op.f("uq_series_seed_key")),
     )
-    op.create_index(op.f("ix_tasks_date"), "tasks", ["date"], unique=False)
     op.create_table(
         "totals_refreshes",
         sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
@@ -274,6 +224,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'operator'"),
     )
     op.create_table(
+        "arenas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column(
+            "opens_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("timezone('UTC', week_start::timestamp)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "closes_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("timezone('UTC', (week_start + 7)::timestamp)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("team_size", sa.Integer(), nullable=False),
+        sa.Column("team_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_arenas_series_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_arenas")),
+        sa.UniqueConstraint(
+            "series_id", "period_start", name=op.f("uq_arenas_series_id_period_start")
+        ),
+    )
+    op.create_index(op.f("ix_arenas_week_start"), "arenas", ["week_start"], unique=False)
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("operator_id", sa.Uuid(), nullable=False),
@@ -305,8 +286,6 @@ def upgrade() -> None:
         sa.Column("prize_tickets", sa.Integer(), nullable=True),
         sa.Column("ticket_cost", sa.Integer(), nullable=False),
         sa.Column("max_entries_per_user", sa.Integer(), nullable=False),
-        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -320,24 +299,67 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "is_cancelled",
+            sa.Boolean(),
+            sa.Computed("state = 'cancelled'", persisted=True),
+            nullable=False,
+        ),
         sa.Column("seed", sa.LargeBinary(), nullable=False),
         sa.Column("total_entry_count", sa.BigInteger(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("winning_number", sa.BigInteger(), nullable=True),
         sa.Column("winner_id", sa.Uuid(), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_draws_series_id")),
         sa.ForeignKeyConstraint(["winner_id"], ["users.id"], name=op.f("fk_draws_winner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_draws")),
+        sa.UniqueConstraint(
+            "series_id", "period_start", name=op.f("uq_draws_series_id_period_start")
+        ),
     )
     op.create_index(op.f("ix_draws_ended_at_id"), "draws", ["ended_at", "id"], unique=False)
     op.create_table(
-        "drop_claims",
-        sa.Column("drop_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["drop_id"], ["drops.id"], name=op.f("fk_drop_claims_drop_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_drop_claims_user_id")),
-        sa.PrimaryKeyConstraint("drop_id", "user_id", name=op.f("pk_drop_claims")),
+        "drops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum("xp", "ticket", name="currency", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("remaining", sa.Integer(), nullable=False),
+        sa.Column("is_expired", sa.Boolean(), nullable=False),
+        sa.Column("broadcast_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_broadcast_pending", sa.Boolean(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "remaining BETWEEN 0 AND quantity", name=op.f("ck_drops_remaining_within_quantity")
+        ),
+        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_drops_series_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drops")),
+        sa.UniqueConstraint(
+            "series_id", "period_start", name=op.f("uq_drops_series_id_period_start")
+        ),
+    )
+    op.create_index(
+        "ix_drops_unexpired",
+        "drops",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_expired"),
     )
     op.create_table(
         "final_ranks",
@@ -706,39 +728,58 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("missed_task_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_activities_user_id")),
         sa.PrimaryKeyConstraint("user_id", "day", "kind", name=op.f("pk_task_activities")),
     )
     op.create_table(
-        "task_claims",
-        sa.Column("task_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("day", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_task_claims_task_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_claims_user_id")),
-        sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_claims")),
-    )
-    op.create_table(
-        "teams",
+        "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("arena_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("name_key", sa.Text(), nullable=False),
-        sa.Column("named_by_id", sa.Uuid(), nullable=True),
-        sa.Column("member_count", sa.Integer(), nullable=False),
-        sa.Column("seniority", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(["arena_id"], ["arenas.id"], name=op.f("fk_teams_arena_id")),
-        sa.ForeignKeyConstraint(["named_by_id"], ["users.id"], name=op.f("fk_teams_named_by_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
-        sa.UniqueConstraint("arena_id", "name_key", name=op.f("uq_teams_arena_id_name_key")),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "playMinutes",
+                "mineOnce",
+                "enterDraw",
+                "share",
+                name="taskkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.Column("xp_reward", sa.Integer(), nullable=False),
+        sa.Column("ticket_reward", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "opens_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("timezone('UTC', date::timestamp)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "closes_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("timezone('UTC', (date + 1)::timestamp)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.CheckConstraint("target > 0", name=op.f("ck_tasks_target_positive")),
+        sa.CheckConstraint("ticket_reward >= 0", name=op.f("ck_tasks_ticket_reward_not_negative")),
+        sa.CheckConstraint("xp_reward > 0", name=op.f("ck_tasks_xp_reward_positive")),
+        sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_tasks_series_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint(
+            "series_id", "period_start", name=op.f("uq_tasks_series_id_period_start")
+        ),
     )
-    op.create_index(
-        op.f("ix_teams_arena_id_member_count_seniority"),
-        "teams",
-        ["arena_id", "member_count", "seniority"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_teams_named_by_id"), "teams", ["named_by_id"], unique=False)
+    op.create_index(op.f("ix_tasks_date"), "tasks", ["date"], unique=False)
     op.create_table(
         "weekly_rewards",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -831,6 +872,45 @@ def upgrade() -> None:
         ["user_id", "draw_id", "first_number"],
         unique=False,
     )
+    op.create_table(
+        "drop_claims",
+        sa.Column("drop_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["drop_id"], ["drops.id"], name=op.f("fk_drop_claims_drop_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_drop_claims_user_id")),
+        sa.PrimaryKeyConstraint("drop_id", "user_id", name=op.f("pk_drop_claims")),
+    )
+    op.create_table(
+        "task_claims",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_task_claims_task_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_task_claims_user_id")),
+        sa.PrimaryKeyConstraint("task_id", "user_id", name=op.f("pk_task_claims")),
+    )
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("arena_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column("named_by_id", sa.Uuid(), nullable=True),
+        sa.Column("member_count", sa.Integer(), nullable=False),
+        sa.Column("seniority", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["arena_id"], ["arenas.id"], name=op.f("fk_teams_arena_id")),
+        sa.ForeignKeyConstraint(["named_by_id"], ["users.id"], name=op.f("fk_teams_named_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("arena_id", "name_key", name=op.f("uq_teams_arena_id_name_key")),
+    )
+    op.create_index(
+        op.f("ix_teams_arena_id_member_count_seniority"),
+        "teams",
+        ["arena_id", "member_count", "seniority"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_teams_named_by_id"), "teams", ["named_by_id"], unique=False)
     op.create_table(
         "support_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -970,6 +1050,11 @@ def downgrade() -> None:
         op.f("ix_support_tickets_state_state_changed_at_id"), table_name="support_tickets"
     )
     op.drop_table("support_tickets")
+    op.drop_index(op.f("ix_teams_named_by_id"), table_name="teams")
+    op.drop_index(op.f("ix_teams_arena_id_member_count_seniority"), table_name="teams")
+    op.drop_table("teams")
+    op.drop_table("task_claims")
+    op.drop_table("drop_claims")
     op.drop_index(
         op.f("ix_draw_number_ranges_user_id_draw_id_first_number"), table_name="draw_number_ranges"
     )
@@ -985,10 +1070,8 @@ def downgrade() -> None:
     op.drop_index("ix_weekly_scores_player_order", table_name="weekly_scores")
     op.drop_table("weekly_scores")
     op.drop_table("weekly_rewards")
-    op.drop_index(op.f("ix_teams_named_by_id"), table_name="teams")
-    op.drop_index(op.f("ix_teams_arena_id_member_count_seniority"), table_name="teams")
-    op.drop_table("teams")
-    op.drop_table("task_claims")
+    op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
+    op.drop_table("tasks")
     op.drop_table("task_activities")
     op.drop_index(op.f("ix_status_changes_user_id"), table_name="status_changes")
     op.drop_table("status_changes")
@@ -1046,13 +1129,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_game_sessions_user_id_game_id_score"), table_name="game_sessions")
     op.drop_table("game_sessions")
     op.drop_table("final_ranks")
-    op.drop_table("drop_claims")
+    op.drop_index(
+        "ix_drops_unexpired", table_name="drops", postgresql_where=sa.text("NOT is_expired")
+    )
+    op.drop_table("drops")
     op.drop_index(op.f("ix_draws_ended_at_id"), table_name="draws")
     op.drop_table("draws")
     op.drop_index(op.f("ix_device_links_user_id"), table_name="device_links")
     op.drop_table("device_links")
     op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_arenas_week_start"), table_name="arenas")
+    op.drop_table("arenas")
     op.drop_index(
         "ix_users_operators", table_name="users", postgresql_where=sa.text("role = 'operator'")
     )
@@ -1065,8 +1153,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_created_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("totals_refreshes")
-    op.drop_index(op.f("ix_tasks_date"), table_name="tasks")
-    op.drop_table("tasks")
+    op.drop_table("series")
     op.drop_table("score_buckets")
     op.drop_table("hourly_totals")
     op.drop_table("games")
@@ -1074,11 +1161,5 @@ def downgrade() -> None:
     op.drop_table("failed_attempts")
     op.drop_table("email_verifications")
     op.drop_table("email_codes")
-    op.drop_index(
-        "ix_drops_unexpired", table_name="drops", postgresql_where=sa.text("NOT is_expired")
-    )
-    op.drop_table("drops")
     op.drop_table("closed_weeks")
     op.drop_table("catalogue_items")
-    op.drop_index(op.f("ix_arenas_week_start"), table_name="arenas")
-    op.drop_table("arenas")

@@ -4,6 +4,7 @@ from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
+from pydantic import BaseModel
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -51,6 +52,12 @@ def lock_row(model: type[ModelT], row_id: UUID) -> ModelT:
     if row is None:
         raise NotFoundError(f"{model.__name__} id={row_id} does not exist")
     return row
+
+
+def assign_columns(row: Base, request: BaseModel) -> None:
+    """Copy each field of `request` to the column of the same name."""
+    for name, value in request:
+        setattr(row, name, value)
 
 
 def acquire_advisory_lock(lock_name: str, *, is_shared: bool = False) -> None:

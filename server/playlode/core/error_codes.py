@@ -68,6 +68,7 @@ class ErrorCode(StrEnum):
 
     # Content
     CONTENT_ENDED = auto()
+    CONTENT_IN_USE = auto()
     QUANTITY_BELOW_CLAIMS = auto()
     DRAW_HAS_ENTRIES = auto()
     TEAM_SIZE_BELOW_MEMBERS = auto()

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from datetime import datetime, timedelta
+from secrets import token_hex
 from uuid import UUID
 
 from flask import g, request
@@ -23,6 +24,14 @@ RECORD_RETENTION = timedelta(days=14)
 
 class IdempotencyHeader(ParameterModel):
     idempotency_key: str = Field(alias="Idempotency-Key", min_length=1, max_length=128)
+
+
+class OptionalIdempotencyHeader(IdempotencyHeader):
+    """A request without the header is never a repeat."""
+
+    idempotency_key: str = Field(
+        alias="Idempotency-Key", min_length=1, max_length=128, default_factory=token_hex
+    )
 
 
 class IdempotencyRecord(Base):

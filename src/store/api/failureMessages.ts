@@ -59,6 +59,7 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
   ticket_limit_reached: 'You have several tickets open. Add to one of those, or close one first.',
 
   content_ended: "This has ended, so it can't be changed.",
+  content_in_use: "Players already count on this, so that change isn't allowed.",
   quantity_below_claims: 'More players than that have already grabbed this drop.',
   draw_has_entries: 'Players have entered, so the prize, cost and closing time are fixed.',
   team_size_below_members: 'A team already has more members than that.',

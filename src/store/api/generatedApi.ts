@@ -52,11 +52,55 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
         invalidatesTags: ['accounts'],
       }),
+      listScheduledArenas: build.query<ListScheduledArenasApiResponse, ListScheduledArenasApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+          },
+        }),
+        providesTags: ['arenas'],
+      }),
       createArena: build.mutation<CreateArenaApiResponse, CreateArenaApiArg>({
         query: queryArg => ({
           url: `/operator/arenas`,
           method: 'POST',
+          body: queryArg.newArenaRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      updateArena: build.mutation<UpdateArenaApiResponse, UpdateArenaApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.arenaRequest,
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      cancelArena: build.mutation<CancelArenaApiResponse, CancelArenaApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      updateArenaSeries: build.mutation<UpdateArenaSeriesApiResponse, UpdateArenaSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas/series/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.arenaRequest,
+        }),
+        invalidatesTags: ['arenas'],
+      }),
+      stopArenaSeries: build.mutation<StopArenaSeriesApiResponse, StopArenaSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/arenas/series/${encodeURIComponent(String(queryArg.id))}/stop`,
+          method: 'POST',
         }),
         invalidatesTags: ['arenas'],
       }),
@@ -172,11 +216,55 @@ const injectedRtkApi = api
         }),
         providesTags: ['auth'],
       }),
+      listScheduledTasks: build.query<ListScheduledTasksApiResponse, ListScheduledTasksApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+          },
+        }),
+        providesTags: ['tasks'],
+      }),
       createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
         query: queryArg => ({
           url: `/operator/tasks`,
           method: 'POST',
+          body: queryArg.newTaskRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.taskRequest,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      cancelTask: build.mutation<CancelTaskApiResponse, CancelTaskApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      updateTaskSeries: build.mutation<UpdateTaskSeriesApiResponse, UpdateTaskSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks/series/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.taskRequest,
+        }),
+        invalidatesTags: ['tasks'],
+      }),
+      stopTaskSeries: build.mutation<StopTaskSeriesApiResponse, StopTaskSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/tasks/series/${encodeURIComponent(String(queryArg.id))}/stop`,
+          method: 'POST',
         }),
         invalidatesTags: ['tasks'],
       }),
@@ -195,10 +283,32 @@ const injectedRtkApi = api
         query: () => ({ url: `/tasks/share`, method: 'POST' }),
         invalidatesTags: ['tasks'],
       }),
+      listScheduledDraws: build.query<ListScheduledDrawsApiResponse, ListScheduledDrawsApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+          },
+        }),
+        providesTags: ['draws'],
+      }),
       createDraw: build.mutation<CreateDrawApiResponse, CreateDrawApiArg>({
         query: queryArg => ({
           url: `/operator/draws`,
           method: 'POST',
+          body: queryArg.newDrawRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      updateDraw: build.mutation<UpdateDrawApiResponse, UpdateDrawApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.drawRequest,
         }),
         invalidatesTags: ['draws'],
@@ -206,6 +316,21 @@ const injectedRtkApi = api
       cancelDraw: build.mutation<CancelDrawApiResponse, CancelDrawApiArg>({
         query: queryArg => ({
           url: `/operator/draws/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      updateDrawSeries: build.mutation<UpdateDrawSeriesApiResponse, UpdateDrawSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws/series/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.drawRequest,
+        }),
+        invalidatesTags: ['draws'],
+      }),
+      stopDrawSeries: build.mutation<StopDrawSeriesApiResponse, StopDrawSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/draws/series/${encodeURIComponent(String(queryArg.id))}/stop`,
           method: 'POST',
         }),
         invalidatesTags: ['draws'],
@@ -241,11 +366,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['draws'],
       }),
+      listScheduledDrops: build.query<ListScheduledDropsApiResponse, ListScheduledDropsApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            view: queryArg.view,
+          },
+        }),
+        providesTags: ['drops'],
+      }),
       createDrop: build.mutation<CreateDropApiResponse, CreateDropApiArg>({
         query: queryArg => ({
           url: `/operator/drops`,
           method: 'POST',
+          body: queryArg.newDropRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['drops'],
+      }),
+      updateDrop: build.mutation<UpdateDropApiResponse, UpdateDropApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.dropRequest,
+        }),
+        invalidatesTags: ['drops'],
+      }),
+      cancelDrop: build.mutation<CancelDropApiResponse, CancelDropApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['drops'],
+      }),
+      updateDropSeries: build.mutation<UpdateDropSeriesApiResponse, UpdateDropSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops/series/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.dropRequest,
+        }),
+        invalidatesTags: ['drops'],
+      }),
+      stopDropSeries: build.mutation<StopDropSeriesApiResponse, StopDropSeriesApiArg>({
+        query: queryArg => ({
+          url: `/operator/drops/series/${encodeURIComponent(String(queryArg.id))}/stop`,
+          method: 'POST',
         }),
         invalidatesTags: ['drops'],
       }),
@@ -260,10 +429,31 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['drops'],
       }),
+      listGameRecords: build.query<ListGameRecordsApiResponse, ListGameRecordsApiArg>({
+        query: queryArg => ({
+          url: `/operator/games`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['games'],
+      }),
       createGame: build.mutation<CreateGameApiResponse, CreateGameApiArg>({
         query: queryArg => ({
           url: `/operator/games`,
           method: 'POST',
+          body: queryArg.gameInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['games'],
+      }),
+      updateGame: build.mutation<UpdateGameApiResponse, UpdateGameApiArg>({
+        query: queryArg => ({
+          url: `/operator/games/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.gameInput,
         }),
         invalidatesTags: ['games'],
@@ -541,6 +731,16 @@ const injectedRtkApi = api
         }),
         providesTags: ['referrals'],
       }),
+      listCatalogueItems: build.query<ListCatalogueItemsApiResponse, ListCatalogueItemsApiArg>({
+        query: queryArg => ({
+          url: `/operator/catalogue`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['redemptions'],
+      }),
       createCatalogueItem: build.mutation<
         CreateCatalogueItemApiResponse,
         CreateCatalogueItemApiArg
@@ -548,6 +748,20 @@ const injectedRtkApi = api
         query: queryArg => ({
           url: `/operator/catalogue`,
           method: 'POST',
+          body: queryArg.rewardInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['redemptions'],
+      }),
+      updateCatalogueItem: build.mutation<
+        UpdateCatalogueItemApiResponse,
+        UpdateCatalogueItemApiArg
+      >({
+        query: queryArg => ({
+          url: `/operator/catalogue/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
           body: queryArg.rewardInput,
         }),
         invalidatesTags: ['redemptions'],
@@ -837,9 +1051,35 @@ export type UpdateAccountApiArg = {
 };
 export type EndCurrentSignInApiResponse = /** status 200 OK */ Acknowledgement;
 export type EndCurrentSignInApiArg = void;
+export type ListScheduledArenasApiResponse = /** status 200 OK */ ScheduledArenaPage;
+export type ListScheduledArenasApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** `repeating` lists the next occurrence of each running series. */
+  view?: ScheduleView;
+};
 export type CreateArenaApiResponse = /** status 201 Created */ ArenaRecord;
 export type CreateArenaApiArg = {
+  'Idempotency-Key'?: string;
+  newArenaRequest: NewArenaRequest;
+};
+export type UpdateArenaApiResponse = /** status 200 OK */ ArenaRecord;
+export type UpdateArenaApiArg = {
+  id: string;
   arenaRequest: ArenaRequest;
+};
+export type CancelArenaApiResponse = /** status 200 OK */ Acknowledgement;
+export type CancelArenaApiArg = {
+  id: string;
+};
+export type UpdateArenaSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type UpdateArenaSeriesApiArg = {
+  id: string;
+  arenaRequest: ArenaRequest;
+};
+export type StopArenaSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type StopArenaSeriesApiArg = {
+  id: string;
 };
 export type ListArenasApiResponse = /** status 200 OK */ CurrentArenaList;
 export type ListArenasApiArg = void;
@@ -897,9 +1137,35 @@ export type CheckReferralCodeApiResponse = /** status 200 OK */ ReferralOffer;
 export type CheckReferralCodeApiArg = {
   referralCodeCheck: ReferralCodeCheck;
 };
+export type ListScheduledTasksApiResponse = /** status 200 OK */ ScheduledTaskPage;
+export type ListScheduledTasksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** `repeating` lists the next occurrence of each running series. */
+  view?: ScheduleView;
+};
 export type CreateTaskApiResponse = /** status 201 Created */ TaskDefinition;
 export type CreateTaskApiArg = {
+  'Idempotency-Key'?: string;
+  newTaskRequest: NewTaskRequest;
+};
+export type UpdateTaskApiResponse = /** status 200 OK */ TaskDefinition;
+export type UpdateTaskApiArg = {
+  id: string;
   taskRequest: TaskRequest;
+};
+export type CancelTaskApiResponse = /** status 200 OK */ Acknowledgement;
+export type CancelTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type UpdateTaskSeriesApiArg = {
+  id: string;
+  taskRequest: TaskRequest;
+};
+export type StopTaskSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type StopTaskSeriesApiArg = {
+  id: string;
 };
 export type ListTasksApiResponse = /** status 200 OK */ DailyTaskList;
 export type ListTasksApiArg = void;
@@ -909,12 +1175,34 @@ export type ClaimTaskApiArg = {
 };
 export type ReportShareApiResponse = /** status 200 OK */ Acknowledgement;
 export type ReportShareApiArg = void;
+export type ListScheduledDrawsApiResponse = /** status 200 OK */ ScheduledDrawPage;
+export type ListScheduledDrawsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** `repeating` lists the next occurrence of each running series. */
+  view?: ScheduleView;
+};
 export type CreateDrawApiResponse = /** status 200 OK */ PublicDraw;
 export type CreateDrawApiArg = {
+  'Idempotency-Key'?: string;
+  newDrawRequest: NewDrawRequest;
+};
+export type UpdateDrawApiResponse = /** status 200 OK */ PublicDraw;
+export type UpdateDrawApiArg = {
+  id: string;
   drawRequest: DrawRequest;
 };
 export type CancelDrawApiResponse = /** status 200 OK */ PublicDraw;
 export type CancelDrawApiArg = {
+  id: string;
+};
+export type UpdateDrawSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type UpdateDrawSeriesApiArg = {
+  id: string;
+  drawRequest: DrawRequest;
+};
+export type StopDrawSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type StopDrawSeriesApiArg = {
   id: string;
 };
 export type ListDrawsApiResponse = /** status 200 OK */ PlayerDrawList;
@@ -934,9 +1222,35 @@ export type EnterDrawApiArg = {
   id: string;
   drawEntryRequest: DrawEntryRequest;
 };
+export type ListScheduledDropsApiResponse = /** status 200 OK */ ScheduledDropPage;
+export type ListScheduledDropsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** `repeating` lists the next occurrence of each running series. */
+  view?: ScheduleView;
+};
 export type CreateDropApiResponse = /** status 200 OK */ PublicDrop;
 export type CreateDropApiArg = {
+  'Idempotency-Key'?: string;
+  newDropRequest: NewDropRequest;
+};
+export type UpdateDropApiResponse = /** status 200 OK */ PublicDrop;
+export type UpdateDropApiArg = {
+  id: string;
   dropRequest: DropRequest;
+};
+export type CancelDropApiResponse = /** status 200 OK */ Acknowledgement;
+export type CancelDropApiArg = {
+  id: string;
+};
+export type UpdateDropSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type UpdateDropSeriesApiArg = {
+  id: string;
+  dropRequest: DropRequest;
+};
+export type StopDropSeriesApiResponse = /** status 200 OK */ Acknowledgement;
+export type StopDropSeriesApiArg = {
+  id: string;
 };
 export type ListDropsApiResponse = /** status 200 OK */ PlayerDropList;
 export type ListDropsApiArg = void;
@@ -944,8 +1258,19 @@ export type GrabDropApiResponse = /** status 200 OK */ DropGrant;
 export type GrabDropApiArg = {
   id: string;
 };
+export type ListGameRecordsApiResponse = /** status 200 OK */ GameRecordPage;
+export type ListGameRecordsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type CreateGameApiResponse = /** status 201 Created */ GameRecord;
 export type CreateGameApiArg = {
+  'Idempotency-Key'?: string;
+  gameInput: GameInput;
+};
+export type UpdateGameApiResponse = /** status 200 OK */ GameRecord;
+export type UpdateGameApiArg = {
+  id: string;
   gameInput: GameInput;
 };
 export type ListGamesApiResponse = /** status 200 OK */ GameList;
@@ -1096,8 +1421,19 @@ export type ListReferredFriendsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ListCatalogueItemsApiResponse = /** status 200 OK */ RewardPage;
+export type ListCatalogueItemsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type CreateCatalogueItemApiResponse = /** status 201 Created */ Reward;
 export type CreateCatalogueItemApiArg = {
+  'Idempotency-Key'?: string;
+  rewardInput: RewardInput;
+};
+export type UpdateCatalogueItemApiResponse = /** status 200 OK */ Reward;
+export type UpdateCatalogueItemApiArg = {
+  id: string;
   rewardInput: RewardInput;
 };
 export type ListRedemptionQueueApiResponse = /** status 200 OK */ RedemptionQueuePage;
@@ -1327,6 +1663,7 @@ export type ErrorCode =
   | 'ticket_closed'
   | 'ticket_limit_reached'
   | 'content_ended'
+  | 'content_in_use'
   | 'quantity_below_claims'
   | 'draw_has_entries'
   | 'team_size_below_members';
@@ -1350,6 +1687,29 @@ export type AccountUpdate = {
   avatarKey?: AvatarKey | null;
 };
 export type Acknowledgement = {};
+export type ScheduleStatus = 'scheduled' | 'live' | 'ended' | 'cancelled';
+export type Frequency = 'daily' | 'weekly';
+export type SeriesSummary = {
+  id: string;
+  frequency: Frequency;
+};
+export type ScheduledArena = {
+  id: string;
+  opensAt: string;
+  closesAt: string;
+  status: ScheduleStatus;
+  /** Null unless the content belongs to a running series. */
+  series: SeriesSummary | null;
+  name: string;
+  weekStart: string;
+  teamSize: number;
+  teamCount: number;
+};
+export type ScheduledArenaPage = {
+  items: ScheduledArena[];
+  nextCursor: string | null;
+};
+export type ScheduleView = 'current' | 'repeating' | 'past';
 export type WeekState = 'open' | 'closed' | 'rewarded';
 export type ArenaRecord = {
   id: string;
@@ -1361,6 +1721,13 @@ export type ArenaRecord = {
   /** What each member of the top team wins. */
   rewardXp: number;
   state: WeekState;
+};
+export type NewArenaRequest = {
+  /** Starts a series whose first occurrence is this content. */
+  repeat?: Frequency | null;
+  name: string;
+  weekStart: string;
+  teamSize: number;
 };
 export type ArenaRequest = {
   name: string;
@@ -1513,6 +1880,24 @@ export type ReferralCodeCheck = {
   deviceId: string;
 };
 export type TaskKind = 'playMinutes' | 'mineOnce' | 'enterDraw' | 'share';
+export type ScheduledTask = {
+  id: string;
+  opensAt: string;
+  closesAt: string;
+  status: ScheduleStatus;
+  /** Null unless the content belongs to a running series. */
+  series: SeriesSummary | null;
+  title: string;
+  kind: TaskKind;
+  target: number;
+  xpReward: number;
+  ticketReward: number;
+  date: string;
+};
+export type ScheduledTaskPage = {
+  items: ScheduledTask[];
+  nextCursor: string | null;
+};
 export type TaskDefinition = {
   id: string;
   title: string;
@@ -1520,6 +1905,17 @@ export type TaskDefinition = {
   target: number;
   xpReward: number;
   ticketReward: number;
+  date: string;
+};
+export type NewTaskRequest = {
+  /** Starts a series whose first occurrence is this content. */
+  repeat?: Frequency | null;
+  title: string;
+  kind: TaskKind;
+  /** Minutes for `playMinutes`; a number of times for the other kinds. */
+  target: number;
+  xpReward: number;
+  ticketReward?: number;
   date: string;
 };
 export type TaskRequest = {
@@ -1557,18 +1953,36 @@ export type TaskGrant = {
   balances: Balances;
   ticketsGranted: number;
 };
+export type ScheduledDraw = {
+  id: string;
+  opensAt: string;
+  closesAt: string;
+  status: ScheduleStatus;
+  /** Null unless the content belongs to a running series. */
+  series: SeriesSummary | null;
+  prizeTitle: string;
+  prizeXp: number | null;
+  prizeTickets: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  totalEntryCount: number;
+};
+export type ScheduledDrawPage = {
+  items: ScheduledDraw[];
+  nextCursor: string | null;
+};
 export type DrawState = 'open' | 'closed' | 'drawn' | 'cancelled';
 export type DrawWinner = {
   displayName: string;
   avatarKey: AvatarKey;
 };
 export type PublicDraw = {
-  id: string;
   prizeTitle: string;
   prizeXp: number | null;
   prizeTickets: number | null;
   ticketCost: number;
   maxEntriesPerUser: number;
+  id: string;
   opensAt: string;
   closesAt: string;
   endedAt: string | null;
@@ -1584,13 +1998,25 @@ export type PublicDraw = {
   winnerId: string | null;
   winner: DrawWinner | null;
 };
-export type DrawRequest = {
+export type NewDrawRequest = {
+  /** Starts a series whose first occurrence is this content. */
+  repeat?: Frequency | null;
   prizeTitle: string;
-  prizeXp?: number | null;
   prizeTickets?: number | null;
+  prizeXp?: number | null;
   ticketCost: number;
   maxEntriesPerUser: number;
-  /** Defaults to the current time. */
+  /** Defaults to the current time or, in an edit of one draw, to its stored value. */
+  opensAt?: string | null;
+  closesAt: string;
+};
+export type DrawRequest = {
+  prizeTitle: string;
+  prizeTickets?: number | null;
+  prizeXp?: number | null;
+  ticketCost: number;
+  maxEntriesPerUser: number;
+  /** Defaults to the current time or, in an edit of one draw, to its stored value. */
   opensAt?: string | null;
   closesAt: string;
 };
@@ -1599,12 +2025,12 @@ export type NumberRange = {
   lastNumber: number;
 };
 export type PlayerDraw = {
-  id: string;
   prizeTitle: string;
   prizeXp: number | null;
   prizeTickets: number | null;
   ticketCost: number;
   maxEntriesPerUser: number;
+  id: string;
   opensAt: string;
   closesAt: string;
   endedAt: string | null;
@@ -1630,12 +2056,12 @@ export type PlayerDrawPage = {
   nextCursor: string | null;
 };
 export type DrawEntryReceipt = {
-  id: string;
   prizeTitle: string;
   prizeXp: number | null;
   prizeTickets: number | null;
   ticketCost: number;
   maxEntriesPerUser: number;
+  id: string;
   opensAt: string;
   closesAt: string;
   endedAt: string | null;
@@ -1659,6 +2085,23 @@ export type DrawEntryRequest = {
   entryCount: number;
 };
 export type Currency = 'xp' | 'ticket';
+export type ScheduledDrop = {
+  id: string;
+  opensAt: string;
+  closesAt: string;
+  status: ScheduleStatus;
+  /** Null unless the content belongs to a running series. */
+  series: SeriesSummary | null;
+  title: string;
+  currency: Currency;
+  amount: number;
+  quantity: number;
+  remaining: number;
+};
+export type ScheduledDropPage = {
+  items: ScheduledDrop[];
+  nextCursor: string | null;
+};
 export type PublicDrop = {
   id: string;
   title: string;
@@ -1666,6 +2109,16 @@ export type PublicDrop = {
   amount: number;
   quantity: number;
   remaining: number;
+  opensAt: string;
+  closesAt: string;
+};
+export type NewDropRequest = {
+  /** Starts a series whose first occurrence is this content. */
+  repeat?: Frequency | null;
+  title: string;
+  currency: Currency;
+  amount: number;
+  quantity: number;
   opensAt: string;
   closesAt: string;
 };
@@ -1706,6 +2159,10 @@ export type GameRecord = {
   xpPerMinute: number;
   dailyXpCap: number;
   active: boolean;
+};
+export type GameRecordPage = {
+  items: GameRecord[];
+  nextCursor: string | null;
 };
 export type GameInput = {
   title: string;
@@ -2144,6 +2601,10 @@ export type Reward = {
   id: string;
   active: boolean;
 };
+export type RewardPage = {
+  items: Reward[];
+  nextCursor: string | null;
+};
 export type RewardInput = {
   type: RewardType;
   name: string;
@@ -2399,7 +2860,12 @@ export const {
   useDeleteAccountMutation,
   useUpdateAccountMutation,
   useEndCurrentSignInMutation,
+  useListScheduledArenasQuery,
   useCreateArenaMutation,
+  useUpdateArenaMutation,
+  useCancelArenaMutation,
+  useUpdateArenaSeriesMutation,
+  useStopArenaSeriesMutation,
   useListArenasQuery,
   useListTeamsQuery,
   useCreateTeamMutation,
@@ -2414,20 +2880,36 @@ export const {
   useRefreshTokensMutation,
   useCheckDisplayNameQuery,
   useCheckReferralCodeQuery,
+  useListScheduledTasksQuery,
   useCreateTaskMutation,
+  useUpdateTaskMutation,
+  useCancelTaskMutation,
+  useUpdateTaskSeriesMutation,
+  useStopTaskSeriesMutation,
   useListTasksQuery,
   useClaimTaskMutation,
   useReportShareMutation,
+  useListScheduledDrawsQuery,
   useCreateDrawMutation,
+  useUpdateDrawMutation,
   useCancelDrawMutation,
+  useUpdateDrawSeriesMutation,
+  useStopDrawSeriesMutation,
   useListDrawsQuery,
   useListPastDrawsQuery,
   useGetDrawQuery,
   useEnterDrawMutation,
+  useListScheduledDropsQuery,
   useCreateDropMutation,
+  useUpdateDropMutation,
+  useCancelDropMutation,
+  useUpdateDropSeriesMutation,
+  useStopDropSeriesMutation,
   useListDropsQuery,
   useGrabDropMutation,
+  useListGameRecordsQuery,
   useCreateGameMutation,
+  useUpdateGameMutation,
   useListGamesQuery,
   useStartGameMutation,
   useSubmitGameSessionMutation,
@@ -2461,7 +2943,9 @@ export const {
   useGetLifetimeFiguresQuery,
   useGetReferralSummaryQuery,
   useListReferredFriendsQuery,
+  useListCatalogueItemsQuery,
   useCreateCatalogueItemMutation,
+  useUpdateCatalogueItemMutation,
   useListRedemptionQueueQuery,
   useGetRedemptionTotalsQuery,
   useGetRedemptionReviewQuery,
