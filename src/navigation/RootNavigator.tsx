@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 
 import { useStoreSelector } from '../hooks/useStore';
@@ -8,6 +7,7 @@ import { GuestNavigator } from './GuestNavigator';
 import { HomeProvider } from './HomeProvider';
 import { PlayerNavigator } from './PlayerNavigator';
 import { SessionEffects } from './SessionEffects';
+import { SheetHost } from '../components/Sheet/SheetHost';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -23,15 +23,15 @@ export function RootNavigator() {
     // The key discards the screens and open sheets of the previous session.
     <NavigationContainer key={sessionStatus} theme={NAVIGATION_THEME}>
       {sessionStatus === 'guest' ? (
-        <PortalProvider>
+        <SheetHost>
           <GuestNavigator />
-        </PortalProvider>
+        </SheetHost>
       ) : (
         <HomeProvider>
-          <PortalProvider>
+          <SheetHost>
             <PlayerNavigator />
             <SessionEffects />
-          </PortalProvider>
+          </SheetHost>
         </HomeProvider>
       )}
     </NavigationContainer>

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useState } from 'react';
 
@@ -16,8 +15,7 @@ interface ThreadHeaderProps {
 
 export function ThreadHeader({ state, overview }: ThreadHeaderProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The sheet is drawn above every screen, so it would cover a record that is opened from it.
-  const isFocused = useIsFocused();
+
   return (
     <>
       <ScreenHeader
@@ -29,7 +27,7 @@ export function ThreadHeader({ state, overview }: ThreadHeaderProps) {
           </>
         }
       />
-      {isSheetOpen && isFocused && (
+      {isSheetOpen && (
         <Sheet title="About this ticket" onClose={() => setIsSheetOpen(false)}>
           {overview}
         </Sheet>

@@ -1,14 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../services/ServicesContext';
-import { palette, radii } from '../../theme/tokens';
+
 import { Typography } from '../Text/Typography';
 import { SheetContext } from './SheetContext';
+import { useIsFocused } from '@react-navigation/native';
+import { SheetHostContext } from './SheetHost';
+import { SheetHandle } from './SheetHandle';
+import { SheetBackground } from './SheetBackground';
 
 interface SheetProps {
   children: ReactNode;
@@ -21,12 +25,14 @@ interface SheetProps {
 }
 
 /**
- * A bottom sheet that is open while it is mounted. Its children render in a portal outside the
- * screen, so navigation hooks belong in the component that renders the Sheet.
+ * A bottom sheet that is open while it is mounted and its screen is focused. Its children render
+ * in a portal outside the screen, so navigation hooks belong in the component that renders the Sheet.
  */
 export function Sheet({ children, onClose, title, subtitle, isDismissible = true }: SheetProps) {
   const { backButton } = useServices();
   const insets = useSafeAreaInsets();
+  const registerSheet = useContext(SheetHostContext);
+  const isFocused = useIsFocused();
 
   function requestDismissal(): void {
     if (isDismissible) {
@@ -36,9 +42,21 @@ export function Sheet({ children, onClose, title, subtitle, isDismissible = true
   const handleBackPress = useEffectEvent(requestDismissal);
 
   useEffect(() => {
-    Keyboard.dismiss();
-    return backButton.interceptPresses(() => handleBackPress());
-  }, [backButton]);
+    if (isFocused) {
+      Keyboard.dismiss();
+      return backButton.interceptPresses(() => handleBackPress());
+    }
+  }, [backButton, isFocused]);
+
+  useEffect(() => {
+    if (isFocused) {
+      return registerSheet?.();
+    }
+  }, [isFocused, registerSheet]);
+
+  if (!isFocused) {
+    return null;
+  }
 
   return (
     <Portal>
@@ -55,13 +73,9 @@ export function Sheet({ children, onClose, title, subtitle, isDismissible = true
         />
         <BottomSheet
           accessible={false}
-          backgroundStyle={{
-            backgroundColor: palette.surface,
-            borderColor: palette.outline,
-            borderRadius: radii.sheet,
-            borderWidth: 1,
-          }}
-          handleIndicatorStyle={{ backgroundColor: palette.outlineStrong, width: 40 }}
+          // The library's own background and handle are announced as sliders, and adjust nothing.
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
           enablePanDownToClose={isDismissible}
           keyboardBlurBehavior="restore"
           topInset={insets.top}

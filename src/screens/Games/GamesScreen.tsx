@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { QueryContent } from '../../components/Feedback/QueryContent';
@@ -19,7 +18,6 @@ export function GamesScreen() {
   const { currentData: gameList, refetch } = gamesQuery;
   const haveCapsReset = useHasPassed(gameList?.capsResetAt);
   const openResult = useStoreSelector(selectOpenGameResult);
-  const isFocused = useIsFocused();
 
   useEffect(() => {
     if (haveCapsReset) {
@@ -34,7 +32,7 @@ export function GamesScreen() {
       <QueryContent query={gamesQuery} skeleton={<GamesSkeleton />}>
         {({ items, capsResetAt }) => <GameCatalogue games={items} capsResetAt={capsResetAt} />}
       </QueryContent>
-      {isFocused && openResult && <GameResultSheet {...openResult} games={gameList?.items ?? []} />}
+      {openResult && <GameResultSheet {...openResult} games={gameList?.items ?? []} />}
     </ScrollScreen>
   );
 }

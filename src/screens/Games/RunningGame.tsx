@@ -76,7 +76,7 @@ export function RunningGame({ terms, coverUrl }: RunningGameProps) {
           <IdleOverlay timer={timer} onFinish={exitGame} />
         </View>
       )}
-      {isConfirmingExit && isFocused && (
+      {isConfirmingExit && (
         <LeaveGameSheet
           terms={terms}
           timer={timer}

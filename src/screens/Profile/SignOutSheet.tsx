@@ -23,10 +23,11 @@ export function SignOutSheet({ onClose }: SignOutSheetProps) {
     <Sheet
       title="Sign out?"
       subtitle="Your XP and tickets stay with your account."
+      isDismissible={!isSigningOut}
       onClose={onClose}
     >
       <Button label="Yes, sign out" isBusy={isSigningOut} onPress={confirmSignOut} />
-      <LinkButton label="Stay signed in" onPress={onClose} />
+      <LinkButton label="Stay signed in" isDisabled={isSigningOut} onPress={onClose} />
     </Sheet>
   );
 }
