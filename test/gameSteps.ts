@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { buildGame, createGameHandlers } from '../dev/memoryApi/games';
 import { advanceWithActivity } from '../dev/standIns/gameActivity';
@@ -8,7 +7,6 @@ import { applyChange, createSignedInPhone, launchApp, pressControl } from './tes
 export async function createPhoneWithGames(games = [buildGame()]) {
   const phone = await createSignedInPhone();
   Object.assign(phone.api.handlers, createGameHandlers(games));
-  jest.mocked(AppState.addEventListener).mockClear();
   return phone;
 }
 
@@ -40,13 +38,6 @@ export async function playGame(phone, seconds) {
 export async function leaveGame() {
   await pressControl('Close game');
   await pressControl(/^Leave/);
-}
-
-export async function setAppState(appState) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  await applyChange(() => listeners.forEach(listener => listener(appState)));
 }
 
 export function listSubmissions(phone) {

@@ -7,7 +7,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { KeyValueStore } from '../services/types';
 import { formatXp } from '../utils/formatNumbers';
 import { api } from './api/cacheTags';
-import { type ApiFailure, getFailure } from './api/failures';
+import { type ApiFailure, getFailure, hasFailureCode, type RequestError } from './api/failures';
 import type { GameReceipt } from './api/generatedApi';
 import type { StoreThunk } from './rootReducer';
 import {
@@ -34,6 +34,8 @@ const EXPIRY_FAILURE: ApiFailure = {
   message: `the session was not delivered within RETRY_PERIOD_MS=${RETRY_PERIOD_MS}`,
   isRetryable: false,
 };
+
+type ReceiptResult = { data: GameReceipt; error?: undefined } | { error: RequestError };
 
 export function getRetryDelayMs(retryCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
@@ -93,18 +95,9 @@ function sendSession(gameSessionId: string): StoreThunk<Promise<void>> {
     if (session === undefined) {
       return;
     }
-    if (clock.getEpochMs() + selectClockOffset(getState()) >= Date.parse(session.expiresAt)) {
-      dispatch(recordFailure(session, EXPIRY_FAILURE));
-      return;
-    }
-
-    const { playedSeconds, score } = session;
-    const result = await dispatch(
-      api.endpoints.submitGameSession.initiate(
-        { gameSessionSubmission: { gameSessionId, playedSeconds, score } },
-        { track: false },
-      ),
-    );
+    const nowMs = clock.getEpochMs() + selectClockOffset(getState());
+    const isExpired = nowMs >= Date.parse(session.expiresAt);
+    const result = await dispatch(isExpired ? fetchReceipt(session) : submitSession(session));
     if (getSession() === undefined) {
       return;
     }
@@ -114,6 +107,35 @@ function sendSession(gameSessionId: string): StoreThunk<Promise<void>> {
       dispatch(announceReceipt(result.data));
       dispatch(discardSession(session));
     }
+  };
+}
+
+function submitSession({
+  gameSessionId,
+  playedSeconds,
+  score,
+}: QueuedGameSession): StoreThunk<Promise<ReceiptResult>> {
+  return dispatch =>
+    dispatch(
+      api.endpoints.submitGameSession.initiate(
+        { gameSessionSubmission: { gameSessionId, playedSeconds, score } },
+        { track: false },
+      ),
+    );
+}
+
+/** An expired session has a receipt if an earlier attempt was paid and its response was lost. */
+function fetchReceipt({ gameSessionId }: QueuedGameSession): StoreThunk<Promise<ReceiptResult>> {
+  return async dispatch => {
+    const { data, error } = await dispatch(
+      api.endpoints.getGameReceipt.initiate({ id: gameSessionId }, { subscribe: false }),
+    );
+    if (data !== undefined) {
+      return { data };
+    }
+    return {
+      error: error === undefined || hasFailureCode(error, 'not_found') ? EXPIRY_FAILURE : error,
+    };
   };
 }
 

@@ -11,9 +11,8 @@ import {
   loadAndPlay,
   openGame,
   playGame,
-  setAppState,
 } from '../../../test/gameSteps';
-import { applyChange, pressControl } from '../../../test/testPhone';
+import { applyChange, pressControl, setAppState } from '../../../test/testPhone';
 
 let phone;
 

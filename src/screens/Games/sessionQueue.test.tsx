@@ -16,6 +16,7 @@ import {
   relaunchApp,
 } from '../../../test/testPhone';
 import { persistSession } from '../../store/session';
+import { buildReceipt } from '../../../dev/memoryApi/games';
 
 const EXPIRY_NOTICE = /Gem Merge expired before it could be sent/;
 
@@ -119,6 +120,14 @@ describe('after leaving a game offline', () => {
     await reconnectAfterHours(24);
 
     expect(screen.getByText(EXPIRY_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('a reconnect after 24 hours announces a session whose paid response was lost', async () => {
+    phone.api.handlers['GET /game-sessions/:id'] = () => buildReceipt();
+
+    await reconnectAfterHours(24);
+
+    expect(screen.getByText('Gem Merge: +10 XP')).toBeOnTheScreen();
   });
 
   test('a dismissed expiry notice does not return', async () => {
