@@ -5,6 +5,7 @@ import { buildMessage } from '../../../dev/memoryApi/support';
 import { createSupportPhone, openSupport, type SupportPhone } from '../../../test/supportPhone';
 import { advanceTimers, applyChange, fillField, pressControl } from '../../../test/testPhone';
 import type { TicketReview } from '../../store/api/generatedApi';
+import { sendNotification } from '../../../test/notifications';
 
 async function openThread(phone: SupportPhone) {
   await openSupport(phone);
@@ -162,4 +163,13 @@ test('"Try again" loads messages that failed to load', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('I played for ten minutes.')).toBeOnTheScreen();
+});
+
+test("a draft stays out of another ticket's thread that a notification opens", async () => {
+  const phone = await draftReply();
+  await sendNotification(phone, { kind: 'ticketReply', title: 'We replied', refId: 'ticket-2' });
+
+  await pressControl(/We replied/);
+
+  expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('');
 });
