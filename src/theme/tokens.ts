@@ -28,13 +28,13 @@ export type PaletteColor = keyof typeof palette;
 export const gradients = {
   brandButton: ['#9340D5', palette.brand],
   xpButton: ['#FFC966', '#FFA826'],
-  violet: ['#7F2BB5', '#35105C'],
+  violet: ['#7727AB', '#35105C'],
   podium: ['#5E208A', '#5E208A00'],
-  prize: ['#B23C86', palette.brand, '#3F1169'],
+  prize: ['#A8357E', palette.brand, '#3F1169'],
   pink: ['#C4378B', palette.brand],
-  teal: ['#15915F', '#1D5A9E'],
+  teal: ['#11825A', '#1D5A9E'],
   blue: ['#2377CC', '#4C1FA8'],
-  orange: ['#D9730F', '#BB3660'],
+  orange: ['#B85A08', '#BB3660'],
   surfaceFade: [`${palette.surface}00`, palette.surface],
 } as const;
 
