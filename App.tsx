@@ -13,6 +13,7 @@ import { watchConnectivity } from './src/store/connectivity';
 import { createStore } from './src/store/createStore';
 import { restoreSession } from './src/store/session';
 import { palette } from './src/theme/tokens';
+import { clearResponses } from './src/store/responseCache';
 
 interface AppProps {
   services: Services;
@@ -33,7 +34,11 @@ export function App({ services }: AppProps) {
       <ServicesContext value={services}>
         <Provider store={store}>
           <SafeAreaProvider>
-            <ErrorBoundary FallbackComponent={CrashFallback}>
+            {/* A cached response that caused the error would otherwise cause it on every launch. */}
+            <ErrorBoundary
+              FallbackComponent={CrashFallback}
+              onError={() => store.dispatch(clearResponses())}
+            >
               <RootNavigator />
               <ToastHost />
             </ErrorBoundary>

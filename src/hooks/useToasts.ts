@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 
 import { getFailureMessage } from '../store/api/failureMessages';
-import { hasFailureCode, isRetryableFailure, type RequestError } from '../store/api/failures';
+import {
+  hasFailureCode,
+  isAbortedRequest,
+  isRetryableFailure,
+  type RequestError,
+} from '../store/api/failures';
 import { enqueueToast } from '../store/slices/toastSlice';
 import { useStoreDispatch } from './useStore';
 
@@ -19,7 +24,10 @@ export function useToasts(): Toasts {
       announceReward: message => dispatch(enqueueToast({ tone: 'reward', message })),
       announceSuccess: message => dispatch(enqueueToast({ tone: 'success', message })),
       announceFailure(error) {
-        if (!hasFailureCode(error, 'already_claimed', 'token_invalid')) {
+        if (
+          !hasFailureCode(error, 'already_claimed', 'token_invalid') &&
+          !isAbortedRequest(error)
+        ) {
           const advice = isRetryableFailure(error) ? ' Try again.' : '';
           dispatch(enqueueToast({ tone: 'error', message: getFailureMessage(error) + advice }));
         }

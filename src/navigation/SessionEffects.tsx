@@ -2,14 +2,14 @@ import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
 import { useLivePrizes } from '../hooks/useLivePrizes';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
-import { useRedemptionUpdates } from '../hooks/useRedemptionUpdates';
+import { useDailyRefetch } from '../hooks/useDailyRefetch';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
 import { useTappedMessageNavigation } from './useTappedMessageNavigation';
 
 /** The work that runs for a signed-in user, whichever screen is open. */
 export function SessionEffects() {
   useLiveUpdates();
-  useRedemptionUpdates();
+  useDailyRefetch();
   useLivePrizes();
   useMessageDelivery();
   useTappedMessageNavigation();

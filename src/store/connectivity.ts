@@ -15,9 +15,17 @@ export function watchConnectivity(): StoreThunk<Unsubscribe> {
           dispatch(isOnline ? onOnline() : onOffline());
         }
       });
+      let wasInBackground = false;
       const appStateSubscription = AppState.addEventListener('change', appState => {
         dispatch(setForeground(appState === 'active'));
-        dispatch(appState === 'active' ? onFocus() : onFocusLost());
+        // iOS is 'inactive' under a system prompt or Control Centre, which is no reason to refetch.
+        if (appState === 'background') {
+          wasInBackground = true;
+          dispatch(onFocusLost());
+        } else if (appState === 'active' && wasInBackground) {
+          wasInBackground = false;
+          dispatch(onFocus());
+        }
       });
       return () => {
         unsubscribeFromNetwork();

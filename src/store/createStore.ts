@@ -6,12 +6,14 @@ import { listenForNotificationSetup } from './notifications/preferences';
 import { listenForResponses } from './responseCache';
 import { rootReducer, type StoreDispatch, type StoreState } from './rootReducer';
 import { listenForSessionEnd } from './session';
+import { listenForListRefetch } from './listRefetch';
 
 export function createStore(services: Services): Store<StoreState> & { dispatch: StoreDispatch } {
   const listeners = createListenerMiddleware<StoreState, StoreDispatch, Services>({
     extra: services,
   });
   listenForNotificationSetup(listeners.startListening);
+  listenForListRefetch(listeners.startListening);
   listenForResponses(listeners.startListening);
   listenForSessionEnd(listeners.startListening);
 

@@ -1,13 +1,16 @@
 /** Keeps each user's last responses on disk, to show them first on launch and while offline. */
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
-import type { KeyValueStore } from '../services/types';
+import type { Device, KeyValueStore } from '../services/types';
 import { restoreCachedQueries } from './api/apiClient';
 import { api } from './api/cacheTags';
 import type { StartListening, StoreThunk } from './rootReducer';
 import { setClockOffset } from './slices/serverClockSlice';
 import { selectUserId } from './slices/sessionSlice';
+import { limitPages } from './api/pagination';
+import { getQueryRequest, QUERY_FULFILLED_TYPE } from './api/queryActions';
 
+export const MAX_RESPONSE_COUNT = 60;
 const RESPONSE_KEY_PREFIX = 'response:';
 const CLOCK_OFFSET_KEY = 'serverClockOffsetMs';
 
@@ -35,16 +38,11 @@ const PERSISTED_ENDPOINTS = [
   'ticketPages',
 ];
 
-interface QueryFulfilledMeta {
-  arg: { endpointName: string; queryCacheKey: string };
-}
-
 export function listenForResponses(startListening: StartListening): void {
   startListening({
-    type: `${api.reducerPath}/executeQuery/fulfilled`,
-    effect: (action, { getState, extra: { keyValueStore } }) => {
-      const { endpointName, queryCacheKey } = (action as unknown as { meta: QueryFulfilledMeta })
-        .meta.arg;
+    type: QUERY_FULFILLED_TYPE,
+    effect: (action, { getState, extra: { device, keyValueStore } }) => {
+      const { endpointName, queryCacheKey } = getQueryRequest(action);
       const userId = selectUserId(getState());
       const query = getState().api.queries[queryCacheKey];
       if (
@@ -52,7 +50,8 @@ export function listenForResponses(startListening: StartListening): void {
         query?.status === QueryStatus.fulfilled &&
         PERSISTED_ENDPOINTS.includes(endpointName)
       ) {
-        keyValueStore.setString(getUserPrefix(userId) + queryCacheKey, JSON.stringify(query));
+        const queryJson = JSON.stringify({ ...query, data: limitPages(query.data, 1) });
+        keyValueStore.setString(getUserPrefix(userId, device) + queryCacheKey, queryJson);
       }
     },
   });
@@ -67,24 +66,35 @@ export function listenForResponses(startListening: StartListening): void {
   });
 }
 
+/** Loads the user's newest responses, and removes every other response from the disk. */
 export function restoreResponses(userId: string): StoreThunk<void> {
-  return (dispatch, _getState, { keyValueStore }) => {
-    const prefix = getUserPrefix(userId);
-    const queryEntries = listKeys(keyValueStore, prefix).map(key => [
-      key.slice(prefix.length),
-      JSON.parse(keyValueStore.getString(key) ?? 'null'),
-    ]);
+  return (dispatch, _getState, { device, keyValueStore }) => {
+    const prefix = getUserPrefix(userId, device);
+    const responses = listKeys(keyValueStore, prefix)
+      .map(key => ({ key, query: JSON.parse(keyValueStore.getString(key) ?? '{}') }))
+      .sort((first, second) => second.query.fulfilledTimeStamp - first.query.fulfilledTimeStamp)
+      .slice(0, MAX_RESPONSE_COUNT);
+    listKeys(keyValueStore, RESPONSE_KEY_PREFIX)
+      .filter(key => !responses.some(response => response.key === key))
+      .forEach(key => keyValueStore.removeKey(key));
+
+    const queryEntries = responses.map(({ key, query }) => [key.slice(prefix.length), query]);
     dispatch(restoreCachedQueries(Object.fromEntries(queryEntries)));
     dispatch(setClockOffset(Number(keyValueStore.getString(CLOCK_OFFSET_KEY) ?? 0)));
   };
 }
 
-export function clearResponses(keyValueStore: KeyValueStore): void {
-  listKeys(keyValueStore, RESPONSE_KEY_PREFIX).forEach(key => keyValueStore.removeKey(key));
+/** Empties the cache, on disk and in memory. */
+export function clearResponses(): StoreThunk<void> {
+  return (dispatch, _getState, { keyValueStore }) => {
+    listKeys(keyValueStore, RESPONSE_KEY_PREFIX).forEach(key => keyValueStore.removeKey(key));
+    dispatch(api.util.resetApiState());
+  };
 }
 
-function getUserPrefix(userId: string): string {
-  return `${RESPONSE_KEY_PREFIX}${userId}:`;
+/** Contains the app's version, because an update can require fields that older responses lack. */
+function getUserPrefix(userId: string, device: Device): string {
+  return `${RESPONSE_KEY_PREFIX}${device.getAppVersion()}:${userId}:`;
 }
 
 function listKeys(keyValueStore: KeyValueStore, prefix: string): string[] {

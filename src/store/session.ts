@@ -4,7 +4,7 @@ import { api } from './api/cacheTags';
 import type { Session } from './api/generatedApi';
 import { clearResponses, restoreResponses } from './responseCache';
 import type { StartListening, StoreThunk } from './rootReducer';
-import { endSession, startSession } from './slices/sessionSlice';
+import { endSession, skipSessionRestore, startSession } from './slices/sessionSlice';
 
 const USER_ID_KEY = 'sessionUserId';
 
@@ -12,22 +12,32 @@ export async function persistSession(
   { keyValueStore, tokenManager }: Pick<Services, 'keyValueStore' | 'tokenManager'>,
   session: Session,
 ): Promise<void> {
+  // If the keychain write fails, no user id may remain beside the tokens of an earlier sign-in.
+  keyValueStore.removeKey(USER_ID_KEY);
   await tokenManager.saveTokens(session);
   keyValueStore.setString(USER_ID_KEY, session.user.id);
 }
 
 export function acceptSession(session: Session): StoreThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    await persistSession(services, session);
+    // Without the keychain, the tokens stay in memory and the sign-in lasts until the app closes.
+    await persistSession(services, session).catch(() => undefined);
     dispatch(startSession(session.user.id));
   };
 }
 
 export function restoreSession(): StoreThunk<Promise<void>> {
   return async (dispatch, _getState, { keyValueStore, tokenManager }) => {
+    let hasTokens: boolean;
+    try {
+      // A keychain read can fail transiently, so it is retried once.
+      hasTokens = await tokenManager.loadTokens().catch(() => tokenManager.loadTokens());
+    } catch {
+      dispatch(skipSessionRestore());
+      return;
+    }
     // The iOS keychain survives a reinstall and MMKV does not, so tokens alone are no session.
     const userId = keyValueStore.getString(USER_ID_KEY);
-    const hasTokens = await tokenManager.loadTokens().catch(() => false);
     if (userId === undefined || !hasTokens) {
       dispatch(endSession(null));
       return;
@@ -50,8 +60,7 @@ export function listenForSessionEnd(startListening: StartListening): void {
     actionCreator: endSession,
     effect: async (_action, { dispatch, extra: { keyValueStore, tokenManager } }) => {
       keyValueStore.removeKey(USER_ID_KEY);
-      clearResponses(keyValueStore);
-      dispatch(api.util.resetApiState());
+      dispatch(clearResponses());
       await tokenManager.clearTokens();
     },
   });

@@ -2,12 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import {
+  advanceTimers,
   applyChange,
   createSignedInPhone,
   launchApp,
   pressControl,
   relaunchApp,
+  setAppState,
 } from '../../../test/testPhone';
+import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
 
 async function launchWithBalance(xpBalance) {
   const phone = await createSignedInPhone();
@@ -94,4 +97,63 @@ test('a rendering error shows the recovery screen', async () => {
 
   expect(screen.getByText('Something broke')).toBeOnTheScreen();
   errorSpy.mockRestore();
+});
+
+test('a response that caused a rendering error is not restored on the next launch', async () => {
+  const phone = await createSignedInPhone();
+  jest
+    .spyOn(phone.api.handlers, 'GET /home')
+    .mockReturnValueOnce({ ...phone.api.home, streak: null });
+  const errorSpy = jest.spyOn(console, 'error').mockImplementation();
+  await launchApp(phone);
+
+  await relaunchApp(phone);
+
+  expect(screen.getByLabelText('Balance: 0 XP')).toBeOnTheScreen();
+  errorSpy.mockRestore();
+});
+
+test('the disabled mining button has its reason beside it', async () => {
+  const phone = await launchWithBalance(0);
+
+  await applyChange(() => phone.network.setAirplaneMode(true));
+
+  expect(screen.getByText("Available when you're back online.")).toBeOnTheScreen();
+});
+
+test.each([
+  ['background', 1],
+  ['inactive', 0],
+])('a return from the %s state sends %i requests', async (appState, expectedRequestCount) => {
+  const phone = await launchWithBalance(0);
+  await setAppState(appState);
+  phone.api.requests.length = 0;
+
+  await setAppState('active');
+
+  expect(phone.api.requests).toHaveLength(expectedRequestCount);
+});
+
+test("a suspended player sees the next day's tasks after midnight", async () => {
+  const phone = await createSignedInPhone();
+  phone.api.home.user.status = 'suspended';
+  await launchApp(phone);
+
+  await applyChange(() => {
+    phone.clock.advanceTime(12 * 3600);
+    phone.api.home.tasks = buildTaskList(phone.clock, [buildTask({ date: '2027-01-07' })]);
+  });
+  await advanceTimers();
+
+  expect(screen.getByText('Share your code')).toBeOnTheScreen();
+});
+
+test('an action that finds the sign-in revoked shows no server failure', async () => {
+  const phone = await launchWithBalance(0);
+  phone.api.handlers['POST /mining/start'] = () => createRefusal(401, 'token_invalid');
+  phone.api.handlers['POST /auth/refresh'] = () => createRefusal(401, 'token_invalid');
+
+  await pressControl('Start mining');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^You were signed out/);
 });

@@ -17,11 +17,11 @@ export function MiningCard() {
   const navigation = usePlayerNavigation();
   const { phase, run, durationSeconds, fullRunXp, gatheredXp, isBusy, startRun, claimRun } =
     useMining();
-  const isLocked = useActionLock() !== null;
+  const lockReason = useActionLock();
   const buttonProps = {
     size: 'medium',
     isBusy,
-    isDisabled: isLocked,
+    isDisabled: lockReason !== null,
     className: 'mb-4 ml-[18px] min-w-24 self-start',
   } as const;
 
@@ -68,6 +68,14 @@ export function MiningCard() {
           onPress={claimRun}
           {...buttonProps}
         />
+      )}
+      {phase !== 'running' && lockReason !== null && (
+        <Typography
+          variant="caption"
+          className="pointer-events-none -mt-2 pb-3.5 pl-[18px] pr-[134px]"
+        >
+          {lockReason}
+        </Typography>
       )}
     </FeatureCard>
   );

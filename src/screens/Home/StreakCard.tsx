@@ -39,12 +39,12 @@ export function StreakCard() {
             Next +{streak.nextBonusXp}
           </Typography>
         </View>
-        {isDue && hasFailed ? (
+        {isDue && hasFailed && !isLocked ? (
           <Button
             label="Try again"
             variant="reward"
             size="medium"
-            isDisabled={isLocked}
+
             onPress={claimStreak}
           />
         ) : (

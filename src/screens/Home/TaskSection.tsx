@@ -10,11 +10,16 @@ import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useTasks } from '../../hooks/useTasks';
 import { formatCount } from '../../utils/formatNumbers';
 import { HomeTask } from './HomeTask';
+import { useActionLock } from '../../hooks/useActionLock';
+import { getTaskPhase } from '../../utils/taskPhase';
+import { Typography } from '../../components/Text/Typography';
 
 export function TaskSection() {
   const navigation = usePlayerNavigation();
   const { todayTasks, earlierTasks } = useTasks();
   const unclaimedCount = earlierTasks.filter(task => !task.claimed).length;
+  const lockReason = useActionLock();
+  const hasClaimableTask = todayTasks.some(task => getTaskPhase(task) === 'claimable');
   const openTasks = () => navigation.navigate('Tasks');
 
   return (
@@ -27,6 +32,11 @@ export function TaskSection() {
         {todayTasks.map(task => (
           <HomeTask key={task.id} task={task} />
         ))}
+        {hasClaimableTask && lockReason !== null && (
+          <Typography variant="caption" color="contentMuted" className="pb-2 text-right">
+            {lockReason}
+          </Typography>
+        )}
         {todayTasks.length === 0 && (
           <ListRow
             leading={<IconTile icon={ListChecks} />}

@@ -23,6 +23,11 @@ export function hasFailureCode(error: RequestError | undefined, ...codes: Failur
   return error !== undefined && codes.includes(getFailure(error).code);
 }
 
+/** The end of a sign-in aborts its requests. */
+export function isAbortedRequest(error: RequestError): boolean {
+  return 'name' in error && error.name === 'AbortError';
+}
+
 export function isRetryableFailure(error: RequestError | undefined): boolean {
   return error !== undefined && getFailure(error).isRetryable;
 }

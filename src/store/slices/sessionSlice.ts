@@ -25,6 +25,10 @@ export const sessionSlice = createSlice({
       userId: null,
       failure,
     }),
+    /** Shows the guest screens, and leaves the stored sign-in for the next launch. */
+    skipSessionRestore(state) {
+      state.sessionStatus = 'guest';
+    },
   },
   selectors: {
     selectSessionStatus: state => state.sessionStatus,
@@ -33,5 +37,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startSession, endSession } = sessionSlice.actions;
+export const { startSession, endSession, skipSessionRestore } = sessionSlice.actions;
 export const { selectSessionStatus, selectSessionFailure, selectUserId } = sessionSlice.selectors;

@@ -1,4 +1,5 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { endSession } from './sessionSlice';
 
 export interface Toast {
   id: string;
@@ -23,6 +24,7 @@ export const toastSlice = createSlice({
     dismissToast: (toasts, action: PayloadAction<string>) =>
       toasts.filter(({ id }) => id !== action.payload),
   },
+  extraReducers: builder => builder.addCase(endSession, () => []),
   selectors: { selectToasts: toasts => toasts },
 });
 
