@@ -10,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import { Typography } from '../components/Text/Typography';
 import { palette } from '../theme/tokens';
 import type { PlayerTabParams } from '../types/playerStack';
+import { describeTab } from '../utils/describeTab';
 
 const TAB_ICONS: Record<keyof PlayerTabParams, LucideIcon> = {
   Home: House,
@@ -35,6 +36,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={key}
             role="tab"
             aria-selected={isSelected}
+            aria-valuetext={describeTab(index, state.routes.length)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
             onPress={() => navigation.navigate(name)}
             className="flex-1 items-center gap-0.5 pt-2 active:opacity-70"
           >

@@ -60,6 +60,8 @@ export function Button({
     >
       {appearance.gradient && <GradientFill name={appearance.gradient} direction="vertical" />}
       <View
+        // Otherwise the change of opacity reparents the label, also while its screen is closing.
+        collapsable={false}
         className={`max-w-full flex-row items-center gap-2 ${isBusy ? 'opacity-0' : 'opacity-100'}`}
       >
         {Icon && <Icon size={size === 'large' ? 19 : 16} color={palette[appearance.textColor]} />}

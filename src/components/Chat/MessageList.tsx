@@ -70,6 +70,8 @@ export function MessageList({ query, viewerRole, player, header, footer, ref }: 
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       windowSize={7}
+      // Android's default, true, prevents selecting a message's text.
+      removeClippedSubviews={false}
       onEndReached={query.error ? undefined : loadOlderMessages}
       ListHeaderComponent={footer}
       ListFooterComponent={query.hasNextPage ? olderMessagesControl : header}

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { Card } from '../Card/Card';
 import { Typography } from '../Text/Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -18,6 +19,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'plain', icon, action }: NoticeProps) {
   const isDanger = tone === 'danger';
   const Icon = icon ?? (isDanger ? CircleAlert : Info);
+  useAnnouncement(isDanger ? message : undefined);
   return (
     <Card tone={tone} className="flex-row items-center gap-3 px-4 py-3">
       <View>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
@@ -10,6 +10,7 @@ import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
 import { CoinBurst } from './CoinBurst';
 import { SlideIn } from './SlideIn';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const VISIBLE_DURATION_MS = 4_000;
 
@@ -26,13 +27,13 @@ interface ToastBannerProps {
 export function ToastBanner({ toast: { id, tone, message } }: ToastBannerProps) {
   const dispatch = useStoreDispatch();
   const { haptics } = useServices();
+  useAnnouncement(message);
 
   useEffect(() => {
     haptics.triggerFeedback(tone === 'error' ? 'error' : 'success');
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(() => dispatch(dismissToast(id)), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [dispatch, haptics, id, message, tone]);
+  }, [dispatch, haptics, id, tone]);
 
   return (
     <SlideIn>

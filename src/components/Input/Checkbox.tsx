@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
+import { FieldError } from './FieldError';
 
 interface CheckboxProps {
   label: string;
@@ -30,11 +31,7 @@ export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps) {
         </View>
         <Typography className="flex-1">{label}</Typography>
       </Pressable>
-      {error !== undefined && (
-        <Typography role="alert" color="danger">
-          {error}
-        </Typography>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

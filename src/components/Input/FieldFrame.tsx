@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { PaletteColor } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
+import { FieldError } from './FieldError';
 
 export interface FieldFrameProps {
   label: string;
@@ -27,11 +28,7 @@ export function FieldFrame({
         {label}
       </Typography>
       {children}
-      {error !== undefined && (
-        <Typography role="alert" aria-live="polite" color="danger">
-          {error}
-        </Typography>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
         <Typography variant="caption" color={hintColor}>
           {hint}

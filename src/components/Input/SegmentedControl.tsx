@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Typography } from '../Text/Typography';
+import { describeTab } from '../../utils/describeTab';
 
 export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -11,13 +12,14 @@ export interface ChoiceProps<Value> {
 export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProps<Value>) {
   return (
     <View role="tablist" className="flex-row rounded-full border border-outline bg-surface px-1">
-      {options.map(option => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Pressable
             key={option.label}
             role="tab"
             aria-selected={isSelected}
+            aria-valuetext={describeTab(index, options.length)}
             onPress={() => onChange(option.value)}
             className="flex-1 py-1 active:opacity-70"
           >

@@ -21,6 +21,8 @@ const INPUT_STYLE: TextStyle = {
 
 const MULTILINE_STYLE: TextStyle = {
   minHeight: 120,
+  // Longer text scrolls inside the field, so that the whole field fits above the keyboard.
+  maxHeight: 168,
   paddingVertical: 16,
   textAlignVertical: 'top',
 };

@@ -8,6 +8,7 @@ import type { QueryState } from '../../store/api/queryState';
 import { selectIsOnline } from '../../store/slices/connectivitySlice';
 import { OfflineBanner } from '../Feedback/OfflineBanner';
 import { Glow } from '../Media/Glow';
+import { ScrollInsetContext } from './ScrollInsetContext';
 
 export interface ScreenFrameProps {
   children: ReactNode;
@@ -50,7 +51,7 @@ export function ScreenFrame({ children, header, footer, background, query }: Scr
         >
           {!isOnline && <OfflineBanner updatedEpochMs={query?.fulfilledTimeStamp} />}
           {header}
-          {children}
+          <ScrollInsetContext value={footer ? 0 : bottomInset}>{children}</ScrollInsetContext>
           {footer && <View className="gap-2 px-gutter py-3">{footer}</View>}
         </View>
       </KeyboardAvoidingView>

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactNode, useContext } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { QueryState } from '../../store/api/queryState';
 import { PullToRefresh } from '../List/PullToRefresh';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
+import { ScrollInsetContext } from './ScrollInsetContext';
+import { SCREEN_GUTTER } from '../../theme/tokens';
 
 interface ScrollContentProps {
   children: ReactNode;
@@ -13,14 +16,20 @@ interface ScrollContentProps {
 
 export function ScrollContent({ children, query }: ScrollContentProps) {
   useRefetchOnReturn(query);
+  const scrollInset = useContext(ScrollInsetContext);
+  const fieldScrollProps = useFocusedFieldScroll();
   return (
-    <ScrollView
-      contentContainerClassName="grow gap-3.5 px-gutter pb-5"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      refreshControl={query && <PullToRefresh refetch={query.refetch} />}
-    >
-      {children}
-    </ScrollView>
+    <View className="flex-1" style={{ marginBottom: -scrollInset }}>
+      <ScrollView
+        {...fieldScrollProps}
+        contentContainerClassName="grow gap-3.5 px-gutter"
+        contentContainerStyle={{ paddingBottom: SCREEN_GUTTER + scrollInset }}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        refreshControl={query && <PullToRefresh refetch={query.refetch} />}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
@@ -9,6 +9,9 @@ import { RefreshFailure } from '../Feedback/RefreshFailure';
 import { SkeletonList } from '../Feedback/SkeletonList';
 import { Spinner } from '../Feedback/Spinner';
 import { PullToRefresh } from './PullToRefresh';
+import { MAX_REFETCHED_PAGE_COUNT } from '../../store/api/pagination';
+import { ScrollInsetContext } from '../Layout/ScrollInsetContext';
+import { SCREEN_GUTTER } from '../../theme/tokens';
 
 interface PagedListProps<Item> {
   query: PagedQueryState<Item>;
@@ -28,9 +31,12 @@ export function PagedList<Item extends { id: string | number }>({
   header,
   skeletonRowHeight = 72,
 }: PagedListProps<Item>) {
-  useRefetchOnReturn(query);
+  const scrollInset = useContext(ScrollInsetContext);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+
+  // A refetch drops the later pages, and with them the scroll position that the user returns to.
+  useRefetchOnReturn((pages?.length ?? 0) > MAX_REFETCHED_PAGE_COUNT ? undefined : query);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) {
@@ -39,41 +45,44 @@ export function PagedList<Item extends { id: string | number }>({
   }
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={item => String(item.id)}
-      renderItem={({ item, index }) => renderItem(item, items[index - 1])}
-      contentContainerClassName="grow gap-3 px-gutter pb-5"
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      windowSize={7}
-      refreshControl={<PullToRefresh refetch={query.refetch} />}
-      onEndReached={query.error ? undefined : loadNextPage}
-      ListHeaderComponent={
-        <View className="gap-3">
-          {header}
-          {items.length > 0 && <RefreshFailure query={query} />}
-        </View>
-      }
-      ListEmptyComponent={
-        <QueryContent
-          query={query}
-          skeleton={<SkeletonList heights={Array(4).fill(skeletonRowHeight)} />}
-        >
-          {() => emptyState}
-        </QueryContent>
-      }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <View className="h-11 justify-center">
-            {query.isFetchingNextPage ? (
-              <Spinner />
-            ) : (
-              <LinkButton label="Show more" onPress={loadNextPage} />
-            )}
+    <View className="flex-1" style={{ marginBottom: -scrollInset }}>
+      <FlatList
+        data={items}
+        keyExtractor={item => String(item.id)}
+        renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+        contentContainerClassName="grow gap-3 px-gutter"
+        contentContainerStyle={{ paddingBottom: SCREEN_GUTTER + scrollInset }}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        windowSize={7}
+        refreshControl={<PullToRefresh refetch={query.refetch} />}
+        onEndReached={query.error ? undefined : loadNextPage}
+        ListHeaderComponent={
+          <View className="gap-3">
+            {header}
+            {items.length > 0 && <RefreshFailure query={query} />}
           </View>
-        ) : null
-      }
-    />
+        }
+        ListEmptyComponent={
+          <QueryContent
+            query={query}
+            skeleton={<SkeletonList heights={Array(4).fill(skeletonRowHeight)} />}
+          >
+            {() => emptyState}
+          </QueryContent>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <View className="h-11 justify-center">
+              {query.isFetchingNextPage ? (
+                <Spinner />
+              ) : (
+                <LinkButton label="Show more" onPress={loadNextPage} />
+              )}
+            </View>
+          ) : null
+        }
+      />
+    </View>
   );
 }

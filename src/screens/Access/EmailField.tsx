@@ -19,6 +19,8 @@ export function EmailField<Values extends FieldValues, Output>(
       autoCorrect={false}
       inputMode="email"
       submitBehavior="submit"
+      // iOS offers and saves a password only for a field of this type.
+      textContentType="username"
       {...fieldProps}
     />
   );
