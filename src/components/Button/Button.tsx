@@ -56,7 +56,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`scale-100 items-center justify-center overflow-hidden rounded-full py-1.5 active:scale-[0.97] active:opacity-90 ${SIZE_CLASSES[size]} ${appearance.className} ${className}`}
+      className={`scale-100 items-center justify-center overflow-hidden rounded-sheet py-1.5 active:scale-[0.97] active:opacity-90 ${SIZE_CLASSES[size]} ${appearance.className} ${className}`}
     >
       {appearance.gradient && <GradientFill name={appearance.gradient} direction="vertical" />}
       <View

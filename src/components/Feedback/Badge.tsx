@@ -26,7 +26,7 @@ export function Badge({ children, tone = 'neutral' }: BadgeProps) {
   const { className, textColor } = APPEARANCES[tone];
   return (
     <View className="max-w-full flex-row">
-      <View className={`shrink rounded-full px-2.5 py-1 ${className}`}>
+      <View className={`shrink rounded-card px-2.5 py-1 ${className}`}>
         <Typography variant="captionStrong" color={textColor}>
           {children}
         </Typography>

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { Typography } from '../Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
 import { describeTab } from '../../utils/describeTab';
 
 export interface ChoiceProps<Value> {
@@ -29,7 +29,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
               <Typography
                 variant="smallStrong"
                 color={isSelected ? 'content' : 'contentMuted'}
-                maxFontSizeMultiplier={1.25}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 numberOfLines={1}
               >
                 {option.label}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../Button/IconButton';
-import { Typography } from '../Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -18,7 +18,13 @@ export function ScreenHeader({ title, trailing }: ScreenHeaderProps) {
       <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
       <View className="flex-1">
         {title !== undefined && (
-          <Typography role="heading" variant="heading" color="brandBright" numberOfLines={2}>
+          <Typography
+            role="heading"
+            variant="heading"
+            color="brandBright"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Typography>
         )}

@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, trailing }: SectionHeaderProps) {
   return (
-    <View className="-my-1.5 min-h-11 flex-row items-center justify-between gap-3">
+    <View className="-my-1.5 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1">
       <Typography role="heading" variant="heading" className="shrink">
         {title}
       </Typography>

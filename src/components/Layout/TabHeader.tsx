@@ -17,8 +17,10 @@ export function TabHeader({ title, isXpHidden = false }: TabHeaderProps) {
       <Typography role="heading" variant="title" className="grow">
         {title}
       </Typography>
-      {!isXpHidden && <BalanceChip currency="xp" value={xpBalance} />}
-      <BalanceChip currency="ticket" value={ticketBalance} />
+      <View className="flex-row gap-1.5">
+        {!isXpHidden && <BalanceChip currency="xp" value={xpBalance} />}
+        <BalanceChip currency="ticket" value={ticketBalance} />
+      </View>
     </View>
   );
 }

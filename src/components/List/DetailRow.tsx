@@ -3,6 +3,11 @@ import { View } from 'react-native';
 
 import type { PaletteColor } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+
+const COLUMN_CLASSES = { row: '', label: 'max-w-[65%]', value: 'min-w-0 flex-1' };
+/** Moves a value that does not fit beside its label to the next line. */
+const WRAPPING_CLASSES = { row: 'flex-wrap', label: 'max-w-full', value: 'max-w-full grow' };
 
 interface DetailRowProps {
   label: string;
@@ -12,13 +17,14 @@ interface DetailRowProps {
 
 /** A line of a receipt. */
 export function DetailRow({ label, value, color }: DetailRowProps) {
+  const classes = useIsLargeText() ? WRAPPING_CLASSES : COLUMN_CLASSES;
   return (
-    <View className="flex-row items-center justify-between gap-4 py-1.5">
-      <Typography color="contentMuted" className="max-w-[65%]">
+    <View className={`flex-row items-center justify-between gap-x-4 py-1.5 ${classes.row}`}>
+      <Typography color="contentMuted" className={classes.label}>
         {label}
       </Typography>
       {typeof value === 'string' ? (
-        <Typography variant="smallStrong" color={color} className="min-w-0 flex-1 text-right">
+        <Typography variant="smallStrong" color={color} className={`text-right ${classes.value}`}>
           {value}
         </Typography>
       ) : (

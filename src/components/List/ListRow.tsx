@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2';
 
@@ -17,11 +18,12 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Typography variant="smallStrong" numberOfLines={2}>
+        <Typography variant="smallStrong" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </Typography>
         {typeof subtitle === 'string' ? (

@@ -26,8 +26,15 @@ const MAX_FONT_SCALES: Partial<Record<TypographyVariant, number>> = {
   hero: 1.1,
   display: 1.2,
   title: 1.4,
+  subtitle: 1.6,
+  heading: 1.7,
+  button: 1.7,
+  figure: 1.7,
   micro: 1.25,
 };
+
+/** The `maxFontSizeMultiplier` of text in a bar or a narrow column, where a word would break. */
+export const COMPACT_FONT_SCALE = 1.3;
 
 export interface TypographyProps extends TextProps {
   variant?: TypographyVariant;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { GradientFill } from '../../components/Media/GradientFill';
 import { Amount } from '../../components/Text/Amount';
-import { Typography } from '../../components/Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
 import { palette } from '../../theme/tokens';
 import { CompetitorButton } from './CompetitorButton';
 import { CompetitorImage } from './CompetitorImage';
@@ -34,7 +34,11 @@ export function PodiumStep({ rank, competitor }: PodiumStepProps) {
           >
             <CompetitorImage competitor={competitor} size={imageSize} />
           </View>
-          <Typography variant="smallStrong" className="self-stretch text-center">
+          <Typography
+            variant="smallStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="self-stretch text-center"
+          >
             {competitor.name}
           </Typography>
           <Amount value={competitor.score} />

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Badge } from '../../components/Feedback/Badge';
 import { Sheet } from '../../components/Sheet/Sheet';
-import { Typography } from '../../components/Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
 import type { LeaderboardWeek } from '../../store/api/generatedApi';
 import { palette } from '../../theme/tokens';
 import { formatWeekRange } from '../../utils/formatWeeks';
@@ -39,7 +39,11 @@ export function WeekPicker({ weeks, selectedWeek, onChange }: WeekPickerProps) {
         onPress={() => setIsSheetOpen(true)}
         className="-ml-2 min-h-11 max-w-[37%] flex-row items-center gap-1 rounded-full border border-outline bg-surface pl-3 pr-2 active:opacity-70"
       >
-        <Typography variant="captionStrong" maxFontSizeMultiplier={1.25} className="shrink">
+        <Typography
+          variant="captionStrong"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {getWeekName(selectedWeek)}
         </Typography>
         <View>

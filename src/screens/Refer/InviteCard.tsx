@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/Button/IconButton';
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { Artwork } from '../../components/Media/Artwork';
-import { Typography } from '../../components/Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
 import { useHome } from '../../hooks/useHome';
 import { useToasts } from '../../hooks/useToasts';
 import { useServices } from '../../services/ServicesContext';
@@ -39,6 +39,7 @@ export function InviteCard() {
           <Typography
             selectable
             variant="subtitle"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             color="xp"
             style={{ letterSpacing: 2 }}
             aria-label={[...user.referralCode].join(' ')}

@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { LinkButton } from '../../../components/Button/LinkButton';
 import { SubmitButton } from '../../../components/Button/SubmitButton';
 import { Sheet } from '../../../components/Sheet/Sheet';
@@ -20,15 +18,10 @@ interface EntrySheetProps {
 
 export function EntrySheet({ draw, onClose }: EntrySheetProps) {
   const navigation = usePlayerNavigation();
-  const isFocused = useIsFocused();
   const { ticketBalance } = useAccount();
   const { entryCount, receipt, error, isBusy, lockReason, changeEntryCount, submitEntry } =
     useDrawEntry(draw);
 
-  // The sheet would cover the rules screen. It returns with the same entry count.
-  if (!isFocused) {
-    return null;
-  }
   if (receipt !== undefined) {
     return (
       <Sheet onClose={onClose}>
