@@ -36,7 +36,6 @@ _DETAIL_SELECT = PLAYER_SUMMARY_SELECT.add_columns(
     User.referral_code,
     User.referred_by_id,
     User.suspension_reason,
-    User.last_streak_date,
     User.created_at,
     User.erases_at,
 ).where(User.id == USER_ID)
@@ -52,7 +51,7 @@ _IS_SIGNED_IN = exists().where(
     SignIn.user_id == DeviceLink.user_id, SignIn.device_id == DeviceLink.device_id
 )
 _DEVICE_SELECT = select(
-    DeviceLink.device_id,
+    DeviceLink.device_id.label("id"),
     DeviceLink.created_at,
     _IS_SIGNED_IN.label("is_signed_in"),
     select_json_array(_OTHER_PLAYERS_SELECT).label("other_players"),

@@ -39,7 +39,6 @@ class PlayerDetail(PlayerSummary):
     ticket_balance: int
     referral_code: str | None
     suspension_reason: str | None
-    last_streak_date: date | None
     created_at: datetime
     erases_at: datetime | None
     referrer: PlayerSummary | None
@@ -48,7 +47,7 @@ class PlayerDetail(PlayerSummary):
 
 
 class PlayerDevice(ApiModel):
-    device_id: str
+    id: str
     created_at: datetime
     is_signed_in: bool
     other_players: list[PlayerSummary]
@@ -95,7 +94,7 @@ class TeamRenameRequest(RequestModel):
 
 
 class DeviceUnlinkRequest(RequestModel):
-    device_id: str = Field(max_length=256)
+    device_id: str = Field(max_length=128)
 
 
 class AdjustmentRequest(RequestModel):

@@ -1,28 +1,33 @@
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { Card } from '../../components/Card/Card';
+import { QueryContent } from '../../components/Feedback/QueryContent';
+import { SkeletonList } from '../../components/Feedback/SkeletonList';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
-import { ListRow } from '../../components/List/ListRow';
-import { IconTile } from '../../components/Media/IconTile';
-import type { OperatorScreenProps } from '../../types/operatorStack';
+import { useGetDashboardQuery } from '../../store/api/generatedApi';
+import { DailyCharts } from './DailyCharts';
+import { OutstandingXpCard } from './OutstandingXpCard';
+import { QueueTiles } from './QueueTiles';
+import { SectionLinks } from './SectionLinks';
 
-export function ConsoleScreen({ navigation }: OperatorScreenProps<'Console'>) {
+export function ConsoleScreen() {
+  const query = useGetDashboardQuery(undefined, {
+    pollingInterval: millisecondsInMinute,
+    skipPollingIfUnfocused: true,
+  });
+
   return (
-    <ScrollScreen header={<ScreenHeader title="Console" />}>
-      <Card className="px-4 py-1">
-        <ListRow
-          title="Redemptions"
-          leading={<IconTile icon={HandCoins} />}
-          onPress={() => navigation.navigate('RedemptionQueue')}
-        />
-        <ListRow
-          title="Tickets"
-          leading={<IconTile icon={LifeBuoy} />}
-          onPress={() => navigation.navigate('TicketQueue')}
-        />
-      </Card>
+    <ScrollScreen header={<ScreenHeader title="Console" />} query={query}>
+      <QueueTiles dashboard={query.currentData} />
+      <SectionLinks />
+      <QueryContent query={query} skeleton={<SkeletonList heights={[156, 168, 168]} />}>
+        {dashboard => (
+          <>
+            <OutstandingXpCard dashboard={dashboard} />
+            <DailyCharts days={dashboard.days} />
+          </>
+        )}
+      </QueryContent>
     </ScrollScreen>
   );
 }

@@ -7,9 +7,10 @@ import { formatDate } from '../../utils/formatTimes';
 
 interface TicketOwnerRowProps {
   player: TicketOwner;
+  onPress(): void;
 }
 
-export function TicketOwnerRow({ player }: TicketOwnerRowProps) {
+export function TicketOwnerRow({ player, onPress }: TicketOwnerRowProps) {
   return (
     <ListRow
       title={player.displayName}
@@ -28,6 +29,7 @@ export function TicketOwnerRow({ player }: TicketOwnerRowProps) {
           )}
         </>
       }
+      onPress={onPress}
     />
   );
 }

@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { ThreadLayout } from '../../components/Chat/ThreadLayout';
 import { TicketOverview } from '../../components/Chat/TicketOverview';
+import { type NamedTeam, RenameTeamSheet } from '../../components/Sheet/RenameTeamSheet';
 import {
   useAnswerTicketMutation,
   useCloseTicketMutation,
@@ -19,22 +22,35 @@ export function TicketReviewScreen({ navigation, route }: OperatorScreenProps<'T
     close: useCloseTicketMutation(),
     reopen: useReopenTicketMutation(),
   };
+  const [selectedTeam, setSelectedTeam] = useState<NamedTeam | null>(null);
+
+  function openPlayer(playerId: string): void {
+    navigation.navigate('PlayerDetail', { playerId });
+  }
+
   return (
-    <ThreadLayout
-      viewerRole="operator"
-      ticketQuery={ticketQuery}
-      messagesQuery={messagesQuery}
-      mutations={mutations}
-      renderOverview={ticket => (
-        <TicketOverview
-          ticket={ticket}
-          onOpenRedemption={redemptionId =>
-            navigation.navigate('RedemptionReview', { redemptionId })
-          }
-        >
-          <TicketOwnerRow player={ticket.player} />
-        </TicketOverview>
+    <>
+      <ThreadLayout
+        viewerRole="operator"
+        ticketQuery={ticketQuery}
+        messagesQuery={messagesQuery}
+        mutations={mutations}
+        renderOverview={ticket => (
+          <TicketOverview
+            ticket={ticket}
+            onOpenRedemption={redemptionId =>
+              navigation.navigate('RedemptionReview', { redemptionId })
+            }
+            onOpenReportedUser={openPlayer}
+            onOpenReportedTeam={setSelectedTeam}
+          >
+            <TicketOwnerRow player={ticket.player} onPress={() => openPlayer(ticket.userId)} />
+          </TicketOverview>
+        )}
+      />
+      {selectedTeam && (
+        <RenameTeamSheet team={selectedTeam} onClose={() => setSelectedTeam(null)} />
       )}
-    />
+    </>
   );
 }

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useToasts } from '../../hooks/useToasts';
+import { getFailureMessage } from '../../store/api/failureMessages';
+import { hasFailureCode, type RequestError } from '../../store/api/failures';
+import { NICKNAME_REFUSAL_MESSAGE, nicknameSchema } from '../../utils/fieldSchemas';
+import { FormField } from '../Input/FormField';
+import { ConfirmSheet } from './ConfirmSheet';
+
+const renameSchema = z.object({ name: nicknameSchema });
+
+interface RenameSheetProps {
+  currentName: string;
+  /** The state of the mutation that `sendName` sends. */
+  request: { isLoading: boolean; error?: RequestError };
+  sendName(name: string): Promise<{ error?: RequestError }>;
+  onClose(): void;
+}
+
+export function RenameSheet({ currentName, request, sendName, onClose }: RenameSheetProps) {
+  const { announceSuccess } = useToasts();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(renameSchema),
+    defaultValues: { name: '' },
+  });
+
+  const submitForm = handleSubmit(async ({ name }) => {
+    const { error } = await sendName(name);
+    const message = getNameRefusalMessage(error);
+    if (message !== undefined) {
+      setError('name', { message });
+    } else if (!error) {
+      announceSuccess(`Renamed to ${name}`);
+      onClose();
+    }
+  });
+
+  return (
+    <ConfirmSheet
+      title={`Rename ${currentName}`}
+      message="The new name replaces this one everywhere, past leaderboards included."
+      confirmLabel="Save name"
+      request={getNameRefusalMessage(request.error) ? { isLoading: request.isLoading } : request}
+      onConfirm={submitForm}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="New name"
+        hint="3 to 20 characters."
+        icon={Pencil}
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </ConfirmSheet>
+  );
+}
+
+function getNameRefusalMessage(error: RequestError | undefined): string | undefined {
+  if (error && hasFailureCode(error, 'display_name_taken', 'team_name_taken')) {
+    return getFailureMessage(error);
+  }
+  return hasFailureCode(error, 'validation_failed') ? NICKNAME_REFUSAL_MESSAGE : undefined;
+}

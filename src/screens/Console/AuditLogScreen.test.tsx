@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { createConsolePhone, openConsole } from '../../../test/consolePhone';
+import { pressControl } from '../../../test/testPhone';
+import type { AuditItem, AuditPage } from '../../store/api/generatedApi';
+
+const SUSPENSION: AuditItem = {
+  id: 1,
+  operatorName: 'Keeper',
+  operatorAvatarKey: 'avatar-04',
+  description: 'suspended',
+  target: { kind: 'player', id: 'user-2', name: 'Amara' },
+  createdAt: '2027-01-06T09:00:00Z',
+};
+
+async function openAuditLog(items: AuditItem[]) {
+  const phone = await createConsolePhone();
+  phone.api.handlers['GET /operator/audit-log'] = (): AuditPage => ({ items, nextCursor: null });
+  await openConsole(phone);
+  await pressControl('Audit log');
+}
+
+test('an entry opens its player', async () => {
+  await openAuditLog([SUSPENSION]);
+
+  await pressControl(/^Keeper suspended Amara/);
+
+  expect(screen.getByText('amara@example.com')).toBeOnTheScreen();
+});
+
+test('an entry whose target was deleted is listed but opens nothing', async () => {
+  await openAuditLog([{ ...SUSPENSION, description: 'closed a ticket from', target: null }]);
+
+  expect(screen.getByText('Keeper closed a ticket from (since deleted)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Keeper/ })).not.toBeOnTheScreen();
+});
+
+test('an empty log says what it will list', async () => {
+  await openAuditLog([]);
+
+  expect(screen.getByText('No changes yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export interface RecordListProps {
+  playerId: string;
+}

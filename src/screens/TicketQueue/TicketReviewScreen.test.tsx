@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTicket, createTicketHandlers } from '../../../dev/memoryApi/support';
+import { type ConsolePhone, createConsolePhone, openConsole } from '../../../test/consolePhone';
+import { fillField, pressControl } from '../../../test/testPhone';
+import type { TicketReview } from '../../store/api/generatedApi';
+
+async function openReview(phone: ConsolePhone, ticketOverrides: Partial<TicketReview> = {}) {
+  Object.assign(phone.api.handlers, createTicketHandlers(buildTicket(ticketOverrides)));
+  await openConsole(phone);
+  await pressControl('Tickets');
+  await pressControl(/Missing game XP/);
+}
+
+test("the ticket's owner opens their detail", async () => {
+  await openReview(await createConsolePhone());
+
+  await pressControl(/^Amara/);
+
+  expect(screen.getByText('amara@example.com')).toBeOnTheScreen();
+});
+
+test('a reported player opens their detail', async () => {
+  const phone = await createConsolePhone({ id: 'user-3', email: 'reported@example.com' });
+  await openReview(phone, { reportedUser: { id: 'user-3', name: 'Rude Name' } });
+
+  await pressControl(/^Rude Name/);
+
+  expect(screen.getByText('reported@example.com')).toBeOnTheScreen();
+});
+
+test('a reported team is renamed from the ticket', async () => {
+  const phone = await createConsolePhone();
+  const reportedTeam = { id: 'team-1', name: 'Rude Name' };
+  phone.api.handlers['POST /operator/teams/:id/rename'] = ({ body }) =>
+    Object.assign(reportedTeam, body);
+  await openReview(phone, { reportedTeam });
+
+  await pressControl(/^Rude Name/);
+  await fillField('New name', 'Night Owls');
+  await pressControl('Save name');
+
+  expect(screen.getByRole('button', { name: /^Night Owls/ })).toBeOnTheScreen();
+});
