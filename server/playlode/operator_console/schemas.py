@@ -44,6 +44,7 @@ class AuditTargetKind(StrEnum):
 class AuditTarget(ApiModel):
     kind: AuditTargetKind
     id: UUID
+    """Of the record or, for repeating content, of its series."""
     name: str
     """The current name. For a redemption or a ticket, that of its player."""
 

@@ -1,5 +1,12 @@
+import pytest
+from sqlalchemy import select
+
+from playlode.arenas.models import Arena
+from playlode.daily_tasks.models import Task
+from playlode.draws.models import Draw
+from playlode.drops.models import Drop
 from playlode.operator_console.audit_log import ACTION_DESCRIPTIONS
-from tests.support.context import count_statements
+from tests.support.context import count_statements, open_transaction
 from tests.support.deletion import erase_account
 from tests.support.moderation import adjust_balance, restore_player, suspend_player
 from tests.support.redemptions import GIFT_CARD_FIELDS, approve_redemption, create_redemption
@@ -47,6 +54,20 @@ def test_target_identifies_the_record_to_open(operator, player):
     [entry] = list_entries(operator)
 
     assert entry["target"] == {"kind": "redemption", "id": redemption_id, "name": "NovaRider"}
+
+
+@pytest.mark.parametrize(
+    ("kind", "name_column"),
+    [("task", Task.title), ("drop", Drop.title), ("draw", Draw.prize_title), ("arena", Arena.name)],
+)
+def test_series_has_the_name_of_its_occurrences(app, operator, kind, name_column):
+    app.test_cli_runner().invoke(args="content seed")
+    with open_transaction() as session:
+        series_id, name = session.execute(select(name_column.class_.series_id, name_column)).first()
+
+    operator.post(f"/operator/{kind}s/series/{series_id}/stop")
+
+    assert list_entries(operator)[0]["target"] == {"kind": kind, "id": str(series_id), "name": name}
 
 
 def test_target_has_its_current_name(operator, player):
