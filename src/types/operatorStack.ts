@@ -1,7 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type PlayerRecordKind =
+  'ledger' | 'redemptions' | 'tickets' | 'devices' | 'referrals' | 'teams' | 'statusChanges';
+
 export type OperatorStackParams = {
   Console: undefined;
+  AuditLog: undefined;
+  PlayerSearch: undefined;
+  PlayerDetail: { playerId: string };
+  PlayerRecords: { playerId: string; displayName: string; kind: PlayerRecordKind };
   RedemptionQueue: undefined;
   RedemptionReview: { redemptionId: string };
   TicketQueue: undefined;

@@ -6,8 +6,8 @@ from itertools import cycle, product
 from dev.demo.simulation import Simulation
 from dev.schemas import DemoLogin, DevUserRequest
 from dev.users import DEV_PASSWORD, create_dev_user, get_dev_device_id
-from playlode.accounts.models import AvatarKey, Role, UserStatus
-from playlode.accounts.users import lock_user
+from playlode.accounts.models import AvatarKey, Role
+from playlode.operator_console.moderation import suspend_player
 
 NAME_PREFIXES = ["Pixel", "Lucky", "Turbo", "Neon", "Cosmic", "Amber", "Frost", "Echo"]
 NAME_SUFFIXES = ["Fox", "Comet", "Miner", "Otter_7", "Quartz"]
@@ -50,9 +50,11 @@ def create_demo_accounts(simulation: Simulation) -> None:
         simulation.player_ids.append(player.user.id)
 
     with simulation.run_action():
-        suspended_user = lock_user(simulation.login_ids["suspended"])
-        suspended_user.status = UserStatus.SUSPENDED
-        suspended_user.suspension_reason = "Several accounts sent rewards to one phone number."
+        suspend_player(
+            simulation.login_ids["operator"],
+            simulation.login_ids["suspended"],
+            "Several accounts sent rewards to one phone number.",
+        )
 
 
 def list_demo_logins() -> list[DemoLogin]:

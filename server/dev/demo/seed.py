@@ -15,6 +15,7 @@ from dev.demo.draws import simulate_draws
 from dev.demo.drops import simulate_drops
 from dev.demo.games import simulate_games
 from dev.demo.mining import simulate_mining
+from dev.demo.moderation import simulate_moderation
 from dev.demo.notifications import simulate_inbox_reading
 from dev.demo.redemptions import simulate_redemptions
 from dev.demo.referrals import simulate_referrals
@@ -44,6 +45,7 @@ FEATURE_STEPS: list[Callable[[Simulation], None]] = [
     simulate_support,
     simulate_tasks,
     simulate_referrals,
+    simulate_moderation,
 ]
 
 LAST_STEP_AGE = timedelta(minutes=15)

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TicketDetail } from '../../store/api/generatedApi';
+import type { ReportedName, TicketDetail } from '../../store/api/generatedApi';
 import { formatDate } from '../../utils/formatTimes';
 import { Card } from '../Card/Card';
 import { LedgerRow } from '../List/LedgerRow';
@@ -16,6 +16,8 @@ interface TicketOverviewProps {
   children?: ReactNode;
   onOpenEntry?: (entryId: string) => void;
   onOpenRedemption(redemptionId: string): void;
+  onOpenReportedUser?: (userId: string) => void;
+  onOpenReportedTeam?: (team: ReportedName) => void;
 }
 
 export function TicketOverview({
@@ -23,6 +25,8 @@ export function TicketOverview({
   children,
   onOpenEntry,
   onOpenRedemption,
+  onOpenReportedUser,
+  onOpenReportedTeam,
 }: TicketOverviewProps) {
   const { ledgerEntry, redemption, reportedUser, reportedTeam } = ticket;
   return (
@@ -43,8 +47,20 @@ export function TicketOverview({
       {redemption && (
         <RedemptionRow redemption={redemption} onPress={() => onOpenRedemption(redemption.id)} />
       )}
-      {reportedUser && <ReportedNameRow name={reportedUser.name} isTeam={false} />}
-      {reportedTeam && <ReportedNameRow name={reportedTeam.name} isTeam />}
+      {reportedUser && (
+        <ReportedNameRow
+          name={reportedUser.name}
+          isTeam={false}
+          onPress={onOpenReportedUser && (() => onOpenReportedUser(reportedUser.id))}
+        />
+      )}
+      {reportedTeam && (
+        <ReportedNameRow
+          name={reportedTeam.name}
+          isTeam
+          onPress={onOpenReportedTeam && (() => onOpenReportedTeam(reportedTeam))}
+        />
+      )}
     </Card>
   );
 }

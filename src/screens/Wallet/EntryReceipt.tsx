@@ -1,5 +1,6 @@
 import { Card } from '../../components/Card/Card';
 import { FeatureCard } from '../../components/Card/FeatureCard';
+import { Notice } from '../../components/Feedback/Notice';
 import { DetailRow } from '../../components/List/DetailRow';
 import { LEDGER_SOURCES } from '../../components/List/ledgerSources';
 import { Artwork } from '../../components/Media/Artwork';
@@ -29,6 +30,7 @@ export function EntryReceipt({ entry }: EntryReceiptProps) {
           {entry.description}
         </Typography>
       </FeatureCard>
+      {entry.adjustmentReason && <Notice message={`Reason: ${entry.adjustmentReason}`} />}
       <Card className="px-4 py-2.5">
         <DetailRow label="Category" value={LEDGER_SOURCES[entry.source].label} />
         <DetailRow label="Time" value={`${formatDate(createdAt)}, ${formatClockTime(createdAt)}`} />

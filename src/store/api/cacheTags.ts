@@ -10,6 +10,9 @@ export const BALANCE_TAGS = ['home', 'ledger'] as const;
 /** The inbox, and its unread count on Home. */
 export const INBOX_TAGS = ['home', 'notifications'] as const;
 
+/** Everything in the console that shows a player's name, status or balance. */
+const PLAYER_TAGS = ['players', 'redemptions', 'support'] as const;
+
 /** Shows a known change on Home before the refetch has confirmed it. */
 export function updateHome(changeHome: (home: Home) => void) {
   return generatedApi.util.updateQueryData('getHome', undefined, changeHome);
@@ -21,6 +24,12 @@ export const api = generatedApi.enhanceEndpoints({
     submitGameSession: {
       invalidatesTags: receipt => (receipt ? [...BALANCE_TAGS, 'games', 'tasks'] : []),
     },
+    getDashboard: { providesTags: ['console', 'redemptions', 'support'] },
+    suspendPlayer: { invalidatesTags: PLAYER_TAGS },
+    restorePlayer: { invalidatesTags: PLAYER_TAGS },
+    renamePlayer: { invalidatesTags: PLAYER_TAGS },
+    adjustBalance: { invalidatesTags: PLAYER_TAGS },
+    renameTeam: { invalidatesTags: ['players', 'support', 'arenas'] },
     claimStreak: { invalidatesTags: BALANCE_TAGS },
     markNotificationRead: { invalidatesTags: INBOX_TAGS },
     markInboxRead: { invalidatesTags: INBOX_TAGS },

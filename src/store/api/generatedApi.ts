@@ -2398,7 +2398,6 @@ export type PlayerDetail = {
   ticketBalance: number;
   referralCode: string | null;
   suspensionReason: string | null;
-  lastStreakDate: string | null;
   createdAt: string;
   erasesAt: string | null;
   referrer: PlayerSummary | null;
@@ -2468,7 +2467,7 @@ export type ReferredFriendPage = {
   nextCursor: string | null;
 };
 export type PlayerDevice = {
-  deviceId: string;
+  id: string;
   createdAt: string;
   isSignedIn: boolean;
   otherPlayers: PlayerSummary[];
@@ -2562,6 +2561,7 @@ export type AuditTargetKind =
   | 'reward';
 export type AuditTarget = {
   kind: AuditTargetKind;
+  /** Of the record or, for repeating content, of its series. */
   id: string;
   /** The current name. For a redemption or a ticket, that of its player. */
   name: string;
