@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from datetime import UTC, datetime
 
 from celery import Celery
 from flask import Flask
@@ -22,9 +23,14 @@ def create_celery_app(app: Flask) -> Celery:
     )
     for job in PERIODIC_JOBS:
         task = celery_app.task(name=job.run.__name__)(_bind_app_context(app, job.run))
-        # Each run handles everything overdue, so a run that waited past the next one is dropped.
-        interval_seconds = job.interval.total_seconds()
-        celery_app.add_periodic_task(interval_seconds, task.s(), expires=interval_seconds)
+        celery_app.conf.beat_schedule[task.name] = {
+            "task": task.name,
+            "schedule": job.interval,
+            # Due when beat starts, or frequent restarts would postpone an hourly job indefinitely.
+            "last_run_at": datetime.fromtimestamp(0, UTC),
+            # Each run handles everything overdue, so one that waited past the next is dropped.
+            "options": {"expires": job.interval.total_seconds()},
+        }
     return celery_app
 
 
