@@ -1,20 +1,18 @@
 import os
 
 import pytest
-from sqlalchemy import text
 
 from dev.clocks import ManualClock
 from dev.databases import create_database_if_missing, drop_database, migrate_database
 from dev.settings import create_suffixed_settings
 from playlode.app import create_app
-from playlode.core.database import Base, db
 from playlode.core.dependencies import Dependencies
 from playlode.core.rate_limits import limiter
 from playlode.core.sockets import socketio
 from playlode.ledger.verification import list_balance_mismatches
 from tests.support import context
 from tests.support.clients import ApiClient
-from tests.support.context import START_TIME, open_transaction
+from tests.support.context import START_TIME, delete_all_rows, open_transaction
 from tests.support.recorders import EventRecorder, MailRecorder
 
 
@@ -66,13 +64,3 @@ def mailer(dependencies):
 @pytest.fixture
 def guest():
     return ApiClient()
-
-
-def delete_all_rows():
-    """DELETE, because TRUNCATE takes far longer on tables this small."""
-    statements = [
-        "ALTER TABLE ledger_entries DISABLE TRIGGER USER",
-        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
-        "ALTER TABLE ledger_entries ENABLE TRIGGER USER",
-    ]
-    db.session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))

@@ -37,18 +37,18 @@ def handle_validation_error(error: ValidationError) -> Response:
         message=f"invalid fields: {', '.join(field_errors)}",
         field_errors=field_errors,
     )
-    return _build_error_response(body, HTTPStatus.UNPROCESSABLE_ENTITY)
+    return build_error_response(body, HTTPStatus.UNPROCESSABLE_ENTITY)
 
 
 def _handle_api_error(error: ApiError) -> Response:
-    return _build_error_response(error.body, error.status)
+    return build_error_response(error.body, error.status)
 
 
 def _handle_http_exception(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     code = _ERROR_CODES_BY_STATUS.get(status, ErrorCode.BAD_REQUEST)
     body = ErrorBody(code=code, message=error.description or error.name)
-    response = _build_error_response(body, status)
+    response = build_error_response(body, status)
     response.headers.extend(header for header in error.get_headers() if header[0] != "Content-Type")
     return response
 
@@ -56,8 +56,8 @@ def _handle_http_exception(error: HTTPException) -> Response:
 def _handle_database_outage(error: exc.SQLAlchemyError) -> Response:
     logger.error("database request failed", exc_info=error)
     body = ErrorBody(code=ErrorCode.SERVICE_UNAVAILABLE, message="the database is unavailable")
-    return _build_error_response(body, HTTPStatus.SERVICE_UNAVAILABLE)
+    return build_error_response(body, HTTPStatus.SERVICE_UNAVAILABLE)
 
 
-def _build_error_response(body: ErrorBody, status: int) -> Response:
+def build_error_response(body: ErrorBody, status: int) -> Response:
     return Response(body.model_dump_json(exclude_none=True), status, mimetype="application/json")

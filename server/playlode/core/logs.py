@@ -36,6 +36,11 @@ def configure_logging() -> None:
     handler = logging.StreamHandler(sys.stdout)
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler])
+    # At INFO, Flask-Limiter logs the address of each client that it refuses.
+    logging.getLogger("flask-limiter").setLevel(logging.WARNING)
+    # Without a level, each of these adds a plain-text handler of its own.
+    logging.getLogger("engineio.server").setLevel(logging.ERROR)
+    logging.getLogger("socketio.server").setLevel(logging.ERROR)
 
 
 def log_requests(app: Flask) -> None:

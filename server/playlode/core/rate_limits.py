@@ -4,19 +4,18 @@ from flask_limiter.util import get_remote_address
 
 from playlode.core.dependencies import get_settings
 from playlode.core.settings import Settings
-from playlode.core.sockets import REDIS_TIMEOUT_SECONDS
+from playlode.core.sockets import REDIS_TIMEOUTS
 
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+# When Redis fails, only the first request to notice falls back to memory. Without swallow_errors,
+# the other requests that were waiting for Redis would answer 500.
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_STORAGE_URI=settings.redis_url,
         RATELIMIT_KEY_PREFIX=settings.redis_namespace,
-        RATELIMIT_STORAGE_OPTIONS={
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
     )
     limiter.init_app(app)
 

@@ -10,7 +10,8 @@ from playlode.core.schemas import ApiModel
 from playlode.core.settings import Settings
 from playlode.core.transactions import run_after_commit
 
-REDIS_TIMEOUT_SECONDS = 0.5
+# In seconds, and short, because requests must succeed while Redis does not answer.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 socketio = SocketIO()
 
@@ -37,7 +38,7 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         client_manager=RedisManager(
             settings.redis_url,
             channel=f"{settings.redis_namespace}:sockets",
-            redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
+            redis_options=REDIS_TIMEOUTS,
         ),
     )
 
