@@ -1,0 +1,6 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+export function FieldRow({ children }: PropsWithChildren) {
+  return <View className="flex-row gap-3">{children}</View>;
+}
