@@ -10,6 +10,7 @@ import { RedemptionReviewScreen } from '../screens/RedemptionQueue/RedemptionRev
 import { TicketQueueScreen } from '../screens/TicketQueue/TicketQueueScreen';
 import { TicketReviewScreen } from '../screens/TicketQueue/TicketReviewScreen';
 import type { OperatorStackParams } from '../types/operatorStack';
+import { ContentNavigator } from './ContentNavigator';
 import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<OperatorStackParams>();
@@ -22,6 +23,7 @@ export function OperatorNavigator() {
       <Stack.Screen name="PlayerSearch" component={PlayerSearchScreen} />
       <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
       <Stack.Screen name="PlayerRecords" component={PlayerRecordsScreen} />
+      <Stack.Screen name="Content" component={ContentNavigator} />
       <Stack.Screen name="RedemptionQueue" component={RedemptionQueueScreen} />
       <Stack.Screen name="RedemptionReview" component={RedemptionReviewScreen} />
       <Stack.Screen name="TicketQueue" component={TicketQueueScreen} />

@@ -9,6 +9,7 @@ export type OperatorStackParams = {
   PlayerSearch: undefined;
   PlayerDetail: { playerId: string };
   PlayerRecords: { playerId: string; displayName: string; kind: PlayerRecordKind };
+  Content: undefined;
   RedemptionQueue: undefined;
   RedemptionReview: { redemptionId: string };
   TicketQueue: undefined;
