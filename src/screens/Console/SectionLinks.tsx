@@ -1,3 +1,4 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Typography } from '../../components/Text/Typography';
 import { useOperatorNavigation } from '../../hooks/useNavigators';
 
 const SECTIONS = [
+  { label: 'Content', icon: LayoutGrid, routeName: 'Content' },
   { label: 'Players', icon: Users, routeName: 'PlayerSearch' },
   { label: 'Audit log', icon: ScrollText, routeName: 'AuditLog' },
 ] as const;
