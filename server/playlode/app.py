@@ -1,12 +1,11 @@
-from flask_jwt_extended import JWTManager
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
-from jwt import Key
 
 from playlode.accounts.sockets import accept_connection
+from playlode.accounts.tokens import init_tokens
 from playlode.blueprints import BLUEPRINTS
-from playlode.core.database import db
+from playlode.core.database import init_database
 from playlode.core.dependencies import Dependencies
 from playlode.core.error_handlers import handle_validation_error, register_error_handlers
 from playlode.core.errors import ErrorBody
@@ -32,23 +31,9 @@ def create_app(dependencies: Dependencies) -> OpenAPI:
         static_folder=None,
     )
     app.extensions["playlode"] = dependencies
-    app.config.update(
-        MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
-        JWT_SECRET_KEY=Key.load(settings.secret_key.get_secret_value(), "HS256"),
-        # Tokens never travel in cookies, so they need no CSRF claim.
-        JWT_COOKIE_CSRF_PROTECT=False,
-        # Tolerates the clock difference between the hosts that issue and verify a token.
-        JWT_DECODE_LEEWAY=5,
-        SQLALCHEMY_DATABASE_URI=settings.get_sqlalchemy_url(),
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_size": settings.database_pool_size,
-            "max_overflow": 0,
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
-        },
-    )
-    db.init_app(app)
-    JWTManager(app)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    init_database(app, settings)
+    init_tokens(app, settings)
     init_mail(app, settings)
     init_rate_limits(app, settings)
     init_sockets(app, settings)

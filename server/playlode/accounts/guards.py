@@ -9,10 +9,11 @@ from sqlalchemy import bindparam, select
 
 from playlode.accounts.models import Role, SignIn, User
 from playlode.accounts.tokens import verify_token
-from playlode.core.database import db
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnauthorizedError
-from playlode.core.router import Router
+from playlode.core.router import READ_METHODS, Router
+from playlode.core.statements import execute_statement
+from playlode.core.transactions import enable_autocommit
 
 _PRINCIPAL_SELECT = (
     select(User.id, User.role).join(SignIn).where(SignIn.id == bindparam("sign_in_id"))
@@ -39,6 +40,8 @@ class UserRouter(Router):
         """Raise if `principal` may not use these routes. Subclasses can restrict it."""
 
     def _guard_request(self) -> None:
+        if request.method in READ_METHODS:
+            enable_autocommit()
         # Flask answers OPTIONS itself, without calling the handler.
         if request.method != "OPTIONS":
             g.principal = authenticate_token(get_bearer_token())
@@ -54,7 +57,7 @@ def get_bearer_token() -> str:
 
 def authenticate_token(access_token: str) -> Principal:
     sign_in_id = verify_token(access_token, "access").sign_in_id
-    row = db.session.execute(_PRINCIPAL_SELECT, {"sign_in_id": sign_in_id}).first()
+    row = execute_statement(_PRINCIPAL_SELECT, {"sign_in_id": sign_in_id}).first()
     if row is None:
         raise UnauthorizedError(ErrorCode.TOKEN_INVALID, f"sign_in_id={sign_in_id} ended")
     return Principal(user_id=row.id, sign_in_id=sign_in_id, role=row.role)

@@ -3,12 +3,15 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import RawCursor
 from pydantic import BaseModel
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from playlode.core.errors import NotFoundError
+from playlode.core.settings import Settings
 
 
 def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -37,6 +40,24 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
 ModelT = TypeVar("ModelT", bound=Base)
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = settings.get_sqlalchemy_url()
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": settings.database_pool_size,
+        "max_overflow": 0,
+        "hide_parameters": True,
+        # PostgreSQL's own placeholders, which RawCursor passes through. The default cursor parses
+        # a statement as long as Home's again on every execution.
+        "paramstyle": "numeric_dollar",
+        "connect_args": {
+            "connect_timeout": 5,
+            "cursor_factory": RawCursor,
+            "options": "-c timezone=UTC",
+        },
+    }
+    db.init_app(app)
 
 
 def get_row(model: type[ModelT], row_id: UUID) -> ModelT:

@@ -1,4 +1,4 @@
-from flask import Blueprint, Flask
+from flask import Blueprint, Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -9,6 +9,7 @@ from playlode.core.sockets import REDIS_TIMEOUTS
 # When Redis fails, only the first request to notice falls back to memory. Without swallow_errors,
 # the other requests that were waiting for Redis would answer 500.
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
+_limited_blueprint_names: set[str] = set()
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
@@ -23,3 +24,10 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
 def limit_by_address(blueprint: Blueprint) -> None:
     """Apply AUTH_RATE_LIMIT to each route of `blueprint`, per client address."""
     limiter.limit(lambda: get_settings().auth_rate_limit)(blueprint)
+    _limited_blueprint_names.add(blueprint.name)
+
+
+@limiter.request_filter
+def _is_unlimited_request() -> bool:
+    """Spares the other routes the limiter's search for limits that apply to them."""
+    return request.blueprint not in _limited_blueprint_names

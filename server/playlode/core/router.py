@@ -15,6 +15,9 @@ from playlode.core.transactions import run_transaction
 Handler = Callable[..., ApiModel]
 HandlerDecorator = Callable[[Handler], Handler]
 
+READ_METHODS = ("GET", "HEAD")
+"""The handlers of these methods must not write or lock: they can run in autocommit mode."""
+
 
 class Router:
     """A group of JSON routes that need no sign-in; subclasses add the access rules.

@@ -35,11 +35,15 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         transports=["websocket"],
         # A connection is authorized by its token, never by a cookie, so its origin is irrelevant.
         cors_allowed_origins="*",
-        client_manager=RedisManager(
-            settings.redis_url,
-            channel=f"{settings.redis_namespace}:sockets",
-            redis_options=REDIS_TIMEOUTS,
-        ),
+        client_manager=create_redis_manager(settings),
+    )
+
+
+def create_redis_manager(settings: Settings) -> RedisManager:
+    return RedisManager(
+        settings.redis_url,
+        channel=f"{settings.redis_namespace}:sockets",
+        redis_options=REDIS_TIMEOUTS,
     )
 
 

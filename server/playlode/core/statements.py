@@ -1,5 +1,6 @@
 """Parts for selects that are built once, at import, and that Home combines into one statement."""
 
+from collections.abc import Mapping
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
@@ -10,6 +11,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Executable,
     Integer,
     Result,
     Select,
@@ -29,11 +31,20 @@ NOW: BindParameter[datetime] = bindparam("now", type_=DateTime(timezone=True))
 TODAY: BindParameter[date] = bindparam("today", type_=Date)
 
 
+def execute_statement(
+    statement: Executable, parameters: Mapping[str, object]
+) -> Result[*tuple[Any, ...]]:
+    """Like `db.session.execute`, without the ORM's overhead. Rows hold columns, never models."""
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
+
+
 def execute_for_user(
     statement: AnySelect, user_id: UUID, now: datetime
 ) -> Result[*tuple[Any, ...]]:
     """Execute a select that uses `USER_ID`, `NOW` or `TODAY`."""
-    return db.session.execute(statement, {"user_id": user_id, "now": now, "today": now.date()})
+    return execute_statement(statement, {"user_id": user_id, "now": now, "today": now.date()})
 
 
 def inline_integer(value: int) -> ColumnElement[int]:

@@ -31,6 +31,15 @@ def run_transaction() -> Iterator[None]:
         raise
 
 
+def enable_autocommit() -> None:
+    """Save the round trips of BEGIN and COMMIT in a request that only reads.
+
+    Its results are the same, because READ COMMITTED gives each statement its own snapshot anyway.
+    Call it before the first statement. It lasts until the connection returns to the pool.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer a side effect until the commit. Its failure is logged and fails nothing else."""
     db.session.info.setdefault(_CALLBACKS_KEY, []).append(callback)

@@ -4,14 +4,19 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import func, insert
+
 from playlode.accounts.models import User
-from playlode.accounts.sockets import emit_to_user
-from playlode.core.database import db
+from playlode.accounts.sockets import SIGN_IN_IDS_SELECT, emit_to_sign_ins
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
 from playlode.core.sockets import SocketEvent
+from playlode.core.statements import execute_statement
 from playlode.ledger.models import Currency, LedgerEntry, LedgerSource
 from playlode.ledger.schemas import Balances
+
+# Returning the recipients of the socket event saves every grant a round trip.
+_ENTRY_INSERT = insert(LedgerEntry).returning(func.array(SIGN_IN_IDS_SELECT.scalar_subquery()))
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,18 +51,14 @@ def post_entry(locked_user: User, posting: Posting, now: datetime) -> LedgerEntr
     else:
         locked_user.ticket_balance = balance_after
 
-    entry = LedgerEntry(
-        id=uuid4(),
-        user_id=locked_user.id,
-        currency=posting.currency,
-        amount=posting.amount,
-        balance_after=balance_after,
-        source=posting.source,
-        ref_id=posting.ref_id,
-        event_key=posting.event_key,
-        description=posting.description,
-        created_at=now,
-    )
-    db.session.add(entry)
-    emit_to_user(locked_user.id, SocketEvent.BALANCE_CHANGED, Balances.model_validate(locked_user))
-    return entry
+    column_values = {
+        **vars(posting),
+        "id": uuid4(),
+        "user_id": locked_user.id,
+        "balance_after": balance_after,
+        "created_at": now,
+    }
+    parameters = {**column_values, "recipient_id": locked_user.id}
+    sign_in_ids = execute_statement(_ENTRY_INSERT, parameters).scalar_one()
+    emit_to_sign_ins(sign_in_ids, SocketEvent.BALANCE_CHANGED, Balances.model_validate(locked_user))
+    return LedgerEntry(**column_values)

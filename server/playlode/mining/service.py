@@ -7,6 +7,7 @@ from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
+from playlode.core.statements import USER_ID
 from playlode.daily_tasks.activity import record_task_activity
 from playlode.daily_tasks.models import TaskKind
 from playlode.earnings.schemas import XpGrant
@@ -16,6 +17,8 @@ from playlode.ledger.service import Posting
 from playlode.mining.models import MiningSession, MiningState
 from playlode.mining.rules import RATE_PER_HOUR, RUN_DURATION, calculate_run_xp
 from playlode.mining.schemas import Mining, MiningRun
+
+_UNCLAIMED_SESSION_SELECT = select(MiningSession).filter_by(user_id=USER_ID, claimed_at=None)
 
 
 def start_mining(user_id: UUID) -> MiningRun:
@@ -71,4 +74,4 @@ def describe_mining(run: MiningRun | None) -> Mining:
 
 
 def _find_unclaimed_session(user_id: UUID) -> MiningSession | None:
-    return db.session.scalar(select(MiningSession).filter_by(user_id=user_id, claimed_at=None))
+    return db.session.scalar(_UNCLAIMED_SESSION_SELECT, {"user_id": user_id})
