@@ -15,8 +15,11 @@ _limited_blueprint_names: set[str] = set()
 def init_rate_limits(app: Flask, settings: Settings) -> None:
     app.config.update(
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_KEY_PREFIX=settings.redis_namespace,
-        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
+        # Unlike RATELIMIT_KEY_PREFIX, `key_prefix` also confines `limiter.reset` to the namespace.
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_namespace}:limits",
+            **REDIS_TIMEOUTS,
+        },
     )
     limiter.init_app(app)
 
