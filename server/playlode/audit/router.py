@@ -12,7 +12,7 @@ from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ForbiddenError
 from playlode.core.idempotency import is_replayed_request
-from playlode.core.router import Handler
+from playlode.core.router import READ_METHODS, Handler
 from playlode.core.schemas import ApiModel
 
 
@@ -31,7 +31,7 @@ class OperatorRouter(UserRouter):
 
     def call_handler(self, handler: Handler, arguments: dict[str, Any]) -> ApiModel:
         response = super().call_handler(handler, arguments)
-        if request.method not in ("GET", "HEAD") and not is_replayed_request():
+        if request.method not in READ_METHODS and not is_replayed_request():
             db.session.add(
                 AuditEntry(
                     operator_id=get_current_user_id(),

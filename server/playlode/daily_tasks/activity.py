@@ -13,7 +13,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import insert
 
-from playlode.core.database import db
+from playlode.core.statements import execute_statement
 from playlode.daily_tasks.models import Task, TaskActivity, TaskKind
 
 _DAY = bindparam("task_date", type_=Task.date.type)
@@ -50,7 +50,7 @@ def record_task_activity(user_id: UUID, day: date, kind: TaskKind, amount: int =
 
     Recording them here lets an operator cancel a task without reading every user's activity.
     """
-    db.session.execute(
+    execute_statement(
         _ACTIVITY_UPSERT,
         {"user_id": user_id, "task_date": day, "task_kind": kind, "amount": amount},
     )

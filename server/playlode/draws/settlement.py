@@ -15,9 +15,9 @@ from playlode.draws.service import broadcast_draw
 from playlode.ledger.models import Currency, LedgerSource
 from playlode.ledger.service import Posting, post_entry
 from playlode.notifications.models import NotificationKind
-from playlode.notifications.service import NotificationContent, notify_user
+from playlode.notifications.service import NotificationContent, notify_user, notify_users
 
-NOTIFICATION_BATCH_SIZE = 1_000
+NOTIFICATION_BATCH_SIZE = 5_000
 
 
 def publish_result(draw_id: UUID) -> None:
@@ -58,9 +58,7 @@ def notify_entrant_batch(draw_id: UUID) -> None:
     else:
         body = f"Not this time: entry #{draw.winning_number:,} won. You can check the result."
     content = _build_notification(draw, f"{draw.prize_title} has been drawn", body)
-    now = get_current_time()
-    for entry in entries:
-        notify_user(entry.user_id, content, now)
+    notify_users([entry.user_id for entry in entries], content, get_current_time())
 
 
 def refund_entry(entry_id: UUID) -> None:

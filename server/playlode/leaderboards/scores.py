@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from playlode.core.clock import get_week_start
 from playlode.core.database import acquire_advisory_lock, db
+from playlode.core.statements import execute_statement
 from playlode.leaderboards.models import ClosedWeek, WeeklyScore
 
 _SCORE_INSERT = insert(WeeklyScore)
@@ -24,7 +25,7 @@ def add_weekly_score(user_id: UUID, week_start: date, xp_amount: int, now: datet
         lock_week(week_start, is_shared=True)
         if is_week_closed(week_start):
             return
-    db.session.execute(
+    execute_statement(
         _SCORE_UPSERT,
         {"user_id": user_id, "week_start": week_start, "xp_earned": xp_amount, "reached_at": now},
     )

@@ -1,4 +1,6 @@
+from collections.abc import Mapping
 from datetime import date, datetime
+from functools import lru_cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -7,6 +9,7 @@ from sqlalchemy import delete, func, insert, select
 from playlode.core.clock import get_week_start
 from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
+from playlode.core.statements import execute_statement
 from playlode.leaderboards.models import ClosedWeek, FinalRank, ScoreBucket
 from playlode.leaderboards.queries import (
     ELIGIBLE_SCORES,
@@ -22,9 +25,10 @@ _RANKED_PLAYERS_ADAPTER = TypeAdapter(list[RankedPlayer])
 
 def get_player_leaderboard(user_id: UUID, week_start: date | None) -> PlayerLeaderboard:
     week_start = week_start or get_week_start(get_current_time().date())
-    row = db.session.execute(LEADERBOARD_SELECT, {"user_id": user_id, "week": week_start}).one()
-    top_players = _RANKED_PLAYERS_ADAPTER.validate_json(row.top_players_json)
-    own_entry = next((player for player in top_players if player.user_id == user_id), None)
+    row = execute_statement(LEADERBOARD_SELECT, {"user_id": user_id, "week": week_start}).one()
+    top_players_by_id = _parse_top_players(row.top_players_json)
+    top_players = list(top_players_by_id.values())
+    own_entry = top_players_by_id.get(user_id)
     player_count = len(top_players)
 
     if player_count == TOP_PLAYER_COUNT:
@@ -72,3 +76,10 @@ def freeze_player_ranks(week_start: date, now: datetime) -> list[UUID]:
         for row in top_players
     )
     return [row.user_id for row in top_players]
+
+
+@lru_cache(maxsize=8)
+def _parse_top_players(top_players_json: str) -> Mapping[UUID, RankedPlayer]:
+    """Keyed by the text that each request reads from PostgreSQL, so a result is never stale."""
+    players = _RANKED_PLAYERS_ADAPTER.validate_json(top_players_json)
+    return {player.user_id: player for player in players}

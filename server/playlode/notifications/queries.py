@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from playlode.core.pagination import PageQuery, fetch_page
-from playlode.core.statements import USER_ID, select_json_array
+from playlode.core.statements import USER_ID, inline_integer, select_json_array
 from playlode.notifications.models import Notification
 from playlode.notifications.schemas import InboxItem, InboxPage
 
@@ -15,13 +15,13 @@ _ITEM_SELECT = select(*(getattr(Notification, name) for name in InboxItem.model_
 _LATEST_ITEMS_SELECT = (
     _ITEM_SELECT.where(Notification.user_id == USER_ID)
     .order_by(Notification.sequence_number.desc())
-    .limit(LATEST_ITEM_COUNT)
+    .limit(inline_integer(LATEST_ITEM_COUNT))
 )
 
 _UNREAD_ROWS = (
     select(Notification.user_id)
     .where(Notification.user_id == USER_ID, ~Notification.is_read)
-    .limit(MAX_UNREAD_COUNT)
+    .limit(inline_integer(MAX_UNREAD_COUNT))
     .subquery()
 )
 

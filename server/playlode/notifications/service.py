@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
@@ -5,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from playlode.accounts.models import Role, User, UserStatus
-from playlode.accounts.sockets import emit_to_user
+from playlode.accounts.sockets import emit_to_users
 from playlode.core.database import db
 from playlode.core.errors import NotFoundError
 from playlode.core.sockets import SocketEvent
@@ -25,18 +26,26 @@ class NotificationContent:
 
 def notify_user(user_id: UUID, content: NotificationContent, now: datetime) -> None:
     """Store a notification in the inbox, and send it over the socket after the commit."""
-    notification = Notification(user_id=user_id, created_at=now, **asdict(content))
-    db.session.add(notification)
+    notify_users([user_id], content, now)
+
+
+def notify_users(user_ids: Sequence[UUID], content: NotificationContent, now: datetime) -> None:
+    """Like `notify_user` for each of the distinct `user_ids`, in batched statements."""
+    column_values = asdict(content)
+    notifications = [
+        Notification(user_id=user_id, created_at=now, **column_values) for user_id in user_ids
+    ]
+    db.session.add_all(notifications)
     db.session.flush()
-    emit_to_user(user_id, SocketEvent.NOTIFICATION_CREATED, InboxItem.model_validate(notification))
+    items_by_user_id = {row.user_id: InboxItem.model_validate(row) for row in notifications}
+    emit_to_users(SocketEvent.NOTIFICATION_CREATED, items_by_user_id)
 
 
 def notify_operators(content: NotificationContent, now: datetime) -> None:
     operator_ids = db.session.scalars(
         select(User.id).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
     ).all()
-    for operator_id in operator_ids:
-        notify_user(operator_id, content, now)
+    notify_users(operator_ids, content, now)
 
 
 def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import Date, DateTime, and_, cast, func, select
 
-from playlode.core.statements import NOW, USER_ID
+from playlode.core.statements import NOW, USER_ID, inline_integer
 from playlode.ledger.models import Currency, LedgerEntry, LedgerSource
 from playlode.redemptions.models import CatalogueItem, PinnedGoal, Redemption, RedemptionState
 from playlode.redemptions.rules import HISTORY_DAY_COUNT
@@ -47,6 +47,6 @@ GOAL_SELECT = (
         PinnedGoal, and_(PinnedGoal.item_id == CatalogueItem.id, PinnedGoal.user_id == USER_ID)
     )
     .order_by(PinnedGoal.user_id.nulls_last(), *_CHEAPEST_FIRST)
-    .limit(1)
+    .limit(inline_integer(1))
 )
 """The user's pinned item or, without an active one, the cheapest."""

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import jwt
+
 from playlode.accounts import tokens
 from tests.support.clients import ApiClient, get_refusal
 from tests.support.context import run_in_parallel
@@ -44,6 +46,13 @@ def test_refresh_token_is_not_an_access_token():
 
 def test_malformed_token_is_refused():
     assert get_refusal(ApiClient("not.a.token").get("/me")) == (401, "token_invalid")
+
+
+def test_token_signed_with_another_key_is_refused():
+    claims = jwt.decode(create_player().access_token, options={"verify_signature": False})
+    token = jwt.encode(claims, jwt.Key.load("another-secret-key-of-sufficient-length", "HS256"))
+
+    assert get_refusal(ApiClient(token).get("/me")) == (401, "token_invalid")
 
 
 def test_expired_access_token_is_refused(monkeypatch):
