@@ -28,6 +28,15 @@ test('an entry opens its player', async () => {
   expect(screen.getByText('amara@example.com')).toBeOnTheScreen();
 });
 
+test('an entry about content opens its list', async () => {
+  const target = { kind: 'drop', id: 'drop-1', name: 'Evening drop' } as const;
+  await openAuditLog([{ ...SUSPENSION, description: 'edited the drop', target }]);
+
+  await pressControl(/Evening drop/);
+
+  expect(screen.getByRole('heading', { name: 'Drops' })).toBeOnTheScreen();
+});
+
 test('an entry whose target was deleted is listed but opens nothing', async () => {
   await openAuditLog([{ ...SUSPENSION, description: 'closed a ticket from', target: null }]);
 

@@ -17,10 +17,10 @@ export function PlayerFacts({ player }: PlayerFactsProps) {
       <DetailRow label="Joined" value={formatDate(createdAt)} />
       {referralCode !== null && <DetailRow label="Referral code" value={referralCode} />}
       {referrals.friendCount > 0 && (
-        <DetailRow
-          label="Friends invited"
-          value={`${formatInteger(referrals.friendCount)} · ${formatXp(referrals.xpEarned)}`}
-        />
+        <>
+          <DetailRow label="Friends invited" value={formatInteger(referrals.friendCount)} />
+          <DetailRow label="Earned from friends" value={formatXp(referrals.xpEarned)} />
+        </>
       )}
     </Card>
   );

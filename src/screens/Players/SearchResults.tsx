@@ -18,7 +18,7 @@ export function SearchResults({ result, isFiltered, onClear }: SearchResultsProp
       <EmptyState
         artwork="crystal"
         title="No one found"
-        message="Try the start of a name, or a whole e-mail address or referral code."
+        message="Try the start of a name, a full referral code or a full e-mail address."
         action={{ label: 'Clear search', onPress: onClear }}
       />
     );
