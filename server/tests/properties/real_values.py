@@ -19,6 +19,7 @@ def create_real_values(player, operator):
     ids = _create_content_ids(operator) | _create_private_ids(player, operator)
     ids["/players"] = [str(user.id) for user in [player, operator, *_create_inactive_players()]]
     ids["/teams"] = [create_team(ids["/arenas"][0], [create_player(referrer=player)])]
+    player.post("/tasks/share")
     return ids | {
         "arenaId": ids["/arenas"],
         "expectedOperatorId": [str(operator.id)],
