@@ -9,6 +9,7 @@ from playlode.core.database import init_database
 from playlode.core.dependencies import Dependencies
 from playlode.core.error_handlers import handle_validation_error, register_error_handlers
 from playlode.core.errors import ErrorBody
+from playlode.core.json_provider import DepthCheckedJsonProvider
 from playlode.core.mail import init_mail
 from playlode.core.rate_limits import init_rate_limits
 from playlode.core.sockets import init_sockets, socketio
@@ -31,6 +32,7 @@ def create_app(dependencies: Dependencies) -> OpenAPI:
         static_folder=None,
     )
     app.extensions["playlode"] = dependencies
+    app.json = DepthCheckedJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     init_database(app, settings)
     init_tokens(app, settings)

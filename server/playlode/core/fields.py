@@ -67,6 +67,8 @@ def _validate_year(value: date) -> date:
 
 
 def _convert_to_utc(value: datetime) -> datetime:
+    # The conversion overflows in the years 1 and 9999.
+    _validate_year(value)
     return value.astimezone(UTC)
 
 
@@ -76,5 +78,5 @@ TypedCode = Annotated[str, Field(max_length=32), AfterValidator(normalize_code)]
 Reason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=3, max_length=500)]
 BoundedDate = Annotated[date, AfterValidator(_validate_year)]
 UtcDatetime = Annotated[
-    AwareDatetime, AfterValidator(_validate_year), AfterValidator(_convert_to_utc)
+    AwareDatetime, AfterValidator(_convert_to_utc), AfterValidator(_validate_year)
 ]

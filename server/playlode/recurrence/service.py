@@ -94,9 +94,9 @@ def stop_series(content_type: ContentType[TermsT], series_id: UUID) -> None:
 def _extend_series(content_type: ContentType[TermsT], series_id: UUID) -> None:
     """Create the occurrences that open within `LEAD_TIME`, skipping any that would have ended."""
     series = lock_row(Series, series_id)
-    if series.is_stopped:
-        return
     now = get_current_time()
+    if series.is_stopped or series.next_opens_at > now + LEAD_TIME:
+        return
     terms = content_type.terms_schema.model_validate(series.next_terms)
     while terms.get_window().opens_at <= now + LEAD_TIME:
         if terms.get_window().closes_at > now:

@@ -1,3 +1,5 @@
+import pytest
+
 from playlode.home import service
 from tests.support.clients import get_refusal
 from tests.support.factories import create_player
@@ -13,8 +15,9 @@ def test_body_over_64_kib_is_refused(guest):
     assert get_refusal(response) == (413, "payload_too_large")
 
 
-def test_malformed_json_is_refused(app):
-    response = app.test_client().post("/auth/session", data="{", content_type="application/json")
+@pytest.mark.parametrize("body", ["{", "[" * 30_000], ids=["unclosed", "deeply nested"])
+def test_malformed_json_is_refused(app, body):
+    response = app.test_client().post("/auth/session", data=body, content_type="application/json")
 
     assert get_refusal(response) == (422, "validation_failed")
 
