@@ -63,9 +63,9 @@ test('a player wins a draw at the closing time that an operator picked', async (
   await submitNewForm(phone);
 
   await openPrizes(phone, await createReturningUser({ ticketBalance: 1 }), 'Draws');
-  await phone.getButton('Open Tea-time draw').click();
+  await phone.getButton(/^(Open )?Tea-time draw/).click();
   await phone.getButton('Enter Tea-time draw').click();
-  await phone.getButton(/^Enter (once|1 time)$/).click();
+  await phone.getButton('Enter once').click();
   await phone.getButton('Done').click();
   await phone.advanceClocks(7200);
 

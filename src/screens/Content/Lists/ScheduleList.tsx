@@ -42,7 +42,7 @@ interface ScheduleListProps<Content> extends ScheduleCommands<Content> {
   view: ScheduleView;
   onViewChange(view: ScheduleView): void;
   summarizeRecord(record: Content): ContentSummary;
-  formatTiming(record: Content): string;
+  formatTiming(record: NoInfer<Content>): string;
 }
 
 /** The list screen of tasks, drops, draws or arenas. */
