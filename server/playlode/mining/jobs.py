@@ -1,4 +1,4 @@
-from sqlalchemy import select, update
+from sqlalchemy import any_, func, select, update
 
 from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
@@ -19,7 +19,8 @@ def complete_due_mining_sessions() -> None:
         )
         db.session.execute(
             update(MiningSession)
-            .where(MiningSession.id.in_(due_ids))
+            # With IN, PostgreSQL overestimates the due rows and scans the whole table.
+            .where(MiningSession.id == any_(func.array(due_ids.scalar_subquery())))
             .values(state=MiningState.CLAIMABLE)
             .execution_options(synchronize_session=False)
         )
