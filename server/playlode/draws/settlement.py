@@ -17,7 +17,7 @@ from playlode.ledger.service import Posting, post_entry
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_user, notify_users
 
-NOTIFICATION_BATCH_SIZE = 5_000
+NOTIFICATION_BATCH_SIZE = 2_000
 
 
 def publish_result(draw_id: UUID) -> None:
