@@ -13,6 +13,7 @@ from playlode.ledger.verification import list_balance_mismatches
 from tests.support import context
 from tests.support.clients import ApiClient
 from tests.support.context import START_TIME, delete_all_rows, open_transaction
+from tests.support.factories import create_operator, create_player
 from tests.support.recorders import EventRecorder, MailRecorder
 
 
@@ -64,3 +65,13 @@ def mailer(dependencies):
 @pytest.fixture
 def guest():
     return ApiClient()
+
+
+@pytest.fixture
+def player():
+    return create_player()
+
+
+@pytest.fixture
+def operator():
+    return create_operator()

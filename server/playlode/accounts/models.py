@@ -20,6 +20,9 @@ class UserStatus(StrEnum):
     ERASED = "erased"
 
 
+DELETED_STATUSES = (UserStatus.DELETION_PENDING, UserStatus.ERASED)
+
+
 class AvatarKey(StrEnum):
     AVATAR_01 = "avatar-01"
     AVATAR_02 = "avatar-02"

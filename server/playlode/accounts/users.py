@@ -6,11 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from playlode.accounts.models import AvatarKey, Role, User, UserStatus
+from playlode.accounts.models import DELETED_STATUSES, AvatarKey, Role, User, UserStatus
 from playlode.accounts.schemas import AccountUpdate
 from playlode.core.database import db, lock_row
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, ForbiddenError
+from playlode.core.errors import ConflictError, ForbiddenError, NotFoundError
 from playlode.core.fields import get_email_key, get_nickname_key
 from playlode.core.transactions import flush_unique
 
@@ -56,8 +56,20 @@ def lock_user(user_id: UUID) -> User:
     return lock_row(User, user_id)
 
 
+def lock_user_for_rename(user_id: UUID) -> User:
+    """Lock a user FOR UPDATE, which changing a unique column requires.
+
+    Upgrading from `lock_user` would deadlock with a transaction that has inserted a row that refers
+    to the user, and that then waits in `lock_user`.
+    """
+    user = db.session.get(User, user_id, with_for_update=True, populate_existing=True)
+    if user is None:
+        raise NotFoundError(f"User id={user_id} does not exist")
+    return user
+
+
 def is_deleted(user: User) -> bool:
-    return user.status in (UserStatus.DELETION_PENDING, UserStatus.ERASED)
+    return user.status in DELETED_STATUSES
 
 
 def require_not_deleted(user: User) -> None:
@@ -90,11 +102,13 @@ def rename_user(user: User, display_name: str) -> None:
 
 
 def update_account(user_id: UUID, update: AccountUpdate) -> User:
-    user = lock_user(user_id)
+    user = lock_user_for_rename(user_id)
     require_not_deleted(user)
     if update.avatar_key is not None:
         user.avatar_key = update.avatar_key
-    if update.display_name is not None:
+    if update.display_name is not None and update.display_name != user.display_name:
+        # A suspended user's name stays public, so they must not undo an operator's rename.
+        require_active(user)
         rename_user(user, update.display_name)
     return user
 

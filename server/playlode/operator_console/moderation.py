@@ -21,7 +21,8 @@ from playlode.operator_console.player_schemas import AdjustmentRequest
 
 
 def suspend_player(operator_id: UUID, user_id: UUID, reason: str) -> None:
-    user = _lock_user_in_status(user_id, UserStatus.ACTIVE)
+    user = users.lock_user(user_id)
+    _require_status(user, UserStatus.ACTIVE)
     require_not_last_operator(user)
     user.status = UserStatus.SUSPENDED
     user.suspension_reason = reason
@@ -29,14 +30,16 @@ def suspend_player(operator_id: UUID, user_id: UUID, reason: str) -> None:
 
 
 def restore_player(operator_id: UUID, user_id: UUID, reason: str) -> None:
-    user = _lock_user_in_status(user_id, UserStatus.SUSPENDED)
+    user = users.lock_user(user_id)
+    _require_status(user, UserStatus.SUSPENDED)
     user.status = UserStatus.ACTIVE
     user.suspension_reason = None
     _record_status_change(operator_id, user, reason)
 
 
 def rename_player(user_id: UUID, display_name: str) -> None:
-    user = _lock_user_in_status(user_id, UserStatus.ACTIVE, UserStatus.SUSPENDED)
+    user = users.lock_user_for_rename(user_id)
+    _require_status(user, UserStatus.ACTIVE, UserStatus.SUSPENDED)
     users.rename_user(user, display_name)
     _announce_account_change(user_id)
 
@@ -61,7 +64,8 @@ def adjust_balance(operator_id: UUID, user_id: UUID, request: AdjustmentRequest)
         raise ForbiddenError(
             ErrorCode.OPERATOR_NOT_ELIGIBLE, f"user_id={user_id} is the requesting operator"
         )
-    user = _lock_user_in_status(user_id, UserStatus.ACTIVE, UserStatus.SUSPENDED)
+    user = users.lock_user(user_id)
+    _require_status(user, UserStatus.ACTIVE, UserStatus.SUSPENDED)
     posting = Posting(
         amount=request.amount,
         currency=request.currency,
@@ -70,7 +74,6 @@ def adjust_balance(operator_id: UUID, user_id: UUID, request: AdjustmentRequest)
         description="Added by support" if request.amount > 0 else "Deducted by support",
     )
     entry = post_entry(user, posting, get_current_time())
-    db.session.flush()
     db.session.add(
         AdjustmentReason(ledger_entry_id=entry.id, user_id=user_id, reason=request.reason)
     )
@@ -78,7 +81,9 @@ def adjust_balance(operator_id: UUID, user_id: UUID, request: AdjustmentRequest)
 
 
 def grant_operator_role(user_id: UUID) -> None:
-    _lock_user_in_status(user_id, UserStatus.ACTIVE).role = Role.OPERATOR
+    user = users.lock_user(user_id)
+    _require_status(user, UserStatus.ACTIVE)
+    user.role = Role.OPERATOR
     _announce_account_change(user_id)
 
 
@@ -89,14 +94,12 @@ def revoke_operator_role(user_id: UUID) -> None:
     _announce_account_change(user_id)
 
 
-def _lock_user_in_status(user_id: UUID, *expected_statuses: UserStatus) -> User:
-    user = users.lock_user(user_id)
+def _require_status(user: User, *expected_statuses: UserStatus) -> None:
     if user.status not in expected_statuses:
         raise ConflictError(
             ErrorCode.PLAYER_STATUS_CHANGED,
-            f"user_id={user_id} has status={user.status}, expected {'|'.join(expected_statuses)}",
+            f"user_id={user.id} has status={user.status}, expected {'|'.join(expected_statuses)}",
         )
-    return user
 
 
 def _record_status_change(operator_id: UUID, locked_user: User, reason: str) -> None:

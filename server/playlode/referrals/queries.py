@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from playlode.accounts.models import User, UserStatus
+from playlode.accounts.models import DELETED_STATUSES, User
 from playlode.accounts.queries import PUBLIC_DISPLAY_NAME
 from playlode.core.database import db
 from playlode.core.pagination import PageQuery, fetch_page
@@ -21,7 +21,7 @@ _FRIEND_SELECT = select(
     User.id,
     PUBLIC_DISPLAY_NAME.label("display_name"),
     User.avatar_key,
-    User.status.in_([UserStatus.DELETION_PENDING, UserStatus.ERASED]).label("is_deleted"),
+    User.status.in_(DELETED_STATUSES).label("is_deleted"),
     Referral.progress_xp,
     Referral.referrer_xp,
     Referral.created_at,

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import select
 
 from playlode.accounts.devices import list_device_user_ids
-from playlode.accounts.models import User, UserStatus
+from playlode.accounts.models import DELETED_STATUSES, User, UserStatus
 from playlode.core.database import db
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
@@ -25,7 +25,7 @@ def get_referrer(referral_code: str, device_id: str) -> User:
     referrer = db.session.scalar(
         select(User).where(
             User.referral_code == referral_code,
-            User.status.in_([UserStatus.ACTIVE, UserStatus.SUSPENDED]),
+            User.status.not_in(DELETED_STATUSES),
         )
     )
     if referrer is None:

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.clients import get_refusal
-from tests.support.factories import create_player
+from tests.support.factories import create_player, suspend_user
 
 
 @pytest.mark.parametrize("name", ["Zoë", "李小龍", "محمد", "Night Owl", "Badminton", "x" * 20])
@@ -38,3 +38,17 @@ def test_avatar_changes_without_the_name():
 
     account = player.get("/me").json
     assert (account["avatarKey"], account["displayName"]) == ("avatar-07", player.display_name)
+
+
+def test_suspended_player_cannot_change_the_name(player):
+    suspend_user(player)
+
+    assert get_refusal(player.patch("/me", {"displayName": "Comet"})) == (403, "account_suspended")
+
+
+def test_suspended_player_can_change_the_avatar(player):
+    suspend_user(player)
+
+    response = player.patch("/me", {"displayName": player.display_name, "avatarKey": "avatar-07"})
+
+    assert response.json["avatarKey"] == "avatar-07"
