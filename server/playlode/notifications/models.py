@@ -20,11 +20,17 @@ class NotificationKind(StrEnum):
     OPERATOR_TICKET = "operatorTicket"
 
 
+IS_OPERATOR_NOTIFICATION = text("kind IN ('operatorRedemption', 'operatorTicket')")
+
+
 class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "sequence_number"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
+        Index(
+            "ix_notifications_operator_ref_id", "ref_id", postgresql_where=IS_OPERATOR_NOTIFICATION
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

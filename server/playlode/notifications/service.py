@@ -1,17 +1,20 @@
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Select, func, select, update
 
 from playlode.accounts.models import Role, User, UserStatus
 from playlode.accounts.sockets import emit_to_users
 from playlode.core.database import db
 from playlode.core.errors import NotFoundError
 from playlode.core.sockets import SocketEvent
-from playlode.notifications.models import Notification, NotificationKind
+from playlode.notifications.models import IS_OPERATOR_NOTIFICATION, Notification, NotificationKind
 from playlode.notifications.schemas import InboxItem
+
+MAX_OPERATOR_NOTIFICATION_COUNT = 10
+OPERATOR_NOTIFICATION_WINDOW = timedelta(days=1)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,6 +49,28 @@ def notify_operators(content: NotificationContent, now: datetime) -> None:
         select(User.id).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
     ).all()
     notify_users(operator_ids, content, now)
+
+
+def notify_operators_within_limit(
+    content: NotificationContent, player_ref_ids: Select[UUID], now: datetime
+) -> None:
+    """Like `notify_operators`, for an action that one player can repeat at will.
+
+    `player_ref_ids` selects the ids of that player's tickets or redemptions. Nothing is sent while
+    an operator has `MAX_OPERATOR_NOTIFICATION_COUNT` notifications about them within the window.
+    """
+    operators_at_limit = (
+        select(Notification.user_id)
+        .where(
+            IS_OPERATOR_NOTIFICATION,
+            Notification.ref_id.in_(player_ref_ids),
+            Notification.created_at > now - OPERATOR_NOTIFICATION_WINDOW,
+        )
+        .group_by(Notification.user_id)
+        .having(func.count() >= MAX_OPERATOR_NOTIFICATION_COUNT)
+    )
+    if not db.session.scalar(select(operators_at_limit.exists())):
+        notify_operators(content, now)
 
 
 def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:

@@ -10,8 +10,8 @@ from playlode.core.errors import NotFoundError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import select_json_object
 from playlode.ledger.models import LedgerEntry
+from playlode.redemptions import queries as redemption_queries
 from playlode.redemptions.models import Redemption
-from playlode.redemptions.schemas import RedemptionSummary
 from playlode.support.models import SupportTicket, TicketMessage, TicketState
 from playlode.support.rules import MAX_WAITING_COUNT
 from playlode.support.schemas import (
@@ -39,9 +39,9 @@ _LEDGER_ENTRY = select_json_object(
 ).label("ledger_entry")
 
 _REDEMPTION = select_json_object(
-    select(*(getattr(Redemption, name) for name in RedemptionSummary.model_fields))
-    .where(Redemption.id == SupportTicket.redemption_id)
-    .correlate(SupportTicket)
+    redemption_queries.SUMMARY_SELECT.where(Redemption.id == SupportTicket.redemption_id).correlate(
+        SupportTicket
+    )
 ).label("redemption")
 
 _REPORTED_USER = select_json_object(
@@ -84,7 +84,7 @@ _WAITING_TICKETS = (
     .limit(MAX_WAITING_COUNT)
     .subquery()
 )
-TICKET_QUEUE_SUMMARY_SELECT = select(
+_QUEUE_SUMMARY_SELECT = select(
     func.count().label("waiting_count"),
     (func.count() == MAX_WAITING_COUNT).label("is_count_capped"),
     func.min(_WAITING_TICKETS.c.state_changed_at).label("oldest_waiting_since"),
@@ -132,7 +132,7 @@ def list_queue(query: TicketQueueQuery) -> TicketQueuePage:
 
 
 def get_queue_summary() -> TicketQueueSummary:
-    return TicketQueueSummary.model_validate(db.session.execute(TICKET_QUEUE_SUMMARY_SELECT).one())
+    return TicketQueueSummary.model_validate(db.session.execute(_QUEUE_SUMMARY_SELECT).one())
 
 
 def get_ticket_review(ticket_id: UUID) -> TicketReview:

@@ -15,9 +15,10 @@ from playlode.core.errors import ConflictError, NotFoundError, UnprocessableErro
 from playlode.ledger.models import LedgerEntry
 from playlode.redemptions.models import Redemption
 from playlode.support.announcements import (
-    announce_to_operators,
-    announce_to_owner,
     emit_ticket_change,
+    notify_operators_of_opening,
+    notify_operators_of_reply,
+    notify_owner,
 )
 from playlode.support.models import SupportTicket, TicketCategory, TicketMessage, TicketState
 from playlode.support.rules import MAX_UNCLOSED_TICKET_COUNT, REPORT_BODIES
@@ -39,7 +40,7 @@ def create_ticket(user_id: UUID, request: TicketRequest) -> UUID:
         redemption_id=request.redemption_id,
     )
     _start_thread(ticket, request.body)
-    announce_to_operators(ticket, "New support ticket")
+    notify_operators_of_opening(ticket, "New support ticket")
     return ticket.id
 
 
@@ -66,7 +67,7 @@ def report_name(user_id: UUID, request: NameReportRequest) -> UUID:
         reported_team_id=request.team_id,
     )
     _start_thread(report, REPORT_BODIES[request.reason])
-    announce_to_operators(report, "New name report")
+    notify_operators_of_opening(report, "New name report")
     return report.id
 
 
@@ -76,7 +77,7 @@ def reply_as_player(ticket_id: UUID, body: str) -> UUID:
     was_answered = ticket.state is TicketState.ANSWERED
     message_id = _add_message(ticket, Role.PLAYER, body, get_current_time())
     if was_answered:
-        announce_to_operators(ticket, "New reply on a ticket")
+        notify_operators_of_reply(ticket)
     return message_id
 
 
@@ -84,7 +85,7 @@ def reply_as_operator(ticket_id: UUID, body: str) -> UUID:
     owner, ticket = _lock_ticket(ticket_id)
     _require_reachable(owner)
     message_id = _add_message(ticket, Role.OPERATOR, body, get_current_time())
-    announce_to_owner(ticket, "Support replied", "Open your ticket to read the answer.")
+    notify_owner(ticket, "Support replied", "Open your ticket to read the answer.")
     return message_id
 
 
@@ -96,7 +97,7 @@ def close_ticket(ticket_id: UUID, actor_role: Role) -> None:
     _set_state(ticket, TicketState.CLOSED, get_current_time())
     emit_ticket_change(ticket)
     if actor_role is Role.OPERATOR and not is_deleted(owner):
-        announce_to_owner(ticket, "Support closed your ticket", "Reopen it if you still need help.")
+        notify_owner(ticket, "Support closed your ticket", "Reopen it if you still need help.")
 
 
 def reopen_ticket(ticket_id: UUID, actor_role: Role) -> None:
@@ -110,7 +111,7 @@ def reopen_ticket(ticket_id: UUID, actor_role: Role) -> None:
     _set_state(ticket, TicketState.OPEN, get_current_time())
     emit_ticket_change(ticket)
     if actor_role is Role.PLAYER:
-        announce_to_operators(ticket, "Ticket reopened")
+        notify_operators_of_opening(ticket, "Ticket reopened")
 
 
 def _lock_ticket(ticket_id: UUID) -> tuple[User, SupportTicket]:
