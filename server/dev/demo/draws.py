@@ -18,24 +18,24 @@ def simulate_draws(simulation: Simulation) -> None:
         return
     match simulation.remaining_step_count:
         case 0:
-            _fill_draw(simulation, jackpot, rival_count=24)
-            _fill_draw(simulation, daily_draw, rival_count=8)
+            _fill_draw(simulation, jackpot, other_player_count=24)
+            _fill_draw(simulation, daily_draw, other_player_count=8)
         case 3:
             _arrange_player_win(simulation, daily_draw)
         case 9:
-            _fill_draw(simulation, daily_draw, rival_count=2)
+            _fill_draw(simulation, daily_draw, other_player_count=2)
             with simulation.run_action():
                 cancel_draw(daily_draw.id)
         case 22 | 40:
-            _fill_draw(simulation, jackpot, rival_count=8)
+            _fill_draw(simulation, jackpot, other_player_count=8)
         case step_count if step_count % 3 == 0:
-            _fill_draw(simulation, daily_draw, rival_count=4)
+            _fill_draw(simulation, daily_draw, other_player_count=4)
 
 
-def _fill_draw(simulation: Simulation, draw: Draw, rival_count: int) -> None:
+def _fill_draw(simulation: Simulation, draw: Draw, other_player_count: int) -> None:
     for login_name in ("player", "saver"):
         _enter_if_affordable(simulation, simulation.login_ids[login_name], draw, 1)
-    for user_id in simulation.random.sample(simulation.rival_ids, rival_count):
+    for user_id in simulation.random.sample(simulation.other_player_ids, other_player_count):
         _enter_if_affordable(simulation, user_id, draw, simulation.random.randint(1, 4))
 
 
@@ -43,13 +43,13 @@ def _arrange_player_win(simulation: Simulation, draw: Draw) -> None:
     """Read the secret seed, and order the entrants so that the `player` login gets the winner."""
     total_entry_count = 8
     winning_number = select_winning_number(draw.seed, draw.id, total_entry_count, attempt=0)
-    rival_ids = iter(simulation.rival_ids)
+    other_player_ids = iter(simulation.other_player_ids)
     while draw.total_entry_count < total_entry_count:
         if draw.total_entry_count + 1 == winning_number:
             with simulation.run_action():
                 enter_draw(simulation.login_ids["player"], draw.id, 1)
         else:
-            _enter_if_affordable(simulation, next(rival_ids), draw, 1)
+            _enter_if_affordable(simulation, next(other_player_ids), draw, 1)
 
 
 def _enter_if_affordable(

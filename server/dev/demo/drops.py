@@ -13,7 +13,7 @@ def simulate_drops(simulation: Simulation) -> None:
     if drop is None:
         return
     if simulation.remaining_step_count == 0:
-        _grab_drop(simulation, drop, simulation.random.sample(simulation.rival_ids, 13))
+        _grab_drop(simulation, drop, simulation.random.sample(simulation.other_player_ids, 13))
     elif drop.currency is Currency.TICKET:
         _grab_drop(
             simulation, drop, [simulation.login_ids["player"], simulation.login_ids["saver"]]

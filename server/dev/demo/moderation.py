@@ -33,14 +33,14 @@ def simulate_moderation(simulation: Simulation) -> None:
 
 
 def _share_device(simulation: Simulation) -> None:
-    for user_id in [simulation.login_ids["suspended"], *simulation.rival_ids[:2]]:
+    for user_id in [simulation.login_ids["suspended"], *simulation.other_player_ids[:2]]:
         with simulation.run_action():
             link_device(user_id, SHARED_DEVICE_ID, simulation.clock.get_time())
 
 
 def _suspend_and_restore(simulation: Simulation) -> None:
     operator_id = simulation.login_ids["operator2"]
-    user_id = simulation.rival_ids[0]
+    user_id = simulation.other_player_ids[0]
     with simulation.run_action():
         moderation.suspend_player(operator_id, user_id, "Three accounts play on one phone.")
         _add_audit_entry(simulation, operator_id, "suspendPlayer", user_id)

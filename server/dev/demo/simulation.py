@@ -31,7 +31,7 @@ class Simulation:
         return STEP_COUNT - 1 - self.step_index
 
     @property
-    def rival_ids(self) -> list[UUID]:
+    def other_player_ids(self) -> list[UUID]:
         """The active players who are not test logins."""
         return [user_id for user_id in self.player_ids if user_id not in self.login_ids.values()]
 

@@ -4,7 +4,7 @@ from tests.support.arenas import (
     NEXT_WEEK_START,
     WEEK_START,
     create_arena,
-    create_scorer,
+    create_scored_player,
     create_team,
     get_own_team,
 )
@@ -64,7 +64,7 @@ def test_each_arena_shows_its_own_team():
 
 @pytest.mark.parametrize("path", ["/arenas", "/leaderboard/weeks"])
 def test_arena_lists_take_one_statement_after_authentication(path):
-    members = [create_scorer(10), create_scorer(20)]
+    members = [create_scored_player(10), create_scored_player(20)]
     create_team(create_arena(), members)
     create_team(create_arena(), members)
 

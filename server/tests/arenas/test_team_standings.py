@@ -1,17 +1,23 @@
 import pytest
 
-from playlode.accounts.models import Role, UserStatus
+from playlode.accounts.models import UserStatus
 from tests.support.arenas import (
     NEXT_WEEK_START,
     WEEK_END,
     close_week,
     create_arena,
-    create_scorer,
+    create_scored_player,
     create_team,
     get_own_team,
 )
 from tests.support.context import run_jobs
-from tests.support.factories import create_player, earn_xp, suspend_user, update_user
+from tests.support.factories import (
+    INELIGIBLE_USER_VALUES,
+    create_player,
+    earn_xp,
+    suspend_user,
+    update_user,
+)
 
 
 @pytest.fixture
@@ -19,9 +25,9 @@ def arena_id():
     return create_arena()
 
 
-def create_solo_teams(arena_id, scores):
+def create_single_member_teams(arena_id, scores):
     """Return each team's only member, by team name."""
-    players = {name: create_scorer(score) for name, score in scores.items()}
+    players = {name: create_scored_player(score) for name, score in scores.items()}
     for name, player in players.items():
         create_team(arena_id, [player], name)
     return players
@@ -33,8 +39,8 @@ def list_standings(arena_id):
 
 
 def test_own_score_sums_xp_earned_before_and_after_joining(arena_id):
-    player = create_scorer(10)
-    create_team(arena_id, [create_scorer(20), player])
+    player = create_scored_player(10)
+    create_team(arena_id, [create_scored_player(20), player])
 
     earn_xp(player, 5)
 
@@ -42,7 +48,7 @@ def test_own_score_sums_xp_earned_before_and_after_joining(arena_id):
 
 
 def test_xp_of_another_week_adds_nothing(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     clock.time = WEEK_END
 
     create_team(create_arena(week_start=NEXT_WEEK_START), [player])
@@ -50,33 +56,26 @@ def test_xp_of_another_week_adds_nothing(clock):
     assert get_own_team(player)["score"] == 0
 
 
-@pytest.mark.parametrize(
-    "change",
-    [
-        {"role": Role.OPERATOR},
-        {"status": UserStatus.SUSPENDED},
-        {"status": UserStatus.DELETION_PENDING},
-    ],
-)
-def test_ineligible_member_adds_nothing(arena_id, change):
-    player, teammate = create_scorer(10), create_scorer(20)
+@pytest.mark.parametrize("column_values", INELIGIBLE_USER_VALUES)
+def test_ineligible_member_adds_nothing(arena_id, column_values):
+    player, teammate = create_scored_player(10), create_scored_player(20)
     create_team(arena_id, [player, teammate])
 
-    update_user(teammate, **change)
+    update_user(teammate, **column_values)
 
     assert get_own_team(player)["score"] == 10
 
 
 def test_members_are_listed_by_score(arena_id):
     player = create_player()
-    create_team(arena_id, [player, create_scorer(10), create_scorer(20)])
-    create_solo_teams(arena_id, {"Rivals": 50})
+    create_team(arena_id, [player, create_scored_player(10), create_scored_player(20)])
+    create_single_member_teams(arena_id, {"Rivals": 50})
 
     assert [member["xpEarned"] for member in get_own_team(player)["members"]] == [20, 10, 0]
 
 
 def test_deleted_member_is_listed_without_a_name(arena_id):
-    player, teammate = create_scorer(10), create_player()
+    player, teammate = create_scored_player(10), create_player()
     create_team(arena_id, [player, teammate])
 
     update_user(teammate, status=UserStatus.DELETION_PENDING)
@@ -85,7 +84,7 @@ def test_deleted_member_is_listed_without_a_name(arena_id):
 
 
 def test_refresh_ranks_teams_by_score(arena_id):
-    create_solo_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
+    create_single_member_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
 
     run_jobs()
 
@@ -93,7 +92,7 @@ def test_refresh_ranks_teams_by_score(arena_id):
 
 
 def test_tie_goes_to_the_older_team(arena_id):
-    create_solo_teams(arena_id, {"Older": 10, "Newer": 10})
+    create_single_member_teams(arena_id, {"Older": 10, "Newer": 10})
 
     run_jobs()
 
@@ -101,16 +100,16 @@ def test_tie_goes_to_the_older_team(arena_id):
 
 
 def test_new_team_is_last_until_the_next_refresh(arena_id):
-    create_solo_teams(arena_id, {"Older": 10})
+    create_single_member_teams(arena_id, {"Older": 10})
     run_jobs()
 
-    create_solo_teams(arena_id, {"Newer": 20})
+    create_single_member_teams(arena_id, {"Newer": 20})
 
     assert list_standings(arena_id) == [(1, "Older", 10), (2, "Newer", 0)]
 
 
 def test_own_entry_is_returned_from_beyond_the_page(arena_id):
-    players = create_solo_teams(arena_id, {"High": 30, "Low": 10})
+    players = create_single_member_teams(arena_id, {"High": 30, "Low": 10})
     run_jobs()
 
     page = players["Low"].get(f"/leaderboard/teams?arenaId={arena_id}&limit=1").json
@@ -119,21 +118,21 @@ def test_own_entry_is_returned_from_beyond_the_page(arena_id):
 
 
 def test_team_ahead_is_the_next_better_one(arena_id):
-    players = create_solo_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
+    players = create_single_member_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
     run_jobs()
 
     assert get_own_team(players["Low"])["teamAhead"]["name"] == "Middle"
 
 
 def test_leading_team_has_no_team_ahead(arena_id):
-    players = create_solo_teams(arena_id, {"Low": 10, "High": 30})
+    players = create_single_member_teams(arena_id, {"Low": 10, "High": 30})
     run_jobs()
 
     assert get_own_team(players["High"])["teamAhead"] is None
 
 
 def test_own_rank_follows_the_live_score(arena_id):
-    players = create_solo_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
+    players = create_single_member_teams(arena_id, {"Low": 10, "High": 30, "Middle": 20})
     run_jobs()
 
     earn_xp(players["Low"], 15)
@@ -142,7 +141,7 @@ def test_own_rank_follows_the_live_score(arena_id):
 
 
 def test_closed_standings_ignore_a_later_suspension(arena_id, clock):
-    players = create_solo_teams(arena_id, {"Low": 10, "High": 30})
+    players = create_single_member_teams(arena_id, {"Low": 10, "High": 30})
     close_week(clock)
 
     suspend_user(players["High"])

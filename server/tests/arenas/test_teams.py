@@ -9,7 +9,7 @@ from tests.support.arenas import (
     NEXT_WEEK_START,
     WEEK_END,
     create_arena,
-    create_scorer,
+    create_scored_player,
     create_team,
     get_own_team,
     join_team,
@@ -105,12 +105,12 @@ def test_invalid_name_is_refused(arena_id, name):
 
 
 def test_team_records_who_named_it(arena_id):
-    founder = create_player()
+    creator = create_player()
 
-    create_team(arena_id, [founder, create_player()])
+    create_team(arena_id, [creator, create_player()])
 
     with open_transaction() as session:
-        assert session.scalar(select(Team.named_by_id)) == founder.id
+        assert session.scalar(select(Team.named_by_id)) == creator.id
 
 
 def test_repeated_creation_returns_the_first_team(arena_id):
@@ -157,8 +157,8 @@ def test_teams_are_listed_by_availability_from_the_fullest(arena_id, availabilit
 
 
 def test_team_list_shows_live_scores(arena_id):
-    create_team(arena_id, [create_scorer(10), create_scorer(20)], "Pair")
-    create_team(arena_id, [create_scorer(5)], "Solo")
+    create_team(arena_id, [create_scored_player(10), create_scored_player(20)], "Pair")
+    create_team(arena_id, [create_scored_player(5)], "Solo")
 
     page = create_player().get(f"/teams?arenaId={arena_id}").json
 

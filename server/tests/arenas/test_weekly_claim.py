@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.arenas import claim_reward, close_week, create_arena, create_scorer, create_team
+from tests.support.arenas import (
+    claim_reward,
+    close_week,
+    create_arena,
+    create_scored_player,
+    create_team,
+)
 from tests.support.clients import get_refusal
 from tests.support.context import run_in_parallel
 from tests.support.factories import create_player, suspend_user
@@ -9,7 +15,7 @@ from tests.support.factories import create_player, suspend_user
 @pytest.fixture
 def winner(clock):
     """Earned 10 XP, which won rank 1 and the arena."""
-    player = create_scorer(10)
+    player = create_scored_player(10)
     create_team(create_arena(), [player])
     close_week(clock)
     return player

@@ -8,10 +8,10 @@ from tests.support.arenas import (
     WEEK_END,
     close_week,
     create_arena,
-    create_scorer,
+    create_scored_player,
     create_team,
     get_leaderboard,
-    insert_rivals,
+    insert_weekly_scores,
 )
 from tests.support.context import START_TIME, open_transaction, run_in_parallel, run_jobs
 from tests.support.factories import create_player, earn_xp, suspend_user
@@ -31,7 +31,7 @@ def list_notifications():
 
 
 def test_top_10_win_500_300_200_and_then_100(clock):
-    players = [create_scorer(score) for score in range(11, 0, -1)]
+    players = [create_scored_player(score) for score in range(11, 0, -1)]
 
     close_week(clock)
 
@@ -39,10 +39,10 @@ def test_top_10_win_500_300_200_and_then_100(clock):
 
 
 def test_list_own_rank_and_payout_agree_on_a_tie_between_ranks_10_and_11(clock):
-    insert_rivals([90] * 9)
-    earlier_player = create_scorer(50)
+    insert_weekly_scores([90] * 9)
+    earlier_player = create_scored_player(50)
     clock.advance_time(seconds=1)
-    players = [earlier_player, create_scorer(50)]
+    players = [earlier_player, create_scored_player(50)]
     live_items = get_leaderboard(earlier_player)["items"]
 
     close_week(clock)
@@ -53,7 +53,7 @@ def test_list_own_rank_and_payout_agree_on_a_tie_between_ranks_10_and_11(clock):
 
 
 def test_suspended_player_passes_the_reward_to_the_next(clock):
-    players = [create_scorer(20), create_scorer(10)]
+    players = [create_scored_player(20), create_scored_player(10)]
     suspend_user(players[0])
 
     close_week(clock)
@@ -63,18 +63,24 @@ def test_suspended_player_passes_the_reward_to_the_next(clock):
 
 def test_every_member_of_only_the_top_team_wins_100(clock):
     arena_id = create_arena()
-    rival, scorer, idle_member = create_scorer(10), create_scorer(20), create_player()
-    create_team(arena_id, [rival], "Rivals")
-    create_team(arena_id, [scorer, idle_member])
+    other_player, scored_member, idle_member = (
+        create_scored_player(10),
+        create_scored_player(20),
+        create_player(),
+    )
+    create_team(arena_id, [other_player], "Rivals")
+    create_team(arena_id, [scored_member, idle_member])
 
     close_week(clock)
 
-    team_rewards = [list_rewards(player, "teamXp") for player in (scorer, idle_member, rival)]
+    team_rewards = [
+        list_rewards(player, "teamXp") for player in (scored_member, idle_member, other_player)
+    ]
     assert team_rewards == [[100], [100], [0]]
 
 
 def test_each_arena_pays_its_top_team(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     create_team(create_arena(), [player])
     create_team(create_arena(), [player])
 
@@ -94,7 +100,7 @@ def test_team_with_a_score_of_0_wins_nothing(clock):
 
 def test_suspended_member_of_the_top_team_wins_nothing(clock):
     member = create_player()
-    create_team(create_arena(), [create_scorer(10), member])
+    create_team(create_arena(), [create_scored_player(10), member])
     suspend_user(member)
 
     close_week(clock)
@@ -103,7 +109,7 @@ def test_suspended_member_of_the_top_team_wins_nothing(clock):
 
 
 def test_week_is_not_rewarded_before_monday_00_05(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     clock.time = CLOSE_TIME - timedelta(seconds=1)
 
     run_jobs()
@@ -112,7 +118,7 @@ def test_week_is_not_rewarded_before_monday_00_05(clock):
 
 
 def test_week_is_rewarded_from_monday_00_05(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
 
     close_week(clock)
 
@@ -120,8 +126,8 @@ def test_week_is_rewarded_from_monday_00_05(clock):
 
 
 def test_late_score_counts_until_the_close(clock):
-    insert_rivals([20])
-    player = create_scorer(10)
+    insert_weekly_scores([20])
+    player = create_scored_player(10)
     clock.time = WEEK_END
     earn_xp(player, 15, score_date=START_TIME.date())
 
@@ -131,7 +137,7 @@ def test_late_score_counts_until_the_close(clock):
 
 
 def test_winner_is_notified_once_of_both_rewards(clock):
-    create_team(create_arena(), [create_scorer(10)])
+    create_team(create_arena(), [create_scored_player(10)])
 
     close_week(clock)
 
@@ -141,7 +147,7 @@ def test_winner_is_notified_once_of_both_rewards(clock):
 
 
 def test_parallel_closes_reward_once(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     create_team(create_arena(), [player])
     clock.time = CLOSE_TIME
 
@@ -151,7 +157,7 @@ def test_parallel_closes_reward_once(clock):
 
 
 def test_late_job_closes_every_overdue_week(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     clock.time = WEEK_END
     earn_xp(player, 10)
     clock.advance_time(days=8)
@@ -162,7 +168,7 @@ def test_late_job_closes_every_overdue_week(clock):
 
 
 def test_claim_period_starts_when_the_close_runs(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     clock.time = WEEK_END + timedelta(days=8)
 
     run_jobs()
@@ -171,7 +177,7 @@ def test_claim_period_starts_when_the_close_runs(clock):
 
 
 def test_latest_12_weeks_are_listed(clock):
-    player = create_scorer(10)
+    player = create_scored_player(10)
     clock.advance_time(weeks=15)
 
     run_jobs()

@@ -8,11 +8,6 @@ NEW_PASSWORD = "a new password"
 
 
 @pytest.fixture
-def player():
-    return create_player()
-
-
-@pytest.fixture
 def token(player, mailer):
     return verify_email(mailer, player.email, "passwordReset")
 

@@ -6,6 +6,7 @@ import pytest
 from playlode.accounts.models import User
 from tests.support.clients import get_refusal
 from tests.support.context import open_transaction, run_in_parallel
+from tests.support.deletion import delete_account
 from tests.support.factories import create_player
 from tests.support.registration import register_account, submit_registration, verify_email
 
@@ -60,6 +61,13 @@ def test_password_length_is_bounded(mailer, password):
     assert list(register_account(mailer, password=password).json["fieldErrors"]) == ["password"]
 
 
+def test_password_is_stored_as_an_argon2id_hash(mailer):
+    user_id = register_account(mailer).json["user"]["id"]
+
+    with open_transaction() as session:
+        assert session.get(User, user_id).password_hash.startswith("$argon2id$")
+
+
 def test_display_name_is_unique_without_regard_to_case(mailer):
     create_player(display_name="Nova")
 
@@ -104,6 +112,14 @@ def test_referral_code_is_refused_on_its_owners_device(mailer):
     response = register_account(mailer, referralCode=owner.referral_code, device_id=owner.device_id)
 
     assert get_refusal(response) == (422, "referral_code_own")
+
+
+def test_referral_code_of_a_deleted_account_is_refused(player, mailer):
+    delete_account(player)
+
+    response = register_account(mailer, referralCode=player.referral_code)
+
+    assert get_refusal(response) == (422, "referral_code_unknown")
 
 
 def test_referral_code_check_returns_the_offer(guest):

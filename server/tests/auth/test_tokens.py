@@ -86,7 +86,7 @@ def test_sign_out_invalidates_the_refresh_token():
 
 def test_sign_out_leaves_other_sign_ins_active():
     player = create_player()
-    other_client = ApiClient(player.create_session().json["accessToken"])
+    other_client = player.sign_in_on_device(player.device_id)
 
     player.post("/auth/sign-out")
 

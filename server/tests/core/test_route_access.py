@@ -9,7 +9,7 @@ from flask import Flask
 from playlode.accounts.models import Role
 from playlode.blueprints import BLUEPRINTS
 from tests.support.clients import get_refusal
-from tests.support.factories import create_operator, create_player, suspend_user, update_user
+from tests.support.factories import create_player, suspend_user, update_user
 
 PUBLIC_RULES = {
     "/auth/codes",
@@ -63,17 +63,13 @@ def test_operator_route_refuses_a_player(method, rule):
     assert get_refusal(call_route(create_player(), method, rule)) == (403, "operator_required")
 
 
-@pytest.mark.parametrize(("method", "rule"), OPERATOR_ROUTES[:1])
-def test_role_change_applies_from_the_next_request(method, rule):
-    operator = create_operator()
+def test_role_change_applies_from_the_next_request(operator):
     update_user(operator, role=Role.PLAYER)
 
-    assert get_refusal(call_route(operator, method, rule)) == (403, "operator_required")
+    assert get_refusal(operator.get("/operator/dashboard")) == (403, "operator_required")
 
 
-@pytest.mark.parametrize(("method", "rule"), OPERATOR_ROUTES[:1])
-def test_suspended_operator_is_refused(method, rule):
-    operator = create_operator()
+def test_suspended_operator_is_refused(operator):
     suspend_user(operator)
 
-    assert get_refusal(call_route(operator, method, rule)) == (403, "account_suspended")
+    assert get_refusal(operator.get("/operator/dashboard")) == (403, "account_suspended")

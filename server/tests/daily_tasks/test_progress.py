@@ -8,11 +8,6 @@ from tests.support.factories import create_player, suspend_user
 from tests.support.tasks import create_task, list_tasks, record_activity
 
 
-@pytest.fixture
-def player():
-    return create_player()
-
-
 def get_progress(player):
     [task] = list_tasks(player)
     return task["progress"]

@@ -18,7 +18,7 @@ def submit_confirmation(email, code, confirmation="DELETE"):
     return context.app.test_client().post("/delete-account/confirm", data=form)
 
 
-def submit_wrong_code(email):
+def submit_incorrect_code(email):
     submit_email(email)
     return submit_confirmation(email, "wrong")
 
@@ -52,7 +52,7 @@ def test_repeated_deletion_shows_the_first_erasure_date(clock, mailer):
     assert "3 February 2027" in submit_confirmation(player.email, mailer.get_latest_code()).text
 
 
-def test_wrong_confirmation_word_deletes_nothing(mailer):
+def test_incorrect_confirmation_word_deletes_nothing(mailer):
     player = create_player()
     submit_email(player.email)
 
@@ -70,7 +70,7 @@ def test_password_reset_code_deletes_nothing(mailer):
     assert player.get("/me").status_code == 200
 
 
-def test_five_wrong_codes_expire_the_code(mailer):
+def test_5_incorrect_codes_expire_the_code(mailer):
     player = create_player()
     submit_email(player.email)
     for _ in range(5):
@@ -88,7 +88,7 @@ def test_last_operator_is_refused(mailer):
     assert "at least one operator" in response.text
 
 
-@pytest.mark.parametrize("submit_form", [submit_email, submit_email_twice, submit_wrong_code])
+@pytest.mark.parametrize("submit_form", [submit_email, submit_email_twice, submit_incorrect_code])
 def test_response_is_the_same_for_an_unknown_address(submit_form):
     email = create_player().email
 

@@ -5,7 +5,7 @@ import pytest
 from playlode.accounts.models import User
 from playlode.redemptions.models import Redemption, RedemptionState
 from tests.support.arenas import get_leaderboard
-from tests.support.clients import ApiClient, get_refusal
+from tests.support.clients import get_refusal
 from tests.support.context import open_transaction, run_in_parallel
 from tests.support.deletion import delete_account
 from tests.support.factories import create_operator, create_player, earn_xp, suspend_user
@@ -29,7 +29,7 @@ def test_deletion_requires_the_confirmation_word(body):
 
 def test_deletion_ends_the_sign_in_on_another_device():
     player = create_player()
-    other_device = ApiClient(player.create_session(deviceId="tablet").json["accessToken"])
+    other_device = player.sign_in_on_device("tablet")
 
     delete_account(player)
 

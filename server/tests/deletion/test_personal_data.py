@@ -68,6 +68,7 @@ NON_PERSONAL_TABLE_NAMES = {
     "drops",
     "games",
     "ledger_entries",
+    "series",
     "tasks",
 }
 

@@ -5,14 +5,13 @@ from unittest.mock import Mock
 import pytest
 from sqlalchemy import select
 
-from playlode.accounts.models import Role, UserStatus
 from playlode.draws import settlement
 from playlode.draws.models import Draw, DrawState
 from playlode.draws.rules import select_winning_number
 from playlode.leaderboards.models import WeeklyScore
 from playlode.notifications.models import Notification
 from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import create_player, suspend_user, update_user
+from tests.support.factories import INELIGIBLE_USER_VALUES, create_player, suspend_user, update_user
 from tests.support.prizes import create_draw, enter_draw, get_draw
 
 
@@ -81,20 +80,13 @@ def test_prize_does_not_add_to_the_weekly_score(entrant, clock):
         assert session.scalars(select(WeeklyScore)).all() == []
 
 
-@pytest.mark.parametrize(
-    "user_change",
-    [
-        {"status": UserStatus.SUSPENDED},
-        {"status": UserStatus.DELETION_PENDING},
-        {"role": Role.OPERATOR},
-    ],
-)
-def test_attempts_continue_to_the_first_eligible_number(clock, user_change):
+@pytest.mark.parametrize("column_values", INELIGIBLE_USER_VALUES)
+def test_attempts_continue_to_the_first_eligible_number(clock, column_values):
     draw = create_draw(ticketCost=1, maxEntriesPerUser=999)
     ineligible_player, player = create_player(ticket_balance=999), create_player(ticket_balance=1)
     enter_draw(ineligible_player, draw, 999)
     enter_draw(player, draw)
-    update_user(ineligible_player, **user_change)
+    update_user(ineligible_player, **column_values)
     expected_attempt = next(
         attempt
         for attempt in count()

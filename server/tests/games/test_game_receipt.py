@@ -1,19 +1,9 @@
 import pytest
 
 from tests.support.clients import get_refusal
-from tests.support.factories import create_operator, create_player
+from tests.support.factories import create_player
 from tests.support.games import play_game, start_session, submit_session
-
-
-def create_task(**overrides):
-    fields = {
-        "title": "Play 10 minutes",
-        "kind": "playMinutes",
-        "target": 10,
-        "xpReward": 30,
-        "date": "2027-01-06",
-    }
-    create_operator().post("/operator/tasks", fields | overrides)
+from tests.support.tasks import create_task
 
 
 def test_receipt_shows_what_the_cap_removed(player, game_id, clock):
@@ -36,7 +26,7 @@ def test_score_does_not_change_xp(player, game_id, clock):
 
 
 def test_task_progress_adds_up_the_counted_seconds_of_the_day(player, game_id, clock):
-    create_task()
+    create_task(kind="playMinutes", target=10)
     play_game(player, game_id, clock, seconds=40)
     session_id = start_session(player, game_id)
     clock.advance_time(seconds=140)
@@ -47,9 +37,9 @@ def test_task_progress_adds_up_the_counted_seconds_of_the_day(player, game_id, c
 
 
 def test_receipt_lists_only_the_play_tasks_of_its_day(player, game_id, clock):
-    create_task(title="Play today")
-    create_task(title="Play tomorrow", date="2027-01-07")
-    create_task(title="Mine today", kind="mineOnce", target=1)
+    create_task(title="Play today", kind="playMinutes")
+    create_task(title="Play tomorrow", kind="playMinutes", date="2027-01-07")
+    create_task(title="Mine today", kind="mineOnce")
     session_id = start_session(player, game_id)
     clock.advance_time(days=1)
 

@@ -1,27 +1,14 @@
 from contextlib import suppress
 from functools import partial
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 
-from playlode.accounts.users import lock_user
-from playlode.ledger.models import LedgerEntry, LedgerSource
-from playlode.ledger.service import InsufficientBalanceError, Posting, post_entry
-from tests.support.context import START_TIME, open_transaction, run_in_parallel
-from tests.support.factories import create_player, update_user
-
-
-def post_xp(player, amount, event_key=None):
-    posting = Posting(
-        amount=amount,
-        source=LedgerSource.ADJUSTMENT,
-        event_key=event_key or str(uuid4()),
-        description="Test",
-    )
-    with open_transaction():
-        return post_entry(lock_user(player.id), posting, START_TIME)
+from playlode.ledger.models import LedgerEntry
+from playlode.ledger.service import InsufficientBalanceError
+from tests.support.context import open_transaction, run_in_parallel
+from tests.support.factories import create_player, post_xp, update_user
 
 
 def test_entry_carries_the_balance_after_it():
@@ -49,10 +36,10 @@ def test_50_parallel_credits_and_debits_keep_the_balance_equal_to_the_ledger_sum
 
 def test_database_refuses_a_repeated_event_key():
     player = create_player()
-    post_xp(player, 10, "streak:2027-01-06")
+    post_xp(player, 10, event_key="streak:2027-01-06")
 
     with pytest.raises(IntegrityError, match="event_key"):
-        post_xp(player, 10, "streak:2027-01-06")
+        post_xp(player, 10, event_key="streak:2027-01-06")
 
 
 def test_database_refuses_a_negative_balance():

@@ -1,9 +1,8 @@
-from playlode.accounts.guards import authenticate_token
-from playlode.accounts.sockets import get_sign_in_room
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_users
 from tests.support.context import START_TIME, count_statements, open_transaction
 from tests.support.factories import create_player
+from tests.support.sockets import get_room
 
 CONTENT = NotificationContent(kind=NotificationKind.DRAW_RESULT, title="Drawn", body="Check it.")
 
@@ -11,11 +10,6 @@ CONTENT = NotificationContent(kind=NotificationKind.DRAW_RESULT, title="Drawn", 
 def notify_players(players):
     with open_transaction():
         notify_users([player.id for player in players], CONTENT, START_TIME)
-
-
-def get_room(player):
-    with open_transaction():
-        return get_sign_in_room(authenticate_token(player.access_token).sign_in_id)
 
 
 def test_statement_count_does_not_grow_with_the_batch():

@@ -106,3 +106,10 @@ def test_statement_count_does_not_grow_with_entries(operator, player):
     create_ticket(player).send_reply(operator)
 
     assert count_statements(lambda: list_entries(operator)) == expected_count
+
+
+def test_replayed_write_is_logged_once(operator, player):
+    adjust_balance(operator, player, 10, idempotency_key="retry")
+    adjust_balance(operator, player, 10, idempotency_key="retry")
+
+    assert len(list_entries(operator)) == 1

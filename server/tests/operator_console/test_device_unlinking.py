@@ -1,13 +1,9 @@
-from tests.support.clients import ApiClient, get_refusal
+from tests.support.clients import get_refusal
 from tests.support.factories import create_player
 
 
 def unlink_device(operator, player, device_id):
     return operator.post(f"/operator/players/{player.id}/unlink-device", {"deviceId": device_id})
-
-
-def sign_in(player, device_id):
-    return ApiClient(player.create_session(deviceId=device_id).json["accessToken"])
 
 
 def test_sign_in_on_the_device_ends(operator, player):
@@ -17,24 +13,24 @@ def test_sign_in_on_the_device_ends(operator, player):
 
 
 def test_sign_in_on_another_device_continues(operator, player):
-    tablet = sign_in(player, "second-device")
+    other_client = player.sign_in_on_device("second-device")
 
     unlink_device(operator, player, player.device_id)
 
-    assert tablet.get("/me").status_code == 200
+    assert other_client.get("/me").status_code == 200
 
 
 def test_other_account_on_the_device_stays_signed_in(operator, player):
-    sibling = sign_in(create_player(), player.device_id)
+    other_client = create_player().sign_in_on_device(player.device_id)
 
     unlink_device(operator, player, player.device_id)
 
-    assert sibling.get("/me").status_code == 200
+    assert other_client.get("/me").status_code == 200
 
 
 def test_full_device_accepts_another_account(operator, player):
-    sign_in(create_player(), player.device_id)
-    sign_in(create_player(), player.device_id)
+    create_player().sign_in_on_device(player.device_id)
+    create_player().sign_in_on_device(player.device_id)
 
     unlink_device(operator, player, player.device_id)
 

@@ -68,11 +68,14 @@ def test_last_operator_cannot_be_suspended(operator):
 
 
 def test_operators_who_suspend_each_other_leave_one_active(operator):
-    colleague = create_operator()
+    other_operator = create_operator()
 
     run_in_parallel(
-        [lambda: suspend_player(operator, colleague), lambda: suspend_player(colleague, operator)]
+        [
+            lambda: suspend_player(operator, other_operator),
+            lambda: suspend_player(other_operator, operator),
+        ]
     )
 
-    statuses = {user.get("/me").json["status"] for user in (operator, colleague)}
+    statuses = {user.get("/me").json["status"] for user in (operator, other_operator)}
     assert statuses == {"active", "suspended"}

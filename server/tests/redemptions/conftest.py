@@ -1,17 +1,12 @@
 import pytest
 
-from tests.support.factories import create_operator, create_player
+from tests.support.factories import create_player
 from tests.support.redemptions import approve_redemption, create_redemption, pay_redemption
 
 
 @pytest.fixture
 def player():
     return create_player(xp_balance=6_000)
-
-
-@pytest.fixture
-def operator():
-    return create_operator()
 
 
 @pytest.fixture

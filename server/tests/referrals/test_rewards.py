@@ -4,13 +4,11 @@ import pytest
 from sqlalchemy import select
 
 from playlode.accounts.models import UserStatus
-from playlode.accounts.users import lock_user
 from playlode.leaderboards.models import WeeklyScore
 from playlode.ledger.models import EARNED_SOURCES, LedgerEntry, LedgerSource
-from playlode.ledger.service import Posting, post_entry
 from playlode.notifications.models import Notification, NotificationKind
-from tests.support.context import START_TIME, open_transaction, run_in_parallel
-from tests.support.factories import create_player, earn_xp, suspend_user, update_user
+from tests.support.context import open_transaction, run_in_parallel
+from tests.support.factories import create_player, earn_xp, post_xp, suspend_user, update_user
 
 INACTIVE_STATUSES = [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING, UserStatus.ERASED]
 UNEARNED_SOURCES = [
@@ -31,12 +29,6 @@ list_bonuses = partial(list_amounts, source=LedgerSource.REFERRAL)
 list_perks = partial(list_amounts, source=LedgerSource.REFERRAL_PERK)
 
 
-def credit_xp(player, amount, source):
-    posting = Posting(amount=amount, source=source, event_key="credit", description="Test")
-    with open_transaction():
-        post_entry(lock_user(player.id), posting, START_TIME)
-
-
 def test_no_bonus_is_paid_below_100_xp(referrer, referee):
     earn_xp(referee, 99)
 
@@ -54,7 +46,7 @@ def test_reaching_100_earned_xp_pays_both_200_xp(referrer, referee, source):
 
 @pytest.mark.parametrize("source", UNEARNED_SOURCES)
 def test_unearned_xp_does_not_count_toward_the_bonus(referee, source):
-    credit_xp(referee, 500, source)
+    post_xp(referee, 500, source)
 
     earn_xp(referee, 99)
 

@@ -14,14 +14,14 @@ WEEK_END = datetime(2027, 1, 11, tzinfo=UTC)
 CLOSE_TIME = datetime(2027, 1, 11, 0, 5, tzinfo=UTC)
 
 
-def create_scorer(xp_earned):
+def create_scored_player(xp_earned):
     player = create_player()
     earn_xp(player, xp_earned)
     return player
 
 
-def insert_rivals(scores):
-    """Add players who only have a weekly score, which is faster than `create_scorer`."""
+def insert_weekly_scores(scores):
+    """Add players who only have a weekly score, which is faster than `create_scored_player`."""
     users = [
         User(display_name="Rival", avatar_key=AvatarKey.AVATAR_01, created_at=START_TIME)
         for _ in scores

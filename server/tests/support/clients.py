@@ -44,6 +44,10 @@ class UserClient(ApiClient):
         credentials = {"email": self.email, "password": self.password, "deviceId": self.device_id}
         return ApiClient().post("/auth/session", credentials | overrides)
 
+    def sign_in_on_device(self, device_id):
+        """Return a client with a sign-in of its own."""
+        return ApiClient(self.create_session(deviceId=device_id).json["accessToken"])
+
 
 def get_refusal(response):
     return response.status_code, response.json.get("code")

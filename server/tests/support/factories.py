@@ -7,10 +7,17 @@ from playlode.accounts.users import lock_user
 from playlode.core.dependencies import get_current_time
 from playlode.earnings.service import grant_earned_xp, lock_earner
 from playlode.ledger.models import LedgerSource
-from playlode.ledger.service import Posting
+from playlode.ledger.service import Posting, post_entry
 from playlode.referrals.service import create_referral
 from tests.support.clients import UserClient
 from tests.support.context import open_transaction
+
+INELIGIBLE_USER_VALUES = [
+    {"role": Role.OPERATOR},
+    {"status": UserStatus.SUSPENDED},
+    {"status": UserStatus.DELETION_PENDING},
+]
+"""For `update_user`: each makes a user unable to rank or win."""
 
 
 def create_player(*, referrer=None, **attributes):
@@ -50,3 +57,12 @@ def earn_xp(player, amount, source=LedgerSource.GAME, score_date=None):
     posting = Posting(amount=amount, source=source, event_key=str(uuid4()), description="Test")
     with open_transaction():
         grant_earned_xp(lock_earner(player.id), posting, get_current_time(), score_date=score_date)
+
+
+def post_xp(player, amount, source=LedgerSource.ADJUSTMENT, event_key=None):
+    """Unlike `earn_xp`, this has no effect on the weekly score or on a referral."""
+    posting = Posting(
+        amount=amount, source=source, event_key=event_key or str(uuid4()), description="Test"
+    )
+    with open_transaction():
+        return post_entry(lock_user(player.id), posting, get_current_time())

@@ -29,6 +29,10 @@ def create_redemption(player, destination=None, **item_fields):
     return redeem_item(player, item, destination or player.email).json["id"]
 
 
+def cancel_redemption(player, redemption_id):
+    return player.post(f"/redemptions/{redemption_id}/cancel")
+
+
 def approve_redemption(operator, redemption_id):
     return operator.post(f"/operator/redemptions/{redemption_id}/approve")
 

@@ -1,11 +1,10 @@
 import pytest
 from sqlalchemy import select
 
-from playlode.accounts.models import SignIn
-from playlode.accounts.sockets import get_sign_in_room
 from playlode.notifications.models import Notification
 from tests.support.context import open_transaction
 from tests.support.factories import create_player, suspend_user
+from tests.support.sockets import get_room
 from tests.support.tickets import TicketClient, create_ticket
 
 
@@ -17,11 +16,6 @@ def list_notifications(user):
 
 def list_titles(user):
     return [notification.title for notification in list_notifications(user)]
-
-
-def get_room(user):
-    with open_transaction() as session:
-        return get_sign_in_room(session.scalar(select(SignIn.id).filter_by(user_id=user.id)))
 
 
 def get_ticket_event_rooms(events):

@@ -12,13 +12,13 @@ from tests.support.tickets import TicketClient, submit_ticket
 
 
 @pytest.fixture
-def offender():
+def reported_player():
     return create_player(display_name="RudeName")
 
 
 @pytest.fixture
-def report(player, offender):
-    return TicketClient(report_name(player, userId=offender.id).json["id"], player)
+def report(player, reported_player):
+    return TicketClient(report_name(player, userId=reported_player.id).json["id"], player)
 
 
 def report_name(player, **target):
@@ -38,44 +38,47 @@ def test_reason_is_the_first_message(report, operator):
     assert report.list_bodies(operator) == ["This name is offensive or hateful."]
 
 
-def test_report_shows_the_current_display_name(report, offender, operator):
-    offender.patch("/me", {"displayName": "PoliteName"})
+def test_report_shows_the_current_display_name(report, reported_player, operator):
+    reported_player.patch("/me", {"displayName": "PoliteName"})
 
     assert report.get_detail(operator)["reportedUser"]["name"] == "PoliteName"
 
 
-def test_report_shows_the_team_name(player, offender):
-    team_id = create_team(create_arena(), [offender], name="Rude Team")
+def test_report_shows_the_team_name(player, reported_player):
+    team_id = create_team(create_arena(), [reported_player], name="Rude Team")
 
     assert report_name(player, teamId=team_id).json["reportedTeam"]["name"] == "Rude Team"
 
 
-def test_name_leaves_the_report_with_its_account(report, offender, actor):
-    update_user(offender, status=UserStatus.DELETION_PENDING)
+def test_name_leaves_the_report_with_its_account(report, reported_player, actor):
+    update_user(reported_player, status=UserStatus.DELETION_PENDING)
 
     assert "RudeName" not in str(report.get_detail(actor))
 
 
-def test_reported_player_cannot_see_the_report(report, offender):
-    assert get_refusal(offender.get(f"/tickets/{report.id}")) == (404, "not_found")
+def test_reported_player_cannot_see_the_report(report, reported_player):
+    assert get_refusal(reported_player.get(f"/tickets/{report.id}")) == (404, "not_found")
 
 
-def test_repeated_reports_of_one_name_share_a_ticket(player, offender):
-    responses = run_in_parallel([partial(report_name, player, userId=offender.id)] * 3)
+def test_repeated_reports_of_one_name_share_a_ticket(player, reported_player):
+    responses = run_in_parallel([partial(report_name, player, userId=reported_player.id)] * 3)
 
     assert len({response.json["id"] for response in responses}) == 1
 
 
-def test_name_can_be_reported_again_after_the_close(report, player, offender, operator):
+def test_name_can_be_reported_again_after_the_close(report, player, reported_player, operator):
     report.close_as(operator)
 
-    assert report_name(player, userId=offender.id).json["id"] != report.id
+    assert report_name(player, userId=reported_player.id).json["id"] != report.id
 
 
-def test_sixth_unclosed_report_is_refused(player, offender):
+def test_sixth_unclosed_report_is_refused(player, reported_player):
     report_players(player, 5)
 
-    assert get_refusal(report_name(player, userId=offender.id)) == (409, "ticket_limit_reached")
+    assert get_refusal(report_name(player, userId=reported_player.id)) == (
+        409,
+        "ticket_limit_reached",
+    )
 
 
 def test_reports_do_not_count_toward_the_ticket_limit(player):
