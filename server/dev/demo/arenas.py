@@ -11,7 +11,7 @@ from playlode.arenas.weeks import claim_weekly_reward
 from playlode.core.clock import get_week_start
 from playlode.core.database import db
 
-RIVAL_MEMBER_COUNTS = {
+OTHER_TEAM_MEMBER_COUNTS = {
     "Quartz Crew": 5,
     "Deep Diggers": 5,
     "Gem Goblins": 4,
@@ -40,7 +40,7 @@ def simulate_arenas(simulation: Simulation) -> None:
         own_member_ids += [login_ids["saver"], free_ids.pop()]
         _claim_rewards(simulation)
     _form_team(simulation, TeamRequest(arena_id=arena.id, name="Night Owls"), own_member_ids)
-    for name, member_count in RIVAL_MEMBER_COUNTS.items():
+    for name, member_count in OTHER_TEAM_MEMBER_COUNTS.items():
         member_ids = [free_ids.pop() for _ in range(member_count)]
         _form_team(simulation, TeamRequest(arena_id=arena.id, name=name), member_ids)
 
