@@ -28,8 +28,9 @@ def create_arena(request: ArenaRequest) -> Arena:
 
 
 def update_arena(arena_id: UUID, request: ArenaRequest) -> None:
-    _lock_team_size(arena_id, is_shared=False)
+    # The row lock comes first, because a series edit already holds it.
     arena = lock_row(Arena, arena_id)
+    _lock_team_size(arena_id, is_shared=False)
     now = get_current_time()
     require_not_ended(arena, now)
     _validate_week(request.week_start, now)

@@ -1,8 +1,15 @@
+from uuid import UUID
+
 import pytest
 
 from playlode.accounts.users import lock_user
-from playlode.core.database import db
+from playlode.arenas.models import Arena
+from playlode.arenas.schemas import ArenaRequest
+from playlode.arenas.service import update_arena
+from playlode.core.database import db, lock_row
 from playlode.core.idempotency import IdempotencyRecord
+from tests.support.arenas import create_arena
+from tests.support.content import SCHEDULED_BODIES, edit_content
 from tests.support.context import START_TIME
 from tests.support.locks import send_request_between
 from tests.support.moderation import rename_player
@@ -26,6 +33,19 @@ def insert_idempotency_record(user):
 def test_rename_does_not_deadlock_with_an_idempotent_request(player, send_rename):
     response = send_request_between(
         lambda: insert_idempotency_record(player), send_rename, lambda: lock_user(player.id)
+    )
+
+    assert response.status_code == 200
+
+
+def test_arena_edit_does_not_deadlock_with_a_series_edit(operator):
+    """A series edit locks its occurrences, and then updates each."""
+    arena_id = UUID(create_arena())
+
+    response = send_request_between(
+        lambda: lock_row(Arena, arena_id),
+        lambda: edit_content(operator, "arenas", arena_id),
+        lambda: update_arena(arena_id, ArenaRequest.model_validate(SCHEDULED_BODIES["arenas"])),
     )
 
     assert response.status_code == 200
