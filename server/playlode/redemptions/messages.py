@@ -3,9 +3,15 @@
 from dataclasses import replace
 from datetime import datetime
 
+from sqlalchemy import select
+
 from playlode.core.mail import send_mail_after_commit
 from playlode.notifications.models import NotificationKind
-from playlode.notifications.service import NotificationContent, notify_operators, notify_user
+from playlode.notifications.service import (
+    NotificationContent,
+    notify_operators_within_limit,
+    notify_user,
+)
 from playlode.redemptions.models import Redemption
 
 APPROVED_NOTIFICATION = NotificationContent(
@@ -41,7 +47,8 @@ def notify_operators_of_request(redemption: Redemption) -> None:
         body=f"{redemption.name} for {redemption.xp_cost:,} XP is waiting for review.",
         ref_id=redemption.id,
     )
-    notify_operators(content, redemption.created_at)
+    player_redemption_ids = select(Redemption.id).where(Redemption.user_id == redemption.user_id)
+    notify_operators_within_limit(content, player_redemption_ids, redemption.created_at)
 
 
 def send_gift_code_mail(recipient: str, item_name: str, code: str, *, is_correction: bool) -> None:

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import create_operator, create_player
+from tests.support.redemptions import cancel_redemption, create_redemption
 from tests.support.tickets import create_ticket
 
 
@@ -26,9 +27,14 @@ def create_tickets_repeatedly(player):
         create_ticket(player).close_as(player)
 
 
+def create_redemptions_repeatedly(player):
+    for _ in range(11):
+        cancel_redemption(player, create_redemption(player))
+
+
 @pytest.mark.parametrize(
     "send_requests",
-    [reopen_ticket_repeatedly, create_tickets_repeatedly],
+    [reopen_ticket_repeatedly, create_tickets_repeatedly, create_redemptions_repeatedly],
 )
 def test_one_player_notifies_each_operator_at_most_10_times(player, send_requests):
     operators = [create_operator(), create_operator()]
