@@ -547,6 +547,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        "ix_notifications_operator_ref_id",
+        "notifications",
+        ["ref_id"],
+        unique=False,
+        postgresql_where=sa.text("kind IN ('operatorRedemption', 'operatorTicket')"),
+    )
+    op.create_index(
         "ix_notifications_unread",
         "notifications",
         ["user_id"],
@@ -1100,6 +1107,11 @@ def downgrade() -> None:
         "ix_notifications_unread",
         table_name="notifications",
         postgresql_where=sa.text("NOT is_read"),
+    )
+    op.drop_index(
+        "ix_notifications_operator_ref_id",
+        table_name="notifications",
+        postgresql_where=sa.text("kind IN ('operatorRedemption', 'operatorTicket')"),
     )
     op.drop_table("notifications")
     op.drop_index(

@@ -1,9 +1,9 @@
 from datetime import date, datetime, timedelta
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from playlode.accounts.models import AvatarKey
 from playlode.arenas.rules import MAX_TEAM_SIZE, WEEK_DURATION
@@ -12,7 +12,13 @@ from playlode.core.fields import Nickname
 from playlode.core.pagination import Page, PageQuery
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.leaderboards.schemas import PlayerScore, WeekStart
-from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
+from playlode.recurrence.schemas import (
+    ContentTitle,
+    RepeatOption,
+    ScheduledRecord,
+    ScheduledTerms,
+    Window,
+)
 
 
 class WeekState(StrEnum):
@@ -30,7 +36,7 @@ class WeeklyRewardState(StrEnum):
 
 
 class ArenaRequest(ScheduledTerms):
-    name: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    name: ContentTitle
     week_start: WeekStart
     team_size: int = Field(ge=1, le=MAX_TEAM_SIZE)
 

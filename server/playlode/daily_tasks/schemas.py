@@ -1,8 +1,8 @@
 import datetime
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from playlode.core.clock import get_day_start
 from playlode.core.fields import BoundedDate
@@ -11,11 +11,17 @@ from playlode.core.schemas import ApiModel
 from playlode.daily_tasks.models import TaskKind
 from playlode.daily_tasks.rules import MAX_TARGETS
 from playlode.earnings.schemas import XpGrant
-from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
+from playlode.recurrence.schemas import (
+    ContentTitle,
+    RepeatOption,
+    ScheduledRecord,
+    ScheduledTerms,
+    Window,
+)
 
 
 class TaskRequest(ScheduledTerms):
-    title: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    title: ContentTitle
     kind: TaskKind
     target: int = Field(ge=1, le=max(MAX_TARGETS.values()))
     """Minutes for `playMinutes`; a number of times for the other kinds."""

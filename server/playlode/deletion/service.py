@@ -13,7 +13,7 @@ from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
 from playlode.core.mail import send_mail_after_commit
 from playlode.deletion.schemas import ScheduledErasure
-from playlode.redemptions.service import cancel_pending_redemptions
+from playlode.redemptions.service import cancel_pending_redemption
 
 
 def request_deletion(user_id: UUID) -> ScheduledErasure:
@@ -26,7 +26,7 @@ def request_deletion(user_id: UUID) -> ScheduledErasure:
         user.status = UserStatus.DELETION_PENDING
         user.erases_at = now + ERASURE_DELAY
         end_sign_ins(SignIn.user_id == user_id)
-        cancel_pending_redemptions(user, now)
+        cancel_pending_redemption(user, now)
     return ScheduledErasure.model_validate(user)
 
 

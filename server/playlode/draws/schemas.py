@@ -1,8 +1,8 @@
 from datetime import datetime, timedelta
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from playlode.accounts.models import AvatarKey
 from playlode.core.dependencies import get_current_time
@@ -11,15 +11,19 @@ from playlode.core.pagination import Page
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.draws.models import DrawState
 from playlode.ledger.schemas import Balances
-from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
+from playlode.recurrence.schemas import (
+    ContentTitle,
+    RepeatOption,
+    ScheduledRecord,
+    ScheduledTerms,
+    Window,
+)
 
 MAX_ENTRY_COUNT = 10_000
 
 
 class DrawRequest(ScheduledTerms):
-    prize_title: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)
-    ]
+    prize_title: ContentTitle
     prize_tickets: int | None = Field(default=None, ge=0, le=100_000)
     prize_xp: int | None = Field(default=None, ge=0, le=10_000_000, validate_default=True)
     ticket_cost: int = Field(ge=1, le=10_000)

@@ -1,19 +1,25 @@
 from datetime import datetime, timedelta
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from playlode.core.fields import UtcDatetime
 from playlode.core.pagination import Page
 from playlode.core.schemas import ApiModel
 from playlode.earnings.schemas import XpGrant
 from playlode.ledger.models import Currency
-from playlode.recurrence.schemas import RepeatOption, ScheduledRecord, ScheduledTerms, Window
+from playlode.recurrence.schemas import (
+    ContentTitle,
+    RepeatOption,
+    ScheduledRecord,
+    ScheduledTerms,
+    Window,
+)
 
 
 class DropRequest(ScheduledTerms):
-    title: Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
+    title: ContentTitle
     currency: Currency
     amount: int = Field(ge=1, le=100_000)
     quantity: int = Field(ge=1, le=10_000_000)

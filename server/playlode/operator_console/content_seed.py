@@ -49,7 +49,7 @@ _DRAWS = [
 
 def seed_content() -> None:
     """Add what an earlier call has not added. An operator's edits and stops are kept."""
-    acquire_advisory_lock("seed_content")
+    acquire_advisory_lock("contentSeed")
     today = get_current_time().date()
     seed_games()
     seed_catalogue()

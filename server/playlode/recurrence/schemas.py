@@ -2,12 +2,16 @@ from abc import abstractmethod
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
+
+from pydantic import StringConstraints
 
 from playlode.core.pagination import PageQuery
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.recurrence.models import Frequency
+
+ContentTitle = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=60)]
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,6 @@
 from sqlalchemy import exists, select
 
-from playlode.core.database import acquire_advisory_lock, db
+from playlode.core.database import db
 from playlode.redemptions.catalogue import create_item
 from playlode.redemptions.models import CatalogueItem, RewardType
 from playlode.redemptions.schemas import RewardInput
@@ -17,7 +17,6 @@ _DEFAULT_ITEMS = [
 
 def seed_catalogue() -> None:
     """Add the default items, unless the catalogue already has an item."""
-    acquire_advisory_lock("catalogueSeed")
     if db.session.scalar(select(exists(CatalogueItem))):
         return
     for reward_type, name, value_cents, xp_cost in _DEFAULT_ITEMS:

@@ -109,7 +109,7 @@ def cancel_redemption(user_id: UUID, redemption_id: UUID) -> RedemptionSummary:
     return RedemptionSummary.model_validate(redemption)
 
 
-def cancel_pending_redemptions(locked_user: User, now: datetime) -> None:
+def cancel_pending_redemption(locked_user: User, now: datetime) -> None:
     """For a user who asks for deletion. Their approved requests can still be paid."""
     if redemption := _find_pending_redemption(locked_user.id):
         refund_redemption(locked_user, redemption, RedemptionState.CANCELLED, now)

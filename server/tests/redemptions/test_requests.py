@@ -4,7 +4,7 @@ import pytest
 
 from playlode.accounts.users import lock_user
 from playlode.redemptions.models import CatalogueItem
-from playlode.redemptions.service import cancel_pending_redemptions, reject_open_redemptions
+from playlode.redemptions.service import cancel_pending_redemption, reject_open_redemptions
 from tests.support.clients import get_refusal
 from tests.support.context import START_TIME, count_statements, open_transaction, run_in_parallel
 from tests.support.factories import create_operator, create_player, suspend_user
@@ -206,8 +206,8 @@ def test_history_takes_one_statement_after_authentication(player):
 @pytest.mark.parametrize(
     ("close_redemptions", "fixture_name", "expected_state", "expected_balance"),
     [
-        (cancel_pending_redemptions, "pending_id", "cancelled", 6_000),
-        (cancel_pending_redemptions, "approved_id", "approved", 1_000),
+        (cancel_pending_redemption, "pending_id", "cancelled", 6_000),
+        (cancel_pending_redemption, "approved_id", "approved", 1_000),
         (reject_open_redemptions, "approved_id", "rejected", 6_000),
         (reject_open_redemptions, "paid_id", "paid", 1_000),
     ],
