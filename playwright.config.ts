@@ -51,7 +51,7 @@ export default defineConfig({
     {
       command: `npx vite build --logLevel error && npx vite preview --port ${PREVIEW_PORT}`,
       // React reports its warnings only in a development build.
-      env: { PREVIEW_API_URL: API_URL, NODE_ENV: 'development' },
+      env: { PREVIEW_API_URL: API_URL, NODE_ENV: process.env.NODE_ENV ?? 'development' },
       url: PREVIEW_URL,
       timeout: 300_000,
       reuseExistingServer: !process.env.CI,
