@@ -7,10 +7,6 @@
   src: url('../../src/assets/fonts/Inter-Regular.ttf');
 }
 @font-face {
-  font-family: Inter-Medium;
-  src: url('../../src/assets/fonts/Inter-Medium.ttf');
-}
-@font-face {
   font-family: Inter-SemiBold;
   src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
 }

@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { openConsole } from './console';
 import { createReturningUser } from './devServer';
 import type { Phone } from './Phone';
 
 export async function openContent(phone: Phone) {
-  await phone.launchAs(await createReturningUser({ role: 'operator' }));
-  await phone.getButton(/profile/i).click();
-  await phone.getButton(/^Operator console/).click();
+  await openConsole(phone, await createReturningUser({ role: 'operator' }));
   await phone.getButton(/^Content/).click();
 }
 

@@ -1,4 +1,5 @@
 import type { RedemptionSummary, Reward, RewardInput } from '../../src/store/api/generatedApi';
+import { openConsole } from './console';
 import { callApi, createReturningUser, type TestUser } from './devServer';
 import type { Phone } from './Phone';
 
@@ -30,9 +31,7 @@ export async function openWallet(phone: Phone, player: TestUser) {
 }
 
 export async function openRedemptionQueue(phone: Phone, operator: TestUser) {
-  await phone.launchAs(operator);
-  await phone.getButton(/profile/i).click();
-  await phone.getButton(/^Operator console/).click();
+  await openConsole(phone, operator);
   await phone.getButton(/Redemptions/).click();
 }
 

@@ -1,4 +1,5 @@
 import type { TicketRequest } from '../../src/store/api/generatedApi';
+import { openConsole } from './console';
 import { callApi, type TestUser } from './devServer';
 import type { Phone } from './Phone';
 import { findOrCreateReward, requestReward } from './redemptions';
@@ -34,9 +35,7 @@ export async function openSupport(phone: Phone, player: TestUser) {
 }
 
 export async function openTicketQueue(phone: Phone, operator: TestUser) {
-  await phone.launchAs(operator);
-  await phone.getButton('Profile').click();
-  await phone.getButton(/^Operator console/).click();
+  await openConsole(phone, operator);
   await phone.getButton(/^Tickets/).click();
 }
 

@@ -2,7 +2,7 @@ import { type RefObject, useRef } from 'react';
 import { type ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
 /** Leaves room for the hint or error below a field. */
-const FIELD_CLEARANCE = 64;
+const FIELD_BOTTOM_MARGIN = 64;
 
 /**
  * Returns the ScrollView props that keep the focused field visible when the keyboard shortens the
@@ -21,7 +21,7 @@ export function useFocusedFieldScroll(): ScrollViewProps & { ref: RefObject<Scro
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const requiredOffset = top + height + FIELD_CLEARANCE - viewportRef.current.height;
+        const requiredOffset = top + height + FIELD_BOTTOM_MARGIN - viewportRef.current.height;
         const offset = Math.min(requiredOffset, top);
         if (offset > viewportRef.current.top) {
           scrollViewRef.current?.scrollTo({ y: offset });

@@ -7,6 +7,7 @@ import {
   useClaimMiningMutation,
   useStartMiningMutation,
 } from '../store/api/generatedApi';
+import { formatXp } from '../utils/formatNumbers';
 import { getRemainingSeconds } from '../utils/formatTimes';
 import { useHome } from './useHome';
 import { useHasPassed, useServerClock } from './useServerClock';
@@ -19,7 +20,7 @@ export interface MiningControls {
   ratePerHour: number;
   durationSeconds: number;
   fullRunXp: number;
-  gatheredXp: number;
+  accruedXp: number;
   isBusy: boolean;
   startRun(): Promise<void>;
   claimRun(): Promise<void>;
@@ -36,7 +37,7 @@ export function useMining(): MiningControls {
   const ratePerHour = run?.ratePerHour ?? newRunRate;
   const calculateXp = (seconds: number) => Math.floor((seconds * ratePerHour) / secondsInHour);
   const runPhase = useHasPassed(run?.endsAt) ? 'ready' : 'running';
-  const gatheredXp = useServerClock(nowMs =>
+  const accruedXp = useServerClock(nowMs =>
     run ? calculateXp(Math.max(0, durationSeconds - getRemainingSeconds(run.endsAt, nowMs))) : 0,
   );
 
@@ -63,7 +64,7 @@ export function useMining(): MiningControls {
       announceFailure(result.error);
     } else {
       setCachedRun(null);
-      announceReward(`Mined: +${result.data.xpGranted} XP`);
+      announceReward(`Mined: +${formatXp(result.data.xpGranted)}`);
     }
   }
 
@@ -73,7 +74,7 @@ export function useMining(): MiningControls {
     ratePerHour,
     durationSeconds,
     fullRunXp: calculateXp(durationSeconds),
-    gatheredXp,
+    accruedXp,
     isBusy: startRequest.isLoading || claimRequest.isLoading,
     startRun,
     claimRun,

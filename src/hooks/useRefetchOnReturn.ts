@@ -13,12 +13,12 @@ export function useRefetchOnReturn(query: QueryState<unknown> | undefined): void
   });
 
   useEffect(() => {
-    let hasLeft = false;
+    let wasBlurred = false;
     const removeBlurListener = navigation?.addListener('blur', () => {
-      hasLeft = true;
+      wasBlurred = true;
     });
     const removeFocusListener = navigation?.addListener('focus', () => {
-      if (hasLeft) {
+      if (wasBlurred) {
         refetchQuery();
       }
     });

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { isRetryableFailure } from '../store/api/failures';
 import { useClaimStreakMutation } from '../store/api/generatedApi';
 import { selectIsForeground } from '../store/slices/connectivitySlice';
+import { formatXp } from '../utils/formatNumbers';
 import { useActionLock } from './useActionLock';
 import { useHome } from './useHome';
 import { useHasPassed, useServerClock } from './useServerClock';
@@ -26,7 +27,7 @@ export function useStreakClaim(): StreakClaimState {
     if (result.error) {
       announceFailure(result.error);
     } else {
-      announceReward(`Day ${result.data.streakDay}: +${result.data.xpGranted} XP`);
+      announceReward(`Day ${result.data.streakDay}: +${formatXp(result.data.xpGranted)}`);
     }
   }
 

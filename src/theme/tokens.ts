@@ -44,7 +44,6 @@ export type GradientName = keyof typeof gradients;
 export const fonts = {
   display: 'Sora-Bold',
   body: 'Inter-Regular',
-  bodyMedium: 'Inter-Medium',
   bodyStrong: 'Inter-SemiBold',
 } as const;
 

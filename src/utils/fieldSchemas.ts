@@ -1,4 +1,4 @@
-/** Early answers for fields that several forms share. The server decides. */
+/** Client-side validation of fields that several forms share. The server validates them again. */
 import { z } from 'zod';
 
 /** Looser than `z.email()`, which refuses the international addresses that the server accepts. */
@@ -23,6 +23,4 @@ export const nicknameSchema = z
   .refine(name => [...name].length >= 3, 'Use at least 3 characters.')
   .refine(name => [...name].length <= 20, 'Use at most 20 characters.');
 
-/** For a name that passes `nicknameSchema` and that the server answers with `validation_failed`. */
-export const NICKNAME_REFUSAL_MESSAGE =
-  "That name isn't allowed. Avoid hidden characters and names that look like our staff.";
+export const ticketMessageSchema = z.string().trim().max(2000, 'Use at most 2,000 characters.');

@@ -1,4 +1,4 @@
-import { formatAmount, formatInteger } from './formatNumbers';
+import { formatAmount, formatCount, formatInteger } from './formatNumbers';
 
 interface Prize {
   prizeXp: number | null;
@@ -30,4 +30,8 @@ export function formatChance(ownEntryCount: number, totalEntryCount: number): st
 
 export function formatEntryNumber(entryNumber: number): string {
   return `#${formatInteger(entryNumber)}`;
+}
+
+export function formatEntryCount(entryCount: number): string {
+  return formatCount(entryCount, 'entry', 'entries');
 }

@@ -1,6 +1,9 @@
 /** The app's text is English, so its numbers are grouped the English way. */
 export const LOCALE = 'en-US';
 
+/** Shown instead of a figure that has not loaded or does not exist. */
+export const NO_VALUE = '–';
+
 const integerFormat = new Intl.NumberFormat(LOCALE);
 
 export function formatInteger(value: number): string {

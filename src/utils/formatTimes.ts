@@ -79,6 +79,11 @@ export function formatDateTime(timestamp: string): string {
   return format(timestamp, 'd MMM, HH:mm');
 }
 
+/** `6 Jan 2027, 18:02`. */
+export function formatFullDateTime(timestamp: string): string {
+  return format(timestamp, 'd MMM yyyy, HH:mm');
+}
+
 /** `today at 16:00`, `tomorrow at 00:55` or `Fri 8 Jan at 16:00`. */
 export function formatDeadline(timestamp: string, nowMs: number): string {
   const dayName =

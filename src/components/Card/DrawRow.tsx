@@ -1,7 +1,12 @@
 import { View } from 'react-native';
 
-import { formatChance, formatPrize, formatTitleWithPrize } from '../../utils/formatDraws';
-import { formatAmount, formatCount } from '../../utils/formatNumbers';
+import {
+  formatChance,
+  formatEntryCount,
+  formatPrize,
+  formatTitleWithPrize,
+} from '../../utils/formatDraws';
+import { formatAmount } from '../../utils/formatNumbers';
 import { formatCountdown } from '../../utils/formatTimes';
 import { Badge } from '../Feedback/Badge';
 import { ListRow } from '../List/ListRow';
@@ -41,8 +46,7 @@ export function DrawRow({
       />
       {ownEntryCount > 0 && (
         <Typography variant="caption" color="success">
-          {formatCount(ownEntryCount, 'entry', 'entries')} ·{' '}
-          {formatChance(ownEntryCount, totalEntryCount)} chance
+          {formatEntryCount(ownEntryCount)} · {formatChance(ownEntryCount, totalEntryCount)} chance
         </Typography>
       )}
       {!isDrawing && lockReason !== null && (

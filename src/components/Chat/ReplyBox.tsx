@@ -5,7 +5,7 @@ import { getFailureMessage } from '../../store/api/failureMessages';
 import { hasFailureCode, isRetryableFailure } from '../../store/api/failures';
 import { cacheSentMessage } from '../../store/api/supportPages';
 import { selectIsOnline } from '../../store/slices/connectivitySlice';
-import { ticketMessageSchema } from '../../utils/ticketMessageSchema';
+import { ticketMessageSchema } from '../../utils/fieldSchemas';
 import { LinkButton } from '../Button/LinkButton';
 import { Notice } from '../Feedback/Notice';
 import { TextField } from '../Input/TextField';

@@ -3,7 +3,7 @@ import type { FlatList } from 'react-native';
 
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { Role, ThreadMessage, TicketDetail, TicketOwner } from '../../store/api/generatedApi';
-import type { PagedQueryState, QueryState } from '../../store/api/queryState';
+import { combineQueries, type PagedQueryState, type QueryState } from '../../store/api/queryState';
 import { QueryContent } from '../Feedback/QueryContent';
 import { RefreshFailure } from '../Feedback/RefreshFailure';
 import { ScreenFrame } from '../Layout/ScreenFrame';
@@ -17,20 +17,6 @@ import { ReplyBox } from './ReplyBox';
 import { ThreadHeader } from './ThreadHeader';
 import type { ReplyMutation, StateMutation } from './threadMutations';
 import { ThreadSkeleton } from './ThreadSkeleton';
-
-/** The ticket's query, which has data only once the messages have loaded too. */
-function combineQueries<Ticket>(
-  ticketQuery: QueryState<Ticket>,
-  messagesQuery: QueryState<unknown>,
-): QueryState<Ticket> {
-  return {
-    ...ticketQuery,
-    currentData: messagesQuery.currentData === undefined ? undefined : ticketQuery.currentData,
-    error: ticketQuery.error ?? messagesQuery.error,
-    isFetching: ticketQuery.isFetching || messagesQuery.isFetching,
-    refetch: () => Promise.all([ticketQuery.refetch(), messagesQuery.refetch()]),
-  };
-}
 
 interface ThreadLayoutProps<Ticket> {
   viewerRole: Role;

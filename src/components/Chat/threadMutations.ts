@@ -5,11 +5,12 @@ import type {
   ThreadMessage,
   TicketDetail,
 } from '../../store/api/generatedApi';
+import type { RequestState } from '../../store/api/queryState';
 
 /** The part of a mutation hook's result that the thread uses. */
 type Mutation<Argument, Data> = readonly [
   sendRequest: (argument: Argument) => Promise<{ data?: Data; error?: RequestError }>,
-  request: { isLoading: boolean; error?: RequestError; reset(): void },
+  request: RequestState & { reset(): void },
 ];
 
 export type ReplyMutation = Mutation<ReplyToTicketApiArg, ThreadMessage>;

@@ -12,7 +12,7 @@ interface BurstParticleProps {
 }
 
 export function BurstParticle({ children, progress, angleRadians, distance }: BurstParticleProps) {
-  const flightStyle = useAnimatedStyle(() => {
+  const particleStyle = useAnimatedStyle(() => {
     const fraction = progress.get();
     return {
       opacity: interpolate(fraction, [0, 0.7, 1], [1, 1, 0]),
@@ -26,7 +26,7 @@ export function BurstParticle({ children, progress, angleRadians, distance }: Bu
     };
   });
   return (
-    <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, flightStyle]}>
+    <Animated.View style={[{ position: 'absolute', pointerEvents: 'none' }, particleStyle]}>
       {children}
     </Animated.View>
   );

@@ -1,7 +1,7 @@
 import type { RedemptionState } from '../../store/api/generatedApi';
 import { Badge, type BadgeTone } from './Badge';
 
-const BADGES: Record<RedemptionState, { label: string; tone: BadgeTone }> = {
+const STATE_BADGES: Record<RedemptionState, { label: string; tone: BadgeTone }> = {
   pending: { label: 'Pending', tone: 'reward' },
   approved: { label: 'Approved', tone: 'brand' },
   paid: { label: 'Paid', tone: 'success' },
@@ -14,6 +14,6 @@ interface RedemptionStateBadgeProps {
 }
 
 export function RedemptionStateBadge({ state }: RedemptionStateBadgeProps) {
-  const { label, tone } = BADGES[state];
+  const { label, tone } = STATE_BADGES[state];
   return <Badge tone={tone}>{label}</Badge>;
 }

@@ -4,25 +4,16 @@ import { type Control, useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { z } from 'zod';
 
-import { getFailureMessage } from '../../store/api/failureMessages';
-import { hasFailureCode, type RequestError } from '../../store/api/failures';
+import { getNameRefusal } from '../../store/api/failureMessages';
 import { useCheckDisplayNameQuery } from '../../store/api/generatedApi';
-import { NICKNAME_REFUSAL_MESSAGE, nicknameSchema } from '../../utils/fieldSchemas';
+import { nicknameSchema } from '../../utils/fieldSchemas';
 import { Badge } from '../Feedback/Badge';
 import { Spinner } from '../Feedback/Spinner';
 import { FormField } from './FormField';
 
-const CHECK_DELAY_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
 export const displayNameFormSchema = z.object({ displayName: nicknameSchema });
-
-/** Returns the field's message if `error` refuses the name. */
-export function getNameRefusal(error: RequestError | undefined): string | undefined {
-  if (error && hasFailureCode(error, 'display_name_taken')) {
-    return getFailureMessage(error);
-  }
-  return hasFailureCode(error, 'validation_failed') ? NICKNAME_REFUSAL_MESSAGE : undefined;
-}
 
 interface DisplayNameFieldProps {
   control: Control<z.infer<typeof displayNameFormSchema>>;
@@ -34,7 +25,7 @@ interface DisplayNameFieldProps {
 export function DisplayNameField({ control, ownName }: DisplayNameFieldProps) {
   const { field, fieldState } = useController({ control, name: 'displayName' });
   const displayName = field.value.trim();
-  const [debouncedName] = useDebounce(displayName, CHECK_DELAY_MS);
+  const [debouncedName] = useDebounce(displayName, DEBOUNCE_DELAY_MS);
   const isCheckable =
     displayName === debouncedName &&
     displayName.toLowerCase() !== ownName?.toLowerCase() &&

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useServices } from '../../services/ServicesContext';
 import { ListRow } from '../List/ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -27,7 +27,7 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const { haptics } = useServices();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: 150 }) }],
   }));
 
   function toggleSwitch(): void {

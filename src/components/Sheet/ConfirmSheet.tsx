@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RequestError } from '../../store/api/failures';
+import type { RequestState } from '../../store/api/queryState';
 import { LinkButton } from '../Button/LinkButton';
 import { SubmitButton } from '../Button/SubmitButton';
 import { Sheet } from './Sheet';
@@ -12,7 +12,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   /** The state of the mutation that `onConfirm` sends. */
-  request: { isLoading: boolean; error?: RequestError };
+  request: RequestState;
   onConfirm(): void;
   onClose(): void;
   /** Details or fields between the message and the buttons. */

@@ -4,9 +4,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useToasts } from '../../hooks/useToasts';
-import { getFailureMessage } from '../../store/api/failureMessages';
-import { hasFailureCode, type RequestError } from '../../store/api/failures';
-import { NICKNAME_REFUSAL_MESSAGE, nicknameSchema } from '../../utils/fieldSchemas';
+import { getNameRefusal } from '../../store/api/failureMessages';
+import type { RequestError } from '../../store/api/failures';
+import type { RequestState } from '../../store/api/queryState';
+import { nicknameSchema } from '../../utils/fieldSchemas';
 import { FormField } from '../Input/FormField';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -15,7 +16,7 @@ const renameSchema = z.object({ name: nicknameSchema });
 interface RenameSheetProps {
   currentName: string;
   /** The state of the mutation that `sendName` sends. */
-  request: { isLoading: boolean; error?: RequestError };
+  request: RequestState;
   sendName(name: string): Promise<{ error?: RequestError }>;
   onClose(): void;
 }
@@ -29,7 +30,7 @@ export function RenameSheet({ currentName, request, sendName, onClose }: RenameS
 
   const submitForm = handleSubmit(async ({ name }) => {
     const { error } = await sendName(name);
-    const message = getNameRefusalMessage(error);
+    const message = getNameRefusal(error);
     if (message !== undefined) {
       setError('name', { message });
     } else if (!error) {
@@ -43,7 +44,7 @@ export function RenameSheet({ currentName, request, sendName, onClose }: RenameS
       title={`Rename ${currentName}`}
       message="The new name replaces this one everywhere, past leaderboards included."
       confirmLabel="Save name"
-      request={getNameRefusalMessage(request.error) ? { isLoading: request.isLoading } : request}
+      request={getNameRefusal(request.error) ? { isLoading: request.isLoading } : request}
       onConfirm={submitForm}
       onClose={onClose}
     >
@@ -59,11 +60,4 @@ export function RenameSheet({ currentName, request, sendName, onClose }: RenameS
       />
     </ConfirmSheet>
   );
-}
-
-function getNameRefusalMessage(error: RequestError | undefined): string | undefined {
-  if (error && hasFailureCode(error, 'display_name_taken', 'team_name_taken')) {
-    return getFailureMessage(error);
-  }
-  return hasFailureCode(error, 'validation_failed') ? NICKNAME_REFUSAL_MESSAGE : undefined;
 }

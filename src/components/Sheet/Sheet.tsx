@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../services/ServicesContext';
+import { useBackPress } from '../../hooks/useBackPress';
 
 import { Typography } from '../Text/Typography';
 import { SheetContext } from './SheetContext';
@@ -29,7 +29,6 @@ interface SheetProps {
  * in a portal outside the screen, so navigation hooks belong in the component that renders the Sheet.
  */
 export function Sheet({ children, onClose, title, subtitle, isDismissible = true }: SheetProps) {
-  const { backButton } = useServices();
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(SheetHostContext);
   const isFocused = useIsFocused();
@@ -39,17 +38,11 @@ export function Sheet({ children, onClose, title, subtitle, isDismissible = true
       onClose();
     }
   }
-  const handleBackPress = useEffectEvent(requestDismissal);
+  useBackPress(requestDismissal);
 
   useEffect(() => {
     if (isFocused) {
       Keyboard.dismiss();
-      return backButton.interceptPresses(() => handleBackPress());
-    }
-  }, [backButton, isFocused]);
-
-  useEffect(() => {
-    if (isFocused) {
       return registerSheet?.();
     }
   }, [isFocused, registerSheet]);

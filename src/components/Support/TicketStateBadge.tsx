@@ -1,7 +1,7 @@
 import type { TicketState } from '../../store/api/generatedApi';
 import { Badge, type BadgeTone } from '../Feedback/Badge';
 
-const APPEARANCES: Record<TicketState, { label: string; tone: BadgeTone }> = {
+const STATE_BADGES: Record<TicketState, { label: string; tone: BadgeTone }> = {
   open: { label: 'Open', tone: 'reward' },
   answered: { label: 'Answered', tone: 'success' },
   closed: { label: 'Closed', tone: 'neutral' },
@@ -12,6 +12,6 @@ interface TicketStateBadgeProps {
 }
 
 export function TicketStateBadge({ state }: TicketStateBadgeProps) {
-  const { label, tone } = APPEARANCES[state];
+  const { label, tone } = STATE_BADGES[state];
   return <Badge tone={tone}>{label}</Badge>;
 }

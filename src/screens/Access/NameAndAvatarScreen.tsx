@@ -4,15 +4,12 @@ import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '../../components/Button/SubmitButton';
 import { AvatarPicker } from '../../components/Input/AvatarPicker';
-import {
-  DisplayNameField,
-  displayNameFormSchema,
-  getNameRefusal,
-} from '../../components/Input/DisplayNameField';
+import { DisplayNameField, displayNameFormSchema } from '../../components/Input/DisplayNameField';
 import { FormLayout } from '../../components/Layout/FormLayout';
 import { AvatarPortrait } from '../../components/Media/AvatarPortrait';
 import { DiscardGuard } from '../../components/Sheet/DiscardGuard';
 import { useServices } from '../../services/ServicesContext';
+import { getNameRefusal } from '../../store/api/failureMessages';
 import { hasFailureCode } from '../../store/api/failures';
 import { type AvatarKey, useCreateSessionMutation } from '../../store/api/generatedApi';
 import type { GuestScreenProps } from '../../types/guestStack';

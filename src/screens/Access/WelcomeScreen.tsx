@@ -16,7 +16,7 @@ import { isReferralInvalid, useReferralCheck } from './useReferralCheck';
 export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {
   const isShortWindow = useIsShortWindow();
   const sessionFailure = useStoreSelector(selectSessionFailure);
-  const hasRoomForTitle = !isShortWindow || sessionFailure === null;
+  const isTitleVisible = !isShortWindow || sessionFailure === null;
   const referralCheck = useReferralCheck();
   const footer = (
     <View className="gap-3">
@@ -43,7 +43,7 @@ export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {
       )}
       <View className="grow items-center justify-center gap-3 pt-3">
         <Artwork name="logo" size={isShortWindow ? 84 : 128} />
-        {hasRoomForTitle && (
+        {isTitleVisible && (
           <>
             <Typography role="heading" variant="display">
               Playlode

@@ -9,7 +9,7 @@ import { useCheckReferralCodeQuery } from '../../store/api/generatedApi';
 import { formatXp } from '../../utils/formatNumbers';
 import { useRegistrationDraft } from './RegistrationDraftProvider';
 
-const CHECK_DELAY_MS = 500;
+const DEBOUNCE_DELAY_MS = 500;
 const REFERRAL_CODE_PATTERN = /^[A-Z0-9]{6,10}$/;
 
 export interface ReferralCheck {
@@ -34,7 +34,7 @@ export function useReferralCheck(): ReferralCheck {
   const { device } = useServices();
   const [deviceId, setDeviceId] = useState<string | null>(null);
   const referralCode = normalizeReferralCode(useRegistrationDraft().referralText);
-  const [debouncedCode] = useDebounce(referralCode, CHECK_DELAY_MS);
+  const [debouncedCode] = useDebounce(referralCode, DEBOUNCE_DELAY_MS);
   const isWellFormed = REFERRAL_CODE_PATTERN.test(referralCode);
   const isCheckable = isWellFormed && referralCode === debouncedCode && deviceId !== null;
   const { currentData: offer, error } = useCheckReferralCodeQuery(

@@ -1,4 +1,4 @@
-import { LinkButton } from '../../components/Button/LinkButton';
+import { OfficialRulesLink } from '../../components/Button/OfficialRulesLink';
 import { UnclaimedWeeklyRewards } from '../../components/Card/UnclaimedWeeklyRewards';
 import { QueryContent } from '../../components/Feedback/QueryContent';
 import { SkeletonList } from '../../components/Feedback/SkeletonList';
@@ -33,12 +33,7 @@ export function ArenaScreen() {
         {({ items }) => <ArenaList arenas={items} />}
       </QueryContent>
       <LeaderboardLink />
-      <LinkButton
-        prompt="No purchase needed."
-        label="Official rules"
-        className="-my-2"
-        onPress={() => navigation.navigate('OfficialRules')}
-      />
+      <OfficialRulesLink className="-my-2" onPress={() => navigation.navigate('OfficialRules')} />
     </ScrollScreen>
   );
 }

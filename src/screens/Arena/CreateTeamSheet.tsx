@@ -8,10 +8,9 @@ import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
 import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useToasts } from '../../hooks/useToasts';
-import { getFailureMessage } from '../../store/api/failureMessages';
-import { hasFailureCode } from '../../store/api/failures';
+import { getNameRefusal } from '../../store/api/failureMessages';
 import { useCreateTeamMutation } from '../../store/api/generatedApi';
-import { NICKNAME_REFUSAL_MESSAGE, nicknameSchema } from '../../utils/fieldSchemas';
+import { nicknameSchema } from '../../utils/fieldSchemas';
 
 const teamSchema = z.object({ name: nicknameSchema });
 
@@ -29,20 +28,18 @@ export function CreateTeamSheet({ arenaId, onClose }: CreateTeamSheetProps) {
     resolver: zodResolver(teamSchema),
     defaultValues: { name: '' },
   });
-  const isNameRefused = hasFailureCode(error, 'team_name_taken', 'validation_failed');
 
   const submitForm = handleSubmit(async ({ name }) => {
     const result = await sendIdempotently(header =>
       createTeam({ ...header, teamRequest: { arenaId, name } }),
     );
-    if (!result.error) {
+    const nameRefusal = getNameRefusal(result.error);
+    if (nameRefusal !== undefined) {
+      setError('name', { message: nameRefusal });
+    } else if (!result.error) {
       announceSuccess(`You created ${result.data.name}`);
       onClose();
       navigation.popTo('Tabs', { screen: 'Arena' });
-    } else if (hasFailureCode(result.error, 'team_name_taken')) {
-      setError('name', { message: getFailureMessage(result.error) });
-    } else if (hasFailureCode(result.error, 'validation_failed')) {
-      setError('name', { message: NICKNAME_REFUSAL_MESSAGE });
     }
   });
 
@@ -51,7 +48,7 @@ export function CreateTeamSheet({ arenaId, onClose }: CreateTeamSheetProps) {
       title="Create a team"
       message="You'll be its first member. This is final: you can't leave or switch teams this week."
       confirmLabel="Create team"
-      request={{ isLoading, error: isNameRefused ? undefined : error }}
+      request={{ isLoading, error: getNameRefusal(error) ? undefined : error }}
       onConfirm={submitForm}
       onClose={onClose}
     >

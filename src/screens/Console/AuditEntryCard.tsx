@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Media/Avatar';
 import { Typography } from '../../components/Text/Typography';
 import type { AuditItem } from '../../store/api/generatedApi';
 import { palette } from '../../theme/tokens';
-import { formatClockTime, formatDate } from '../../utils/formatTimes';
+import { formatFullDateTime } from '../../utils/formatTimes';
 import { useTargetOpener } from './useTargetOpener';
 
 interface AuditEntryCardProps {
@@ -28,7 +28,7 @@ export function AuditEntryCard({ entry }: AuditEntryCardProps) {
           </Typography>
         </Typography>
         <Typography variant="caption" color="contentMuted">
-          {formatDate(createdAt)}, {formatClockTime(createdAt)}
+          {formatFullDateTime(createdAt)}
         </Typography>
       </View>
       {openTarget && <ChevronRight size={20} color={palette.contentMuted} />}

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Feedback/Badge';
 import { Artwork } from '../../components/Media/Artwork';
 import { Typography } from '../../components/Text/Typography';
 import { useWaitDuration } from '../../hooks/useWaitDuration';
+import { NO_VALUE } from '../../utils/formatNumbers';
 
 interface QueueTileProps {
   label: string;
@@ -37,7 +38,7 @@ export function QueueTile({
       <Card className="min-h-[130px] grow gap-1.5 p-3.5">
         <View className="flex-row flex-wrap items-center justify-between">
           <Typography variant="title" isTabular>
-            {formattedCount ?? '–'}
+            {formattedCount ?? NO_VALUE}
           </Typography>
           <Artwork name={artwork} size={42} />
         </View>

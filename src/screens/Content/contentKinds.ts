@@ -1,5 +1,6 @@
 import type { ArtworkName } from '../../assets/images';
 import type { GradientName } from '../../theme/tokens';
+import type { ContentListName } from '../../types/operatorStack';
 
 export interface ContentKind {
   title: string;
@@ -7,7 +8,7 @@ export interface ContentKind {
   description: string;
   artwork: ArtworkName;
   gradient: GradientName;
-  listRoute: 'GameList' | 'TaskList' | 'DropList' | 'DrawList' | 'ArenaList' | 'CatalogueList';
+  listRoute: ContentListName;
 }
 
 export const CONTENT_KINDS = {

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ScreenFrame } from '../../components/Layout/ScreenFrame';
+import { useBackPress } from '../../hooks/useBackPress';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
@@ -26,7 +27,7 @@ interface RunningGameProps {
 export function RunningGame({ terms, coverUrl }: RunningGameProps) {
   const navigation = usePlayerNavigation();
   const dispatch = useStoreDispatch();
-  const { apiUrl, backButton, views } = useServices();
+  const { apiUrl, views } = useServices();
   const isForeground = useStoreSelector(selectIsForeground);
   const isFocused = useIsFocused();
   const [isConfirmingExit, setIsConfirmingExit] = useState(false);
@@ -49,12 +50,7 @@ export function RunningGame({ terms, coverUrl }: RunningGameProps) {
     }
   }
 
-  const handleBackPress = useEffectEvent(requestExit);
-  useEffect(() => {
-    if (isFocused) {
-      return backButton.interceptPresses(() => handleBackPress());
-    }
-  }, [backButton, isFocused]);
+  useBackPress(requestExit);
 
   return (
     <ScreenFrame header={<LivePlayerBar terms={terms} timer={timer} onClose={requestExit} />}>

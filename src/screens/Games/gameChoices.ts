@@ -1,7 +1,7 @@
 import type { GameListing } from '../../store/api/generatedApi';
 import { getRemainingXp } from '../../utils/games';
 
-function hasXpLeft(game: GameListing): boolean {
+function hasRemainingXp(game: GameListing): boolean {
   return getRemainingXp(game) > 0;
 }
 
@@ -12,7 +12,7 @@ function getLastPlayedMs({ lastPlayedAt }: GameListing): number {
 /** The most recently played game that still pays today, or else the first game. */
 export function chooseFeaturedGame(games: GameListing[]): GameListing | undefined {
   const payingGames = games
-    .filter(hasXpLeft)
+    .filter(hasRemainingXp)
     .sort((first, second) => getLastPlayedMs(second) - getLastPlayedMs(first));
   return payingGames[0] ?? games[0];
 }
@@ -23,6 +23,6 @@ export function chooseNextGame(
   playedGameId: string,
 ): GameListing | undefined {
   return games
-    .filter(game => game.id !== playedGameId && hasXpLeft(game))
+    .filter(game => game.id !== playedGameId && hasRemainingXp(game))
     .sort((first, second) => getRemainingXp(second) - getRemainingXp(first))[0];
 }

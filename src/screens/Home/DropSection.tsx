@@ -6,6 +6,6 @@ import { HomeDrop } from './HomeDrop';
 export function DropSection() {
   const drops = usePhasedDrops(useHome().drops);
   const openDrops = drops.filter(({ phase }) => phase !== 'upcoming');
-  const shownDrops = openDrops.length > 0 ? openDrops : drops.slice(0, 1);
-  return shownDrops.map(drop => <HomeDrop key={drop.id} drop={drop} />);
+  const visibleDrops = openDrops.length > 0 ? openDrops : drops.slice(0, 1);
+  return visibleDrops.map(drop => <HomeDrop key={drop.id} drop={drop} />);
 }

@@ -15,7 +15,7 @@ import { formatDuration } from '../../utils/formatTimes';
 
 export function MiningCard() {
   const navigation = usePlayerNavigation();
-  const { phase, run, durationSeconds, fullRunXp, gatheredXp, isBusy, startRun, claimRun } =
+  const { phase, run, durationSeconds, fullRunXp, accruedXp, isBusy, startRun, claimRun } =
     useMining();
   const lockReason = useActionLock();
   const buttonProps = {
@@ -41,9 +41,9 @@ export function MiningCard() {
           <>
             <Badge tone="live">● Mining</Badge>
             <MiningCountdown run={run} variant="title" />
-            <ProgressBar fraction={gatheredXp / fullRunXp} label="Mining progress" />
+            <ProgressBar fraction={accruedXp / fullRunXp} label="Mining progress" />
             <Typography variant="caption" className="mb-2.5 mt-1">
-              {gatheredXp} of {formatXp(fullRunXp)} gathered
+              {accruedXp} of {formatXp(fullRunXp)} gathered
             </Typography>
           </>
         ) : (

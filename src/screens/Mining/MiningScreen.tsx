@@ -37,13 +37,13 @@ export function MiningScreen({ navigation }: PlayerScreenProps<'Mining'>) {
       <RefreshFailure query={homeQuery} />
       <View className="grow items-center justify-center gap-5 py-1">
         <MiningRing
-          fraction={mining.gatheredXp / mining.fullRunXp}
+          fraction={mining.accruedXp / mining.fullRunXp}
           isRunning={mining.phase === 'running'}
         />
         <MiningStatus mining={mining} />
       </View>
       <View className="flex-row gap-3">
-        <StatTile label="Gathered" value={formatXp(mining.gatheredXp)} color="xp" />
+        <StatTile label="Gathered" value={formatXp(mining.accruedXp)} color="xp" />
         <StatTile label="Rate" value={`${formatXp(mining.ratePerHour)}/h`} />
         <StatTile label="Full run" value={formatXp(mining.fullRunXp)} />
       </View>

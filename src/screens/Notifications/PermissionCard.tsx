@@ -10,7 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import { requestPermission } from '../../store/notifications/preferences';
 import { selectPermission } from '../../store/slices/notificationSlice';
 
-/** The way to the system's permission, while the app does not have it. */
+/** Asks for the system's notification permission. Renders nothing once it is granted. */
 export function PermissionCard() {
   const { pushGateway } = useServices();
   const dispatch = useStoreDispatch();

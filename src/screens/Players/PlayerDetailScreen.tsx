@@ -11,7 +11,7 @@ import { SectionHeader } from '../../components/Layout/SectionHeader';
 import { useGetPlayerQuery } from '../../store/api/generatedApi';
 import type { OperatorScreenProps } from '../../types/operatorStack';
 import { ActionButtons } from './Actions/ActionButtons';
-import { ActionSheet, type PlayerAction } from './Actions/ActionSheet';
+import { PlayerActionSheet, type PlayerAction } from './Actions/PlayerActionSheet';
 import { PlayerCard } from './PlayerCard';
 import { PlayerFacts } from './PlayerFacts';
 import { PlayerRow } from './PlayerRow';
@@ -56,7 +56,7 @@ export function PlayerDetailScreen({ route }: OperatorScreenProps<'PlayerDetail'
               </>
             )}
             {action && (
-              <ActionSheet action={action} player={player} onClose={() => setAction(null)} />
+              <PlayerActionSheet action={action} player={player} onClose={() => setAction(null)} />
             )}
           </>
         )}

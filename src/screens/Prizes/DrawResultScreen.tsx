@@ -1,4 +1,4 @@
-import { LinkButton } from '../../components/Button/LinkButton';
+import { OfficialRulesLink } from '../../components/Button/OfficialRulesLink';
 import { QueryContent } from '../../components/Feedback/QueryContent';
 import { SkeletonList } from '../../components/Feedback/SkeletonList';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
@@ -29,11 +29,7 @@ export function DrawResultScreen({ navigation, route }: PlayerScreenProps<'DrawR
             {draw.ownEntryCount > 0 && <OwnNumbersCard draw={draw} />}
             {draw.endedAt === null && <SeedHashCard seedHash={draw.seedHash} />}
             {draw.state === 'drawn' && <VerificationCard draw={draw} />}
-            <LinkButton
-              prompt="No purchase needed."
-              label="Official rules"
-              onPress={() => navigation.navigate('OfficialRules')}
-            />
+            <OfficialRulesLink onPress={() => navigation.navigate('OfficialRules')} />
           </>
         )}
       </QueryContent>

@@ -21,7 +21,7 @@ import { DeletionConsequences } from './DeletionConsequences';
 export function DeleteAccountScreen() {
   const dispatch = useStoreDispatch();
   const { id: userId, xpBalance, ticketBalance } = useAccount();
-  const infoQuery = useGetServiceInfoQuery();
+  const serviceInfoQuery = useGetServiceInfoQuery();
   const [confirmation, setConfirmation] = useState('');
   const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
 
@@ -59,7 +59,7 @@ export function DeleteAccountScreen() {
     <ScrollScreen
       header={<ScreenHeader title="Delete my account" />}
       footer={footer}
-      query={infoQuery}
+      query={serviceInfoQuery}
     >
       <Card tone="danger" className="items-center gap-1 p-4">
         <View className="mb-1 flex-row items-center gap-2">
@@ -73,7 +73,7 @@ export function DeleteAccountScreen() {
           {formatXp(xpBalance)} and {formatAmount(ticketBalance, 'ticket')}
         </Typography>
       </Card>
-      <QueryContent query={infoQuery} skeleton={<Skeleton height={304} />}>
+      <QueryContent query={serviceInfoQuery} skeleton={<Skeleton height={304} />}>
         {info => <DeletionConsequences erasureDelayDays={info.erasureDelayDays} />}
       </QueryContent>
     </ScrollScreen>

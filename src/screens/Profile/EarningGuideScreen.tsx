@@ -14,11 +14,14 @@ import { EarningTopicCard } from './EarningTopicCard';
 import { listEarningTopics } from './earningTopics';
 
 export function EarningGuideScreen() {
-  const infoQuery = useGetServiceInfoQuery();
+  const serviceInfoQuery = useGetServiceInfoQuery();
   const games = useListGamesQuery().data?.items ?? [];
   return (
-    <ScrollScreen header={<ScreenHeader title="How earning works" />} query={infoQuery}>
-      <QueryContent query={infoQuery} skeleton={<SkeletonList heights={[128, 200, 168, 200]} />}>
+    <ScrollScreen header={<ScreenHeader title="How earning works" />} query={serviceInfoQuery}>
+      <QueryContent
+        query={serviceInfoQuery}
+        skeleton={<SkeletonList heights={[128, 200, 168, 200]} />}
+      >
         {({ earningRules }) => (
           <>
             <FeatureCard gradient="prize" className="flex-row items-center py-4 pl-[18px] pr-2">

@@ -4,17 +4,14 @@ import { useForm } from 'react-hook-form';
 
 import { SubmitButton } from '../../components/Button/SubmitButton';
 import { AvatarPicker } from '../../components/Input/AvatarPicker';
-import {
-  DisplayNameField,
-  displayNameFormSchema,
-  getNameRefusal,
-} from '../../components/Input/DisplayNameField';
+import { DisplayNameField, displayNameFormSchema } from '../../components/Input/DisplayNameField';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { AvatarPortrait } from '../../components/Media/AvatarPortrait';
 import { DiscardGuard } from '../../components/Sheet/DiscardGuard';
 import { useAccount } from '../../hooks/useHome';
 import { useToasts } from '../../hooks/useToasts';
+import { getNameRefusal } from '../../store/api/failureMessages';
 import { useUpdateAccountMutation } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
 

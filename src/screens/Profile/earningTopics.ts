@@ -1,5 +1,5 @@
 import type { ArtworkName } from '../../assets/images';
-import type { EarningRules } from '../../store/api/generatedApi';
+import type { EarningRules, GameListing } from '../../store/api/generatedApi';
 import { formatCount, formatXp } from '../../utils/formatNumbers';
 import { formatDuration } from '../../utils/formatTimes';
 
@@ -15,12 +15,6 @@ export interface EarningTopic {
   facts: TopicFact[];
 }
 
-interface GameRate {
-  title: string;
-  xpPerMinute: number;
-  dailyXpCap: number;
-}
-
 /** Rewards never rise with the rank number, so ranks with the same reward are adjacent. */
 function listRankRewards(rewardsXp: number[]): TopicFact[] {
   return [...new Set(rewardsXp)].map(rewardXp => {
@@ -33,7 +27,7 @@ function listRankRewards(rewardsXp: number[]): TopicFact[] {
   });
 }
 
-export function listEarningTopics(rules: EarningRules, games: GameRate[]): EarningTopic[] {
+export function listEarningTopics(rules: EarningRules, games: GameListing[]): EarningTopic[] {
   return [
     {
       title: 'Daily streak',

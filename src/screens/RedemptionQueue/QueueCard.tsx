@@ -4,10 +4,10 @@ import { Card } from '../../components/Card/Card';
 import { formatRewardTitle } from '../../components/Card/rewardTypes';
 import { RedemptionStateBadge } from '../../components/Feedback/RedemptionStateBadge';
 import { Typography } from '../../components/Text/Typography';
-import { useServerClock } from '../../hooks/useServerClock';
+import { useWaitDuration } from '../../hooks/useWaitDuration';
 import type { RedemptionQueueItem } from '../../store/api/generatedApi';
 import { formatXp } from '../../utils/formatNumbers';
-import { formatDateTime, formatDuration, getElapsedSeconds } from '../../utils/formatTimes';
+import { formatDateTime } from '../../utils/formatTimes';
 import { RedemptionActions } from './RedemptionActions';
 import { RequesterRow } from './RequesterRow';
 import { RiskBadges } from './RiskBadges';
@@ -21,7 +21,7 @@ interface QueueCardProps {
 
 export function QueueCard({ redemption, onPress, onOpenSheet }: QueueCardProps) {
   const { player, createdAt, closedAt } = redemption;
-  const age = useServerClock(nowMs => formatDuration(getElapsedSeconds(createdAt, nowMs), 1));
+  const age = useWaitDuration(createdAt);
   const rewardTitle = formatRewardTitle(redemption);
 
   if (closedAt !== null) {

@@ -3,7 +3,7 @@ import type { ListRedemptionQueueApiArg } from '../../store/api/generatedApi';
 
 export type QueueStage = NonNullable<ListRedemptionQueueApiArg['stage']>;
 
-const TEXTS_BY_STAGE: Record<QueueStage, { title: string; message: string }> = {
+const EMPTY_TEXTS: Record<QueueStage, { title: string; message: string }> = {
   pending: { title: 'All caught up', message: "We'll notify you when a player asks for a reward." },
   approved: {
     title: 'Nothing to pay',
@@ -22,7 +22,7 @@ interface QueueEmptyStateProps {
 
 export function QueueEmptyState({ stage, search }: QueueEmptyStateProps) {
   return search === undefined ? (
-    <EmptyState artwork="gift" {...TEXTS_BY_STAGE[stage]} />
+    <EmptyState artwork="gift" {...EMPTY_TEXTS[stage]} />
   ) : (
     <EmptyState
       artwork="crystal"

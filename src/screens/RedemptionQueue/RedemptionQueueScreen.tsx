@@ -2,37 +2,34 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { IconButton } from '../../components/Button/IconButton';
+import { SearchField } from '../../components/Input/SearchField';
 import { SegmentedControl } from '../../components/Input/SegmentedControl';
-import { TextField } from '../../components/Input/TextField';
 import { ScreenFrame } from '../../components/Layout/ScreenFrame';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { PagedList } from '../../components/List/PagedList';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useGetRedemptionTotalsQuery } from '../../store/api/generatedApi';
 import { useRedemptionQueuePagesInfiniteQuery } from '../../store/api/redemptionPages';
 import type { OperatorScreenProps } from '../../types/operatorStack';
 import { QueueCard } from './QueueCard';
 import { QueueEmptyState, type QueueStage } from './QueueEmptyState';
-import { QueueTotals } from './QueueTotals';
+import { RedemptionQueueStats } from './RedemptionQueueStats';
 import { useActionSheet } from './useActionSheet';
 
-const STAGES = [
+const STAGE_OPTIONS = [
   { value: 'pending', label: 'Pending' },
   { value: 'approved', label: 'Approved' },
   { value: 'closed', label: 'Done' },
 ] as const;
 
 const SEARCH_MIN_LENGTH = 3;
-const SEARCH_MAX_LENGTH = 320;
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function RedemptionQueueScreen({ navigation }: OperatorScreenProps<'RedemptionQueue'>) {
   const [stage, setStage] = useState<QueueStage>('pending');
   const [isSearching, setIsSearching] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { searchText, debouncedText, setSearchText } = useSearchText();
   const search = [...debouncedText].length >= SEARCH_MIN_LENGTH ? debouncedText : undefined;
   const queueQuery = useRedemptionQueuePagesInfiniteQuery({ stage, search });
   const totalsQuery = useGetRedemptionTotalsQuery();
@@ -65,28 +62,21 @@ export function RedemptionQueueScreen({ navigation }: OperatorScreenProps<'Redem
       }
     >
       {isSearching && (
-        <View className="px-gutter pb-3.5">
-          <TextField
-            label="Player or destination"
-            placeholder={`First ${SEARCH_MIN_LENGTH} or more characters`}
-            icon={Search}
-            value={searchText}
-            maxLength={SEARCH_MAX_LENGTH}
-            autoFocus
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            onChangeText={setSearchText}
-          />
-        </View>
+        <SearchField
+          label="Player or destination"
+          placeholder={`First ${SEARCH_MIN_LENGTH} or more characters`}
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       <PagedList
         query={{ ...queueQuery, refetch: refetchScreen }}
         skeletonRowHeight={156}
         header={
           <View className="gap-3.5">
-            {!isSearching && <QueueTotals totals={totalsQuery.data} />}
-            <SegmentedControl options={STAGES} value={stage} onChange={setStage} />
+            {!isSearching && <RedemptionQueueStats totals={totalsQuery.data} />}
+            <SegmentedControl options={STAGE_OPTIONS} value={stage} onChange={setStage} />
           </View>
         }
         renderItem={redemption => (

@@ -1,25 +1,15 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { View } from 'react-native';
 
-import { IconButton } from '../../components/Button/IconButton';
+import { CopyButton } from '../../components/Button/CopyButton';
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { Artwork } from '../../components/Media/Artwork';
 import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
 import { useHome } from '../../hooks/useHome';
-import { useToasts } from '../../hooks/useToasts';
-import { useServices } from '../../services/ServicesContext';
 import { formatXp } from '../../utils/formatNumbers';
 
 export function InviteCard() {
-  const { clipboard } = useServices();
   const { user, referralTerms } = useHome();
-  const { announceSuccess } = useToasts();
   const bonus = formatXp(referralTerms.bonusXp);
-
-  function copyCode(): void {
-    clipboard.copyText(user.referralCode);
-    announceSuccess('Code copied');
-  }
 
   return (
     <FeatureCard gradient="prize" className="gap-2.5 p-[18px] pt-3">
@@ -47,7 +37,7 @@ export function InviteCard() {
             {user.referralCode}
           </Typography>
         </View>
-        <IconButton icon={Copy} label="Copy code" onPress={copyCode} />
+        <CopyButton label="Code" value={user.referralCode} />
       </View>
     </FeatureCard>
   );

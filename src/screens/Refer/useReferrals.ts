@@ -5,7 +5,7 @@ import {
   type ReferredFriend,
   useGetReferralSummaryQuery,
 } from '../../store/api/generatedApi';
-import type { PagedQueryState } from '../../store/api/queryState';
+import { combineQueries, type PagedQueryState } from '../../store/api/queryState';
 
 interface Referrals {
   summary: ReferralSummary | undefined;
@@ -16,19 +16,10 @@ interface Referrals {
 export function useReferrals(): Referrals {
   const summaryQuery = useGetReferralSummaryQuery();
   const friendsQuery = useFriendPagesInfiniteQuery();
-  const refetch = () => Promise.all([summaryQuery.refetch(), friendsQuery.refetch()]);
+  const query = combineQueries(friendsQuery, summaryQuery);
 
   // A friend's bonus or perk arrives as a change of the user's balance.
-  useSocketEvent('balanceChanged', refetch);
+  useSocketEvent('balanceChanged', query.refetch);
 
-  return {
-    summary: summaryQuery.currentData,
-    query: {
-      ...friendsQuery,
-      currentData: summaryQuery.currentData && friendsQuery.currentData,
-      error: summaryQuery.error ?? friendsQuery.error,
-      isFetching: summaryQuery.isFetching || friendsQuery.isFetching,
-      refetch,
-    },
-  };
+  return { summary: summaryQuery.currentData, query };
 }

@@ -21,7 +21,7 @@ import { useToasts } from '../../hooks/useToasts';
 import { hasFailureCode } from '../../store/api/failures';
 import { useCreateTicketMutation } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
-import { ticketMessageSchema } from '../../utils/ticketMessageSchema';
+import { ticketMessageSchema } from '../../utils/fieldSchemas';
 import { AttachedRecord } from './AttachedRecord';
 import { getTicketTemplate } from './ticketTemplates';
 

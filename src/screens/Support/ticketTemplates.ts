@@ -8,7 +8,7 @@ interface TicketTemplate {
   bodyPlaceholder: string;
 }
 
-/** Prefills the form for the place that it was opened from. */
+/** Prefills the form for the screen that it was opened from. */
 export function getTicketTemplate(params: PlayerStackParams['NewTicket']): TicketTemplate {
   if (params?.isAppeal) {
     return {

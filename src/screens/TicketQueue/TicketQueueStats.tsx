@@ -4,8 +4,7 @@ import { StatTile } from '../../components/Card/StatTile';
 import { formatWaitingCount } from '../../components/Support/formatWaitingCount';
 import { useWaitDuration } from '../../hooks/useWaitDuration';
 import type { TicketQueueSummary } from '../../store/api/generatedApi';
-
-const NO_VALUE = '–';
+import { NO_VALUE } from '../../utils/formatNumbers';
 
 interface TicketQueueStatsProps {
   summary: TicketQueueSummary | undefined;

@@ -15,7 +15,7 @@ import { useBalanceRefetch } from './useBalanceRefetch';
 
 const NO_FILTER: ListLedgerEntriesApiArg = {};
 
-const FILTERS: { label: string; value: ListLedgerEntriesApiArg }[] = [
+const FILTER_OPTIONS: { label: string; value: ListLedgerEntriesApiArg }[] = [
   { label: 'All', value: NO_FILTER },
   { label: 'XP in', value: { currency: 'xp', direction: 'credit' } },
   { label: 'XP out', value: { currency: 'xp', direction: 'debit' } },
@@ -38,7 +38,7 @@ export function ActivitySection({ header }: ActivitySectionProps) {
       header={
         <View className="gap-3.5">
           {header}
-          <ChipGroup options={FILTERS} value={filter} onChange={setFilter} />
+          <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
         </View>
       }
       renderItem={(entry, previousEntry) => (

@@ -7,15 +7,15 @@ import { REWARD_TYPES } from '../../components/Card/rewardTypes';
 import { DetailRow } from '../../components/List/DetailRow';
 import { Amount } from '../../components/Text/Amount';
 import { Typography } from '../../components/Text/Typography';
-import type { RequestError } from '../../store/api/failures';
 import type { Reward } from '../../store/api/generatedApi';
+import type { RequestState } from '../../store/api/queryState';
 import { formatXp } from '../../utils/formatNumbers';
 
 interface ConfirmationStepProps {
   reward: Reward;
   destination: string;
   xpBalance: number;
-  request: { isLoading: boolean; error?: RequestError };
+  request: RequestState;
   onConfirm(): void;
   onEdit(): void;
 }

@@ -6,7 +6,7 @@ import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useGetLedgerEntryQuery } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
 import { EntryOriginLink } from './EntryOriginLink';
-import { EntryReceipt } from './EntryReceipt';
+import { LedgerReceipt } from './LedgerReceipt';
 
 export function LedgerEntryScreen({ navigation, route }: PlayerScreenProps<'LedgerEntry'>) {
   const { entryId } = route.params;
@@ -26,7 +26,7 @@ export function LedgerEntryScreen({ navigation, route }: PlayerScreenProps<'Ledg
       <QueryContent query={query} skeleton={<SkeletonList heights={[200, 150, 120]} />}>
         {entry => (
           <>
-            <EntryReceipt entry={entry} />
+            <LedgerReceipt entry={entry} />
             <EntryOriginLink entry={entry} />
           </>
         )}

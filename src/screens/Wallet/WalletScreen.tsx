@@ -10,7 +10,7 @@ import { BalanceCard } from './BalanceCard';
 import { RequestsSection } from './RequestsSection';
 import { RewardsSection } from './RewardsSection';
 
-const SECTIONS = [
+const SECTION_OPTIONS = [
   { value: 'rewards', label: 'Rewards' },
   { value: 'activity', label: 'Activity' },
   { value: 'requests', label: 'Requests' },
@@ -24,7 +24,7 @@ export function WalletScreen({ navigation, route }: TabScreenProps<'Wallet'>) {
     <View className="gap-3.5">
       <BalanceCard days={chartQuery.data?.days} />
       <SegmentedControl
-        options={SECTIONS}
+        options={SECTION_OPTIONS}
         value={section}
         onChange={value => navigation.setParams({ section: value })}
       />

@@ -1,4 +1,4 @@
-import { type FailureCode, getFailure, type RequestError } from './failures';
+import { getFailure, hasFailureCode, type FailureCode, type RequestError } from './failures';
 
 const FAILURE_MESSAGES: Record<FailureCode, string> = {
   network_failure: "We couldn't reach Playlode. Check your connection.",
@@ -68,4 +68,14 @@ const FAILURE_MESSAGES: Record<FailureCode, string> = {
 export function getFailureMessage(error: RequestError): string {
   // A server that is newer than this app can send a code that is not listed.
   return FAILURE_MESSAGES[getFailure(error).code] ?? FAILURE_MESSAGES.bad_request;
+}
+
+/** Returns the name field's message if `error` refuses a display name or a team name. */
+export function getNameRefusal(error: RequestError | undefined): string | undefined {
+  if (error && hasFailureCode(error, 'display_name_taken', 'team_name_taken')) {
+    return getFailureMessage(error);
+  }
+  return hasFailureCode(error, 'validation_failed')
+    ? "That name isn't allowed. Avoid hidden characters and names that look like our staff."
+    : undefined;
 }

@@ -16,3 +16,23 @@ export interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;
 }
+
+/** The part of a mutation hook's result that a button shows. */
+export interface RequestState {
+  isLoading: boolean;
+  error?: RequestError;
+}
+
+/** Returns `query` with a state that also covers `otherQuery`: it has data only once both have. */
+export function combineQueries<Query extends QueryState<unknown>>(
+  query: Query,
+  otherQuery: QueryState<unknown>,
+): Query {
+  return {
+    ...query,
+    currentData: otherQuery.currentData === undefined ? undefined : query.currentData,
+    error: query.error ?? otherQuery.error,
+    isFetching: query.isFetching || otherQuery.isFetching,
+    refetch: () => Promise.all([query.refetch(), otherQuery.refetch()]),
+  };
+}

@@ -11,7 +11,7 @@ import {
 } from '../slices/notificationSlice';
 import { getKindEntry } from './messageKinds';
 
-const CONCERNED_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
+const INVALIDATED_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
   drawResult: ['draws', 'ledger'],
   redemptionChanged: ['redemptions', 'ledger'],
   ticketReply: ['support'],
@@ -24,8 +24,8 @@ const CONCERNED_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> =
 /** Refreshes the data that `message` concerns, and shows it unless its toggle is off. */
 export function receiveMessage(message: PushMessage): StoreThunk<Promise<void>> {
   return async (dispatch, getState, { pushGateway }) => {
-    const concernedTags = getKindEntry(CONCERNED_TAGS, message) ?? [];
-    dispatch(api.util.invalidateTags([...INBOX_TAGS, ...concernedTags]));
+    const invalidatedTags = getKindEntry(INVALIDATED_TAGS, message) ?? [];
+    dispatch(api.util.invalidateTags([...INBOX_TAGS, ...invalidatedTags]));
     if (selectDisabledKinds(getState()).includes(message.kind)) {
       return;
     }

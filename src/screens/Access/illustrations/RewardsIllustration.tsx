@@ -10,7 +10,7 @@ import { Typography } from '../../../components/Text/Typography';
 import { palette } from '../../../theme/tokens';
 import { IllustrationCanvas } from './IllustrationCanvas';
 import { Layer } from './Layer';
-import { RewardTile } from './RewardTile';
+import { SampleRewardCard } from './SampleRewardCard';
 
 const REQUEST_STEPS = ['Requested', 'Approved', 'Paid'];
 
@@ -18,13 +18,23 @@ export function RewardsIllustration() {
   return (
     <IllustrationCanvas>
       <Layer left={22} top={36} rotationDegrees={-13}>
-        <RewardTile label="Top-up" icon={Smartphone} gradient="teal" className="h-36 w-52" />
+        <SampleRewardCard label="Top-up" icon={Smartphone} gradient="teal" className="h-36 w-52" />
       </Layer>
       <Layer left={166} top={52} rotationDegrees={11}>
-        <RewardTile label="Payment" icon={Banknote} gradient="blue" className="h-36 w-[200px]" />
+        <SampleRewardCard
+          label="Payment"
+          icon={Banknote}
+          gradient="blue"
+          className="h-36 w-[200px]"
+        />
       </Layer>
       <Layer left={62} top={162} rotationDegrees={-4}>
-        <RewardTile label="Gift card" icon={Gift} gradient="pink" className="h-[170px] w-[268px]" />
+        <SampleRewardCard
+          label="Gift card"
+          icon={Gift}
+          gradient="pink"
+          className="h-[170px] w-[268px]"
+        />
       </Layer>
       <Layer left={182} top={160} rotationDegrees={5} floatDistance={-6}>
         <Artwork name="gift" size={146} />

@@ -1,4 +1,4 @@
-/** Early answers for the fields that the content forms share. The server decides. */
+/** Client-side validation of the content forms' shared fields. The server validates them again. */
 import { z } from 'zod';
 
 import { formatInteger } from '../../../utils/formatNumbers';

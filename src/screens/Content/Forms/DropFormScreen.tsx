@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DropCard } from '../../../components/Card/DropCard';
+import { CURRENCY_OPTIONS } from '../../../components/Input/currencyOptions';
 import { FormField } from '../../../components/Input/FormField';
 import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
 import { useServerTimeGetter } from '../../../hooks/useServerClock';
@@ -37,11 +38,6 @@ const dropSchema = windowSchema.safeExtend({
   amount: createIntegerSchema(1, 100_000),
   quantity: createIntegerSchema(1, 10_000_000),
 });
-
-const CURRENCY_OPTIONS = [
-  { value: 'xp', label: 'XP' },
-  { value: 'ticket', label: 'Tickets' },
-] as const;
 
 const GRABBED_RESTRICTION =
   'Players have grabbed this drop, so its reward and opening time are fixed.';

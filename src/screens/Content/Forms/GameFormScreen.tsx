@@ -20,24 +20,24 @@ import { ContentFormLayout } from './ContentFormLayout';
 import { HalfWidthPreview } from './HalfWidthPreview';
 import { useDraft } from './useDraft';
 
-const addressSchema = z
+const urlSchema = z
   .string()
   .trim()
   .regex(/^(https:\/\/\S+|\/\w\S*)$/i, 'Start with https://, or with / for a path on our server.');
 
 const gameSchema = z.object({
   title: createNameSchema(),
-  url: addressSchema,
+  url: urlSchema,
   coverUrl: z
     .string()
     .transform(text => text.trim() || null)
-    .pipe(addressSchema.nullable()),
+    .pipe(urlSchema.nullable()),
   xpPerMinute: createIntegerSchema(1, 1_000),
   dailyXpCap: createIntegerSchema(1, 100_000),
   active: z.boolean(),
 });
 
-const ADDRESS_PROPS = {
+const URL_PROPS = {
   inputMode: 'url',
   autoCapitalize: 'none',
   autoCorrect: false,
@@ -64,7 +64,7 @@ export function GameFormScreen({ route }: ContentScreenProps<'GameForm'>) {
   const draft = useDraft(control);
   const previewGame = {
     title: draft.title || 'Your game',
-    coverUrl: addressSchema.safeParse(draft.coverUrl).data ?? null,
+    coverUrl: urlSchema.safeParse(draft.coverUrl).data ?? null,
     xpPerMinute: parseInteger(draft.xpPerMinute) ?? 0,
     dailyXpCap: parseInteger(draft.dailyXpCap) || 1,
     xpEarnedToday: 0,
@@ -99,14 +99,14 @@ export function GameFormScreen({ route }: ContentScreenProps<'GameForm'>) {
         <NumberField control={control} name="xpPerMinute" label="XP per minute" currency="xp" />
         <NumberField control={control} name="dailyXpCap" label="Daily cap" currency="xp" />
       </FieldRow>
-      <FormField control={control} name="url" label="Game address" icon={Link} {...ADDRESS_PROPS} />
+      <FormField control={control} name="url" label="Game address" icon={Link} {...URL_PROPS} />
       <FormField
         control={control}
         name="coverUrl"
         label="Cover address"
         icon={ImageIcon}
         hint="Optional. Without one, the game gets the default cover."
-        {...ADDRESS_PROPS}
+        {...URL_PROPS}
       />
       <ActiveField />
     </ContentFormLayout>

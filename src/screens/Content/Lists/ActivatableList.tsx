@@ -11,7 +11,7 @@ import type { PagedQueryState } from '../../../store/api/queryState';
 import type { ContentKind } from '../contentKinds';
 import type { ContentFormParams } from '../contentStack';
 import type { PendingRequest } from '../useTrackedRequest';
-import { ActionSheet, type ContentAction } from './ActionSheet';
+import { ContentActionSheet, type ContentAction } from './ContentActionSheet';
 import { ContentListFrame } from './ContentListFrame';
 import { ContentRow, type ContentSummary } from './ContentRow';
 
@@ -84,7 +84,7 @@ export function ActivatableList<Content extends { id: string; active: boolean }>
         }
       />
       {selectedRecord && (
-        <ActionSheet
+        <ContentActionSheet
           {...summarizeRecord(selectedRecord)}
           actions={listActions(selectedRecord)}
           onClose={() => setSelectedRecord(null)}

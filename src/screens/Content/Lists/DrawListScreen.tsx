@@ -8,8 +8,7 @@ import {
   useCancelDrawMutation,
   useStopDrawSeriesMutation,
 } from '../../../store/api/generatedApi';
-import { formatPrize } from '../../../utils/formatDraws';
-import { formatCount } from '../../../utils/formatNumbers';
+import { formatEntryCount, formatPrize } from '../../../utils/formatDraws';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
 import { formatWindow } from '../schedule';
@@ -20,7 +19,7 @@ function summarizeDraw(draw: ScheduledDraw): ContentSummary {
   return {
     leading: <Artwork name="gift" size={44} />,
     title: draw.prizeTitle,
-    subtitle: `${formatPrize(draw)} · ${formatCount(draw.totalEntryCount, 'entry', 'entries')}`,
+    subtitle: `${formatPrize(draw)} · ${formatEntryCount(draw.totalEntryCount)}`,
   };
 }
 

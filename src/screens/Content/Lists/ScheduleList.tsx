@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../components/Input/SegmentedControl';
 import { PagedList } from '../../../components/List/PagedList';
 import type { ScheduleView } from '../../../store/api/generatedApi';
 import type { PagedQueryState } from '../../../store/api/queryState';
-import { ActionSheet, type ContentAction } from './ActionSheet';
+import { ContentActionSheet, type ContentAction } from './ContentActionSheet';
 import { ContentListFrame } from './ContentListFrame';
 import { ContentRow, type ContentSummary } from './ContentRow';
 import {
@@ -77,7 +77,7 @@ export function ScheduleList<Content extends ScheduledRecord>({
         emptyState={<EmptyState artwork={kind.artwork} {...EMPTY_TEXTS[view]} />}
       />
       {selectedRecord && (
-        <ActionSheet
+        <ContentActionSheet
           title={summarizeRecord(selectedRecord).title}
           subtitle={formatTiming(selectedRecord)}
           actions={listActions(selectedRecord)}

@@ -8,7 +8,7 @@ import type { ScheduledDrop } from '../../../store/api/generatedApi';
 import type { ContentKind } from '../contentKinds';
 import type { ScheduledFormParams } from '../contentStack';
 import type { PendingRequest } from '../useTrackedRequest';
-import type { ContentAction } from './ActionSheet';
+import type { ContentAction } from './ContentActionSheet';
 
 /** The fields that tasks, drops, draws and arenas have in common. */
 export type ScheduledRecord = Pick<

@@ -8,7 +8,7 @@ import { Typography } from '../../../components/Text/Typography';
 import { useActionLock } from '../../../hooks/useActionLock';
 import { useAccount } from '../../../hooks/useHome';
 import type { PlayerDetail } from '../../../store/api/generatedApi';
-import type { PlayerAction } from './ActionSheet';
+import type { PlayerAction } from './PlayerActionSheet';
 
 interface ActionButtonsProps {
   player: PlayerDetail;

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { ChipGroup } from '../../../components/Input/ChipGroup';
+import { CURRENCY_OPTIONS } from '../../../components/Input/currencyOptions';
 import { FormField } from '../../../components/Input/FormField';
 import { SegmentedControl } from '../../../components/Input/SegmentedControl';
 import { Artwork } from '../../../components/Media/Artwork';
@@ -12,14 +13,9 @@ import { type PlayerDetail, useAdjustBalanceMutation } from '../../../store/api/
 import { formatAmount } from '../../../utils/formatNumbers';
 import { amountSchema, createAdjustmentSchema, getBalance } from './adjustmentSchema';
 
-const SIGNS = [
+const SIGN_OPTIONS = [
   { value: 1, label: 'Add' },
   { value: -1, label: 'Deduct' },
-] as const;
-
-const CURRENCIES = [
-  { value: 'xp', label: 'XP' },
-  { value: 'ticket', label: 'Tickets' },
 ] as const;
 
 interface AdjustmentSheetProps {
@@ -72,8 +68,8 @@ export function AdjustmentSheet({ player, onClose }: AdjustmentSheetProps) {
       onConfirm={submitForm}
       onClose={onClose}
     >
-      <SegmentedControl options={SIGNS} value={sign} onChange={setSign} />
-      <ChipGroup options={CURRENCIES} value={currency} onChange={setCurrency} />
+      <SegmentedControl options={SIGN_OPTIONS} value={sign} onChange={setSign} />
+      <ChipGroup options={CURRENCY_OPTIONS} value={currency} onChange={setCurrency} />
       <FormField
         control={control}
         name="amount"

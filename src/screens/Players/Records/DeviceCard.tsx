@@ -12,7 +12,7 @@ import { formatCount } from '../../../utils/formatNumbers';
 import { formatDate } from '../../../utils/formatTimes';
 import { PlayerRow } from '../PlayerRow';
 
-const SHOWN_ID_LENGTH = 6;
+const ID_SUFFIX_LENGTH = 6;
 
 interface DeviceCardProps {
   device: PlayerDevice;
@@ -21,7 +21,7 @@ interface DeviceCardProps {
 
 export function DeviceCard({ device, onUnlink }: DeviceCardProps) {
   const { id, createdAt, isSignedIn, otherPlayers } = device;
-  const deviceName = `Device ${id.slice(-SHOWN_ID_LENGTH).toUpperCase()}`;
+  const deviceName = `Device ${id.slice(-ID_SUFFIX_LENGTH).toUpperCase()}`;
   const isShared = otherPlayers.length > 0;
 
   return (

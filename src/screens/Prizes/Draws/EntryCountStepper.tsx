@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/Button/IconButton';
 import { LinkButton } from '../../../components/Button/LinkButton';
 import { Typography } from '../../../components/Text/Typography';
-import { formatCount, formatInteger } from '../../../utils/formatNumbers';
+import { formatEntryCount } from '../../../utils/formatDraws';
+import { formatInteger } from '../../../utils/formatNumbers';
 
 interface EntryCountStepperProps {
   value: number;
@@ -36,7 +37,7 @@ export function EntryCountStepper({
         variant={value < 100 ? 'hero' : 'title'}
         isTabular
         aria-live="polite"
-        aria-label={formatCount(value, 'entry', 'entries')}
+        aria-label={formatEntryCount(value)}
         className="min-w-24 text-center"
       >
         {formatInteger(value)}

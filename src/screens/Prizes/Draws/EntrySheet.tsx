@@ -1,4 +1,4 @@
-import { LinkButton } from '../../../components/Button/LinkButton';
+import { OfficialRulesLink } from '../../../components/Button/OfficialRulesLink';
 import { SubmitButton } from '../../../components/Button/SubmitButton';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useAccount } from '../../../hooks/useHome';
@@ -52,12 +52,7 @@ export function EntrySheet({ draw, onClose }: EntrySheetProps) {
         lockReason={lockReason}
         onPress={submitEntry}
       />
-      <LinkButton
-        prompt="No purchase needed."
-        label="Official rules"
-        className="-my-2"
-        onPress={() => navigation.navigate('OfficialRules')}
-      />
+      <OfficialRulesLink className="-my-2" onPress={() => navigation.navigate('OfficialRules')} />
     </Sheet>
   );
 }

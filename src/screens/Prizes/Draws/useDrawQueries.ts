@@ -14,7 +14,7 @@ import {
 import type { QueryState } from '../../../store/api/queryState';
 import { isResultDue } from './entryRules';
 
-const POLLING_INTERVAL_MS = 3_000;
+const POLL_INTERVAL_MS = 3_000;
 
 export function useCurrentDraws(): QueryState<PlayerDrawList> {
   const { currentData } = api.endpoints.listDraws.useQueryState();
@@ -42,5 +42,5 @@ function useResultPollingInterval(draws: PlayerDraw[]): number {
     }
   }, [dispatch, isAnyResultDue]);
 
-  return isAnyResultDue && isFocused ? POLLING_INTERVAL_MS : 0;
+  return isAnyResultDue && isFocused ? POLL_INTERVAL_MS : 0;
 }

@@ -23,7 +23,7 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
     const refund = formatAmount(ownEntryCount * draw.ticketCost, 'ticket');
     return (
       <OutcomeCard
-        picture={<Artwork name="ticket" size={96} />}
+        illustration={<Artwork name="ticket" size={96} />}
         title="This draw was cancelled"
         message={
           hasEntered
@@ -36,7 +36,7 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
   if (winner === null || winningNumber === null) {
     return (
       <OutcomeCard
-        picture={<Artwork name="gift" size={96} />}
+        illustration={<Artwork name="gift" size={96} />}
         title="No winner"
         message={
           totalEntryCount === 0
@@ -50,7 +50,7 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
   const summary = `Entry ${formatEntryNumber(winningNumber)} of ${formatInteger(totalEntryCount)} was drawn on ${formatDate(draw.endedAt ?? draw.closesAt)}.`;
   return isOwnWin ? (
     <OutcomeCard
-      picture={<Artwork name="trophy" size={124} />}
+      illustration={<Artwork name="trophy" size={124} />}
       title="You won!"
       prizeParts={formatPrizeParts(draw)}
       message={`${summary} The prize is in your wallet.`}
@@ -58,7 +58,7 @@ export function DrawOutcome({ draw }: DrawOutcomeProps) {
     />
   ) : (
     <OutcomeCard
-      picture={
+      illustration={
         <View className="rounded-full border-[3px] border-xp">
           <Avatar avatarKey={winner.avatarKey} size={76} />
         </View>

@@ -7,7 +7,7 @@ import { Glow } from '../../../components/Media/Glow';
 import { Typography } from '../../../components/Text/Typography';
 
 interface OutcomeCardProps {
-  picture: ReactNode;
+  illustration: ReactNode;
   title: string;
   prizeParts?: string[];
   message: string;
@@ -15,7 +15,7 @@ interface OutcomeCardProps {
 }
 
 export function OutcomeCard({
-  picture,
+  illustration,
   title,
   prizeParts = [],
   message,
@@ -26,7 +26,7 @@ export function OutcomeCard({
     <FeatureCard gradient={isOwnWin ? 'prize' : 'violet'} className="items-center px-5 py-6">
       <View className="mb-2.5">
         <Glow className="-inset-16" color={isOwnWin ? 'xp' : 'brandBright'} />
-        {picture}
+        {illustration}
       </View>
       <Typography role="heading" variant="subtitle" className="max-w-full text-center">
         {title}

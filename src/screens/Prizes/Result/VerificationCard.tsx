@@ -7,8 +7,8 @@ import { Notice } from '../../../components/Feedback/Notice';
 import { usePlayerNavigation } from '../../../hooks/useNavigators';
 import { useServices } from '../../../services/ServicesContext';
 import type { PublicDraw } from '../../../store/api/generatedApi';
-import { formatEntryNumber } from '../../../utils/formatDraws';
-import { formatCount, formatInteger } from '../../../utils/formatNumbers';
+import { formatEntryCount, formatEntryNumber } from '../../../utils/formatDraws';
+import { formatInteger } from '../../../utils/formatNumbers';
 import { IconHeading } from '../IconHeading';
 import { getSavedSeedHash } from '../savedSeedHashes';
 import { CheckRow } from './CheckRow';
@@ -55,7 +55,7 @@ export function VerificationCard({ draw }: VerificationCardProps) {
         <CheckRow
           hasPassed={isNumberValid}
           title={isNumberValid ? 'The winning number matches' : "The winning number doesn't match"}
-          explanation={`Your phone ran the draw again with that code and ${formatCount(draw.totalEntryCount, 'entry', 'entries')}, and got ${formatEntryNumber(computedNumber)}.`}
+          explanation={`Your phone ran the draw again with that code and ${formatEntryCount(draw.totalEntryCount)}, and got ${formatEntryNumber(computedNumber)}.`}
         />
       )}
       {verification.skippedCount > 0 && (

@@ -5,7 +5,7 @@ import { FeatureCard } from '../../../components/Card/FeatureCard';
 import { Typography } from '../../../components/Text/Typography';
 import { type GradientName, palette } from '../../../theme/tokens';
 
-interface RewardTileProps {
+interface SampleRewardCardProps {
   label: string;
   icon: LucideIcon;
   gradient: GradientName;
@@ -13,7 +13,12 @@ interface RewardTileProps {
   className: string;
 }
 
-export function RewardTile({ label, icon: Icon, gradient, className }: RewardTileProps) {
+export function SampleRewardCard({
+  label,
+  icon: Icon,
+  gradient,
+  className,
+}: SampleRewardCardProps) {
   return (
     <FeatureCard gradient={gradient} className={`gap-1.5 p-[18px] ${className}`}>
       <View>

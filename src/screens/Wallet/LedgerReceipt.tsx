@@ -9,13 +9,13 @@ import { Amount } from '../../components/Text/Amount';
 import { Typography } from '../../components/Text/Typography';
 import type { LedgerItem } from '../../store/api/generatedApi';
 import { formatAmount } from '../../utils/formatNumbers';
-import { formatClockTime, formatDate } from '../../utils/formatTimes';
+import { formatFullDateTime } from '../../utils/formatTimes';
 
-interface EntryReceiptProps {
+interface LedgerReceiptProps {
   entry: LedgerItem;
 }
 
-export function EntryReceipt({ entry }: EntryReceiptProps) {
+export function LedgerReceipt({ entry }: LedgerReceiptProps) {
   const { amount, balanceAfter, currency, createdAt } = entry;
   return (
     <>
@@ -33,7 +33,7 @@ export function EntryReceipt({ entry }: EntryReceiptProps) {
       {entry.adjustmentReason && <Notice message={`Reason: ${entry.adjustmentReason}`} />}
       <Card className="px-4 py-2.5">
         <DetailRow label="Category" value={LEDGER_SOURCES[entry.source].label} />
-        <DetailRow label="Time" value={`${formatDate(createdAt)}, ${formatClockTime(createdAt)}`} />
+        <DetailRow label="Time" value={formatFullDateTime(createdAt)} />
         <DetailRow label="Balance before" value={formatAmount(balanceAfter - amount, currency)} />
         <DetailRow
           label="Balance after"

@@ -21,14 +21,14 @@ export type ContentAction = { label: string; icon: LucideIcon; isDestructive?: b
   { openForm(): void } | { confirmation: Confirmation }
 );
 
-interface ActionSheetProps {
+interface ContentActionSheetProps {
   title: string;
   subtitle: string;
   actions: ContentAction[];
   onClose(): void;
 }
 
-export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetProps) {
+export function ContentActionSheet({ title, subtitle, actions, onClose }: ContentActionSheetProps) {
   const [chosenAction, setChosenAction] = useState<
     ContentAction & { confirmation: Confirmation }
   >();

@@ -5,13 +5,13 @@ import { type StatusAction, StatusChangeSheet } from './StatusChangeSheet';
 
 export type PlayerAction = 'adjust' | 'rename' | StatusAction;
 
-interface ActionSheetProps {
+interface PlayerActionSheetProps {
   action: PlayerAction;
   player: PlayerDetail;
   onClose(): void;
 }
 
-export function ActionSheet({ action, ...sheetProps }: ActionSheetProps) {
+export function PlayerActionSheet({ action, ...sheetProps }: PlayerActionSheetProps) {
   switch (action) {
     case 'adjust':
       return <AdjustmentSheet {...sheetProps} />;

@@ -1,0 +1,4 @@
+export const CURRENCY_OPTIONS = [
+  { value: 'xp', label: 'XP' },
+  { value: 'ticket', label: 'Tickets' },
+] as const;
