@@ -39,7 +39,8 @@ const FIELD_REASONS: Partial<Record<FailureCode, Record<string, string>>> = {
 export function listFieldRefusals(error: RequestError): { name: string; message: string }[] {
   const { code, fieldErrors } = getFailure(error);
   return Object.keys(fieldErrors ?? {}).map(name => ({
-    name,
+    // `repeat` is refused for a window longer than its period, and a series' form has no such field.
+    name: name === 'repeat' ? 'closesAt' : name,
     message: FIELD_REASONS[code]?.[name] ?? getFailureMessage(error),
   }));
 }
