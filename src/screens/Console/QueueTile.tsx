@@ -5,6 +5,7 @@ import { Card } from '../../components/Card/Card';
 import { Badge } from '../../components/Feedback/Badge';
 import { Artwork } from '../../components/Media/Artwork';
 import { Typography } from '../../components/Text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWaitDuration } from '../../hooks/useWaitDuration';
 import { NO_VALUE } from '../../utils/formatNumbers';
 
@@ -24,6 +25,7 @@ export function QueueTile({
   waitingSince,
   onPress,
 }: QueueTileProps) {
+  const isLargeText = useIsLargeText();
   const longestWait = useWaitDuration(waitingSince);
   const status = waitingSince ? `Oldest ${longestWait}` : 'All clear';
 
@@ -33,7 +35,7 @@ export function QueueTile({
       aria-label={label}
       aria-valuetext={formattedCount && `${formattedCount} waiting. ${status}`}
       onPress={() => onPress()}
-      className="flex-1 active:opacity-70"
+      className={`active:opacity-70 ${isLargeText ? 'w-full' : 'flex-1'}`}
     >
       <Card className="min-h-[130px] grow gap-1.5 p-3.5">
         <View className="flex-row flex-wrap items-center justify-between">

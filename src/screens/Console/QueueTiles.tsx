@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { formatWaitingCount } from '../../components/Support/formatWaitingCount';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOperatorNavigation } from '../../hooks/useNavigators';
 import type { Dashboard } from '../../store/api/generatedApi';
 import { formatInteger } from '../../utils/formatNumbers';
@@ -13,8 +14,9 @@ interface QueueTilesProps {
 
 export function QueueTiles({ dashboard }: QueueTilesProps) {
   const navigation = useOperatorNavigation();
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row gap-3">
+    <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
       <QueueTile
         label="Redemptions"
         artwork="gift"

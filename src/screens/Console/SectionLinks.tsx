@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
 import { IconTile } from '../../components/Media/IconTile';
-import { Typography } from '../../components/Text/Typography';
+import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
 import { useOperatorNavigation } from '../../hooks/useNavigators';
 
 const SECTIONS = [
@@ -25,7 +25,11 @@ export function SectionLinks() {
           onPress={() => navigation.navigate(routeName)}
         >
           <IconTile icon={icon} />
-          <Typography variant="captionStrong" className="text-center">
+          <Typography
+            variant="captionStrong"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="text-center"
+          >
             {label}
           </Typography>
         </Card>

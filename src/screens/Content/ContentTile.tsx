@@ -4,6 +4,7 @@ import { Card } from '../../components/Card/Card';
 import { Artwork } from '../../components/Media/Artwork';
 import { GradientFill } from '../../components/Media/GradientFill';
 import { Typography } from '../../components/Text/Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ContentKind } from './contentKinds';
 
 interface ContentTileProps {
@@ -12,8 +13,9 @@ interface ContentTileProps {
 }
 
 export function ContentTile({ kind, onPress }: ContentTileProps) {
+  const widthClass = useIsLargeText() ? 'basis-full' : 'basis-[40%]';
   return (
-    <Card className="grow basis-[40%] gap-2.5 p-2" onPress={onPress}>
+    <Card className={`grow gap-2.5 p-2 ${widthClass}`} onPress={onPress}>
       <View className="aspect-[4/3] items-center justify-center overflow-hidden rounded-input">
         <GradientFill name={kind.gradient} />
         <View className="absolute -bottom-12 -right-8 h-24 w-24 rounded-full bg-content/10" />

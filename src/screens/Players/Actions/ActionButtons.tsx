@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button/Button';
 import { Typography } from '../../../components/Text/Typography';
 import { useActionLock } from '../../../hooks/useActionLock';
 import { useAccount } from '../../../hooks/useHome';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { PlayerDetail } from '../../../store/api/generatedApi';
 import type { PlayerAction } from './PlayerActionSheet';
 
@@ -20,17 +21,18 @@ export function ActionButtons({ player, onSelect }: ActionButtonsProps) {
   const isOwnAccount = useAccount().id === player.id;
   const adjustLockReason =
     lockReason ?? (isOwnAccount ? "You can't adjust your own balance." : null);
+  const widthClass = useIsLargeText() ? 'grow' : 'flex-1';
   const isSuspended = player.status === 'suspended';
 
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={isSuspended ? 'Restore' : 'Suspend'}
           icon={isSuspended ? ShieldCheck : ShieldAlert}
           variant={isSuspended ? 'outline' : 'danger'}
           size="medium"
-          className="flex-1"
+          className={widthClass}
           isDisabled={lockReason !== null}
           onPress={() => onSelect(isSuspended ? 'restore' : 'suspend')}
         />
@@ -38,7 +40,7 @@ export function ActionButtons({ player, onSelect }: ActionButtonsProps) {
           label="Adjust"
           icon={Coins}
           size="medium"
-          className="flex-1"
+          className={widthClass}
           isDisabled={adjustLockReason !== null}
           onPress={() => onSelect('adjust')}
         />
