@@ -1,6 +1,6 @@
 import { createRefusal } from '../dev/memoryApi/routes';
 import type { PlayerDetail, PlayerSearchResult } from '../src/store/api/generatedApi';
-import { createSignedInPhone, launchApp, pressControl } from './testPhone';
+import { createSignedInPhone, launchApp, pressControl, type TestPhone } from './testPhone';
 
 export function buildPlayer(overrides: Partial<PlayerDetail> = {}): PlayerDetail {
   return {
@@ -23,11 +23,10 @@ export function buildPlayer(overrides: Partial<PlayerDetail> = {}): PlayerDetail
   };
 }
 
-/** An operator's phone whose API serves one player. */
+/** A signed-in phone whose API serves one player. */
 export async function createConsolePhone(playerOverrides: Partial<PlayerDetail> = {}) {
   const phone = await createSignedInPhone();
   const player = buildPlayer(playerOverrides);
-  phone.api.home.user.role = 'operator';
   phone.api.handlers['GET /operator/players'] = (): PlayerSearchResult => ({
     items: [player],
     isTruncated: false,
@@ -39,7 +38,9 @@ export async function createConsolePhone(playerOverrides: Partial<PlayerDetail> 
 
 export type ConsolePhone = Awaited<ReturnType<typeof createConsolePhone>>;
 
-export async function openConsole(phone: ConsolePhone) {
+/** Launches the app as an operator. */
+export async function openConsole(phone: TestPhone) {
+  phone.api.home.user.role = 'operator';
   await launchApp(phone);
   await pressControl('Profile');
   await pressControl(/^Operator console/);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { GameRecord, ScheduledDrop } from '../src/store/api/generatedApi';
-import { applyChange, createSignedInPhone, launchApp, pressControl } from './testPhone';
+import { openConsole } from './consolePhone';
+import { applyChange, createSignedInPhone, pressControl } from './testPhone';
 
 export const DAILY_DROP: ScheduledDrop = {
   id: 'drop-1',
@@ -37,14 +38,11 @@ export async function openContentList(listTitle: string, items: object[] = []) {
     `PUT ${path}/series/:id`,
     `POST ${path}/series/:id/stop`,
   ];
-  phone.api.home.user.role = 'operator';
   phone.api.handlers[`GET ${path}`] = () => ({ items, nextCursor: null });
   for (const route of changeRoutes) {
     phone.api.handlers[route] = () => ({});
   }
-  await launchApp(phone);
-  await pressControl(/profile/i);
-  await pressControl(/Operator console/);
+  await openConsole(phone);
   await pressControl(/^Content/);
   await pressControl(listTitle);
   return phone;

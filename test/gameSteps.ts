@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGame, createGameHandlers } from '../dev/memoryApi/games';
 import { advanceWithActivity } from '../dev/standIns/gameActivity';
-import { applyChange, createSignedInPhone, launchApp, pressControl } from './testPhone';
+import {
+  applyChange,
+  createSignedInPhone,
+  launchApp,
+  pressControl,
+  type TestPhone,
+} from './testPhone';
 
 export async function createPhoneWithGames(games = [buildGame()]) {
   const phone = await createSignedInPhone();
@@ -10,7 +16,7 @@ export async function createPhoneWithGames(games = [buildGame()]) {
   return phone;
 }
 
-export async function openGamesTab(phone) {
+export async function openGamesTab(phone: TestPhone) {
   await launchApp(phone);
   await pressControl('Games', 'tab');
 }
@@ -20,17 +26,17 @@ export function getGameView() {
   return screen.getByTestId('game-view', { includeHiddenElements: true }).props;
 }
 
-export async function openGame(phone) {
+export async function openGame(phone: TestPhone) {
   await openGamesTab(phone);
   await pressControl('Play Gem Merge');
 }
 
-export async function loadAndPlay(phone, seconds) {
+export async function loadAndPlay(phone: TestPhone, seconds: number) {
   await applyChange(getGameView().onLoad);
   await applyChange(() => advanceWithActivity(phone.clock, getGameView(), seconds));
 }
 
-export async function playGame(phone, seconds) {
+export async function playGame(phone: TestPhone, seconds: number) {
   await openGame(phone);
   await loadAndPlay(phone, seconds);
 }
@@ -40,11 +46,11 @@ export async function leaveGame() {
   await pressControl(/^Leave/);
 }
 
-export function listSubmissions(phone) {
+export function listSubmissions(phone: TestPhone) {
   return phone.api.listRequests('POST /game-sessions').map(request => request.body);
 }
 
 /** Each step of a test also takes a fraction of a second, which rounding removes. */
-export function listSubmittedMinutes(phone) {
+export function listSubmittedMinutes(phone: TestPhone) {
   return listSubmissions(phone).map(({ playedSeconds }) => Number((playedSeconds / 60).toFixed(1)));
 }

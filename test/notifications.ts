@@ -1,9 +1,7 @@
 import { addInboxItem } from '../dev/memoryApi/notifications';
 import type { PermissionState } from '../src/services/notificationCenter';
 import type { InboxItem } from '../src/store/api/generatedApi';
-import { applyChange, createSignedInPhone, type createTestPhone } from './testPhone';
-
-type TestPhone = ReturnType<typeof createTestPhone>;
+import { applyChange, createSignedInPhone, type TestPhone } from './testPhone';
 
 export async function createPhoneWithPermission(permission: PermissionState) {
   const phone = await createSignedInPhone();

@@ -56,24 +56,31 @@ export function createTestPhone() {
   return { services, api, clock, network, socket, tokenStore, backButton, notificationCenter };
 }
 
-export async function createSignedInPhone() {
-  const phone = createTestPhone();
+export type TestPhone = ReturnType<typeof createTestPhone>;
+
+/** Signs the API's current user in for the next launch. */
+export async function storeSession(phone: TestPhone) {
   await persistSession(phone.services, {
     accessToken: 'access-1',
     refreshToken: 'refresh-1',
     user: phone.api.home.user,
   });
+}
+
+export async function createSignedInPhone() {
+  const phone = createTestPhone();
+  await storeSession(phone);
   return phone;
 }
 
-export async function launchApp(phone: { services: Services }) {
+export async function launchApp(phone: TestPhone) {
   // The preset's AppState mock would keep the listeners of earlier launches.
   jest.mocked(AppState.addEventListener).mockClear();
   render(<App services={phone.services} />);
   await advanceTimers();
 }
 
-export async function relaunchApp(phone: { services: Services }) {
+export async function relaunchApp(phone: TestPhone) {
   screen.unmount();
   await launchApp(phone);
 }
@@ -93,6 +100,15 @@ export async function applyChange(change: () => unknown) {
     change();
   });
   await advanceTimers();
+}
+
+/** Moves the phone's and the API's clock without running the timers in between. */
+export async function advanceClock(phone: TestPhone, seconds: number) {
+  await applyChange(() => phone.clock.advanceTime(seconds));
+}
+
+export async function setAirplaneMode(phone: TestPhone, isEnabled: boolean) {
+  await applyChange(() => phone.network.setAirplaneMode(isEnabled));
 }
 
 export async function setAppState(appState: AppStateStatus) {

@@ -1,6 +1,6 @@
 import type { Catalogue, XpChart } from '../src/store/api/generatedApi';
 import { buildRedemption, buildReward } from './redemptionFixtures';
-import { createSignedInPhone, launchApp, pressControl } from './testPhone';
+import { createSignedInPhone, launchApp, pressControl, type TestPhone } from './testPhone';
 
 /** A signed-in phone whose API has a catalogue of one item. A test can change `catalogue`. */
 export async function createWalletPhone({ xpBalance = 6000, reward = buildReward() } = {}) {
@@ -20,7 +20,7 @@ export async function createWalletPhone({ xpBalance = 6000, reward = buildReward
   return { ...phone, catalogue };
 }
 
-export async function openWallet(phone: Parameters<typeof launchApp>[0], section = 'Rewards') {
+export async function openWallet(phone: TestPhone, section = 'Rewards') {
   await launchApp(phone);
   await pressControl('Wallet', 'tab');
   await pressControl(section, 'tab');

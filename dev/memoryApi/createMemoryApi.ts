@@ -11,12 +11,13 @@ import { getTimestamp, type MemoryState } from './state';
 import { createStreakHandlers } from './streak';
 import { createTaskHandlers } from './tasks';
 
-export interface MemoryApi extends MemoryState {
+interface MemoryApi extends MemoryState {
   fetch: Services['fetch'];
   /** A test adds or replaces a route by assigning to it. */
   handlers: RouteHandlers;
   requests: MemoryRequest[];
   listRequests(route: string): MemoryRequest[];
+  listIdempotencyKeys(route: string): (string | null)[];
 }
 
 /** The API of the Jest tests: an in-memory ledger on an injected clock. */
@@ -57,11 +58,17 @@ export function createMemoryApi(clock: Clock): MemoryApi {
     return createRefusal(404, 'not_found');
   }
 
+  function listRequests(route: string): MemoryRequest[] {
+    return requests.filter(request => request.route === route);
+  }
+
   return {
     ...state,
     fetch: handleRequest,
     handlers,
     requests,
-    listRequests: route => requests.filter(request => request.route === route),
+    listRequests,
+    listIdempotencyKeys: route =>
+      listRequests(route).map(({ headers }) => headers.get('Idempotency-Key')),
   };
 }

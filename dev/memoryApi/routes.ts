@@ -10,7 +10,7 @@ export interface MemoryRequest {
 }
 
 /** Returns the body of a 200 response, or any Response. */
-export type RouteHandler = (request: MemoryRequest) => unknown;
+type RouteHandler = (request: MemoryRequest) => unknown;
 
 export type RouteHandlers = Record<string, RouteHandler>;
 

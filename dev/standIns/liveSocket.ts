@@ -1,6 +1,6 @@
 import type { LiveSocket } from '../../src/services/types';
 
-export interface ManualLiveSocket extends LiveSocket {
+interface ManualLiveSocket extends LiveSocket {
   /** Delivers an event if the app has connected the socket. */
   emitEvent(eventName: string, payload?: unknown): void;
 }

@@ -9,7 +9,7 @@ import type { Clock, KeyValueStore } from '../../src/services/types';
 
 const STATE_KEY = 'devNotificationCenter';
 
-export interface NotificationCenterState {
+interface NotificationCenterState {
   permission: PermissionState;
   scheduledReminders: Reminder[];
   displayedMessages: PushMessage[];

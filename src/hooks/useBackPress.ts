@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+
 import { useServices } from '../services/ServicesContext';
 
 /** While the screen is focused, Android Back calls `onPress` instead of leaving it. */

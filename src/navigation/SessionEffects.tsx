@@ -1,8 +1,9 @@
 import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
 import { useLivePrizes } from '../hooks/useLivePrizes';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useMessageDelivery, useReminderScheduling } from '../hooks/useNotifications';
+import { useMessageDelivery } from '../hooks/useMessageDelivery';
 import { useDailyRefetch } from '../hooks/useDailyRefetch';
+import { useReminderScheduling } from '../hooks/useReminderScheduling';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
 import { useTappedMessageNavigation } from './useTappedMessageNavigation';
 

@@ -40,7 +40,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'datetime';
   title: string;
   value: Date;
-  minimumDate?: Date;
   onConfirm(value: Date): void;
   onCancel(): void;
 }

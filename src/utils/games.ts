@@ -1,6 +1,6 @@
 import { formatInteger, formatXp } from './formatNumbers';
 
-export interface CapUsage {
+interface CapUsage {
   xpEarnedToday: number;
   dailyXpCap: number;
 }

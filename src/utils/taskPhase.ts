@@ -1,4 +1,4 @@
-export type TaskPhase = 'inProgress' | 'claimable' | 'claimed';
+type TaskPhase = 'inProgress' | 'claimable' | 'claimed';
 
 export function getTaskPhase(task: {
   progress: number;

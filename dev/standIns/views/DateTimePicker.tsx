@@ -17,7 +17,6 @@ export function DateTimePicker({
   mode,
   title,
   value,
-  minimumDate,
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
@@ -30,13 +29,7 @@ export function DateTimePicker({
       <form action={formData => onConfirm(parseISO(String(formData.get('value'))))}>
         <label>
           {title}
-          <input
-            name="value"
-            type={type}
-            required
-            defaultValue={format(value, pattern)}
-            min={minimumDate && format(minimumDate, pattern)}
-          />
+          <input name="value" type={type} required defaultValue={format(value, pattern)} />
         </label>
         <button>Confirm</button>
         <button type="button" onClick={onCancel}>

@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+
 import { useToasts } from '../../hooks/useToasts';
 import { useServices } from '../../services/ServicesContext';
 import { IconButton } from './IconButton';

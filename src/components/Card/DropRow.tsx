@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DropPhase } from '../../hooks/useDrops';
+import type { DropPhase } from '../../hooks/usePhasedDrops';
 import type { PublicDrop } from '../../store/api/generatedApi';
 import { formatTitleWithPrize } from '../../utils/formatDraws';
 import { formatAmount } from '../../utils/formatNumbers';

@@ -1,4 +1,4 @@
-import type { DropPhase } from '../../hooks/useDrops';
+import type { DropPhase } from '../../hooks/usePhasedDrops';
 import type { PublicDrop } from '../../store/api/generatedApi';
 import { formatCount, formatInteger } from '../../utils/formatNumbers';
 import { Countdown } from '../Text/Countdown';

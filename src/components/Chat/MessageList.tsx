@@ -1,7 +1,8 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactElement, type Ref, useMemo } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { usePagedItems } from '../../hooks/usePagedItems';
 import type { Role, ThreadMessage, TicketOwner } from '../../store/api/generatedApi';
 import type { PagedQueryState } from '../../store/api/queryState';
 import { formatDate } from '../../utils/formatTimes';
@@ -23,14 +24,7 @@ interface MessageListProps {
 
 /** Inverted, so that it opens at the newest message and loads older pages toward the top. */
 export function MessageList({ query, viewerRole, player, header, footer, ref }: MessageListProps) {
-  const pages = query.currentData?.pages;
-  const messages = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
-
-  function loadOlderMessages(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
+  const { items: messages, loadNextPage: loadOlderMessages } = usePagedItems(query);
 
   function renderMessage(message: ThreadMessage, olderMessage: ThreadMessage | undefined) {
     const startsDay = !olderMessage || !isSameDay(message.createdAt, olderMessage.createdAt);

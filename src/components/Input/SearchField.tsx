@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 const SEARCH_MAX_LENGTH = 320;

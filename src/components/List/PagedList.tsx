@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { usePagedItems } from '../../hooks/usePagedItems';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { PagedQueryState } from '../../store/api/queryState';
 import { LinkButton } from '../Button/LinkButton';
@@ -32,17 +33,11 @@ export function PagedList<Item extends { id: string | number }>({
   skeletonRowHeight = 72,
 }: PagedListProps<Item>) {
   const scrollInset = useContext(ScrollInsetContext);
-  const pages = query.currentData?.pages;
-  const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const { items, loadNextPage } = usePagedItems(query);
+  const pageCount = query.currentData?.pages.length ?? 0;
 
   // A refetch drops the later pages, and with them the scroll position that the user returns to.
-  useRefetchOnReturn((pages?.length ?? 0) > MAX_REFETCHED_PAGE_COUNT ? undefined : query);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
+  useRefetchOnReturn(pageCount > MAX_REFETCHED_PAGE_COUNT ? undefined : query);
 
   return (
     <View className="flex-1" style={{ marginBottom: -scrollInset }}>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { enterCode, launchAsGuest, submitRegistration } from '../../../test/guestSteps';
-import { applyChange, pressControl } from '../../../test/testPhone';
+import { advanceClock, pressControl } from '../../../test/testPhone';
 
 const CODES_ROUTE = 'POST /auth/codes';
 const VERIFY_ROUTE = 'POST /auth/codes/verify';
@@ -43,7 +43,7 @@ test('the resend timer counts time spent outside the app', async () => {
   const phone = await launchAsGuest();
   await submitRegistration();
 
-  await applyChange(() => phone.clock.advanceTime(45));
+  await advanceClock(phone, 45);
 
   expect(screen.getByText('You can ask for a new code in 0:15')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('the resend timer counts time spent outside the app', async () => {
 test('a resend restarts the timer', async () => {
   const phone = await launchAsGuest();
   await submitRegistration();
-  await applyChange(() => phone.clock.advanceTime(60));
+  await advanceClock(phone, 60);
 
   await pressControl('Send a new code');
 

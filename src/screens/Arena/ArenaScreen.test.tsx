@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { ARENA, buildPlayerLeaderboard, OWN_TEAM, RIVAL_TEAM } from '../../../dev/memoryApi/arenas';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import {
-  applyChange,
+  advanceClock,
   createSignedInPhone,
   fillField,
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
 } from '../../../test/testPhone';
 
 async function createPhone(arenas = [ARENA]) {
@@ -59,10 +60,15 @@ describe('the Arena tab', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('shows the own rank in a week without an arena', async () => {
+  test('says when a week has no arena', async () => {
     await openArena(await createPhone([]));
 
     expect(screen.getByText('No arena this week')).toBeOnTheScreen();
+  });
+
+  test('shows the own rank in a week without an arena', async () => {
+    await openArena(await createPhone([]));
+
     expect(screen.getByText("You're 11th of 12")).toBeOnTheScreen();
   });
 
@@ -71,7 +77,7 @@ describe('the Arena tab', () => {
     await openArena(phone);
     phone.api.handlers['GET /arenas'] = () => ({ items: [{ ...ARENA, name: 'Amber Cup' }] });
 
-    await applyChange(() => phone.clock.advanceTime(3600));
+    await advanceClock(phone, 3600);
 
     expect(await screen.findByText('Amber Cup')).toBeOnTheScreen();
   });
@@ -79,7 +85,7 @@ describe('the Arena tab', () => {
   test('shows the cached arena offline, with creation disabled', async () => {
     const phone = await createPhone();
     await openArena(phone);
-    await applyChange(() => phone.network.setAirplaneMode(true));
+    await setAirplaneMode(phone, true);
 
     await relaunchApp(phone);
     await pressControl('Arena', 'tab');
@@ -117,8 +123,8 @@ describe('creating a team', () => {
 
     await pressControl('Try again');
 
-    const [first, second] = phone.api.listRequests('POST /teams');
-    expect(second.headers.get('Idempotency-Key')).toBe(first.headers.get('Idempotency-Key'));
+    const keys = phone.api.listIdempotencyKeys('POST /teams');
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 });
 

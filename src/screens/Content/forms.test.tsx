@@ -90,6 +90,21 @@ test('a field that the server refuses shows the reason', async () => {
   expect(screen.getByText('Players have grabbed this reward, so it is fixed.')).toBeOnTheScreen();
 });
 
+test('a series whose occurrences would overlap shows the reason', async () => {
+  const phone = await openDropAction('Edit the series');
+  const refusal: ErrorBody = {
+    code: 'validation_failed',
+    message: '',
+    fieldErrors: { repeat: '' },
+  };
+  phone.api.handlers['PUT /operator/drops/series/:id'] = () =>
+    Response.json(refusal, { status: 422 });
+
+  await pressControl('Save changes');
+
+  expect(screen.getByText(/^Each one must close before the next one opens/)).toBeOnTheScreen();
+});
+
 test('"Try again" after a 5xx repeats the request with the same idempotency key', async () => {
   const phone = await openNamedForm('Tasks');
   phone.api.handlers['POST /operator/tasks'] = () => createRefusal(500, 'internal_error');
@@ -97,9 +112,7 @@ test('"Try again" after a 5xx repeats the request with the same idempotency key'
 
   await pressControl('Try again');
 
-  const keys = phone.api
-    .listRequests('POST /operator/tasks')
-    .map(request => request.headers.get('Idempotency-Key'));
+  const keys = phone.api.listIdempotencyKeys('POST /operator/tasks');
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 

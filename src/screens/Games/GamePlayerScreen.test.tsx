@@ -12,7 +12,7 @@ import {
   openGame,
   playGame,
 } from '../../../test/gameSteps';
-import { applyChange, pressControl, setAppState } from '../../../test/testPhone';
+import { advanceClock, applyChange, pressControl, setAppState } from '../../../test/testPhone';
 
 let phone;
 
@@ -45,10 +45,8 @@ describe('loading', () => {
 
     await pressControl('Try again');
 
-    const [firstKey, secondKey] = phone.api
-      .listRequests('POST /games/:id/start')
-      .map(request => request.headers.get('Idempotency-Key'));
-    expect(secondKey).toBe(firstKey);
+    const keys = phone.api.listIdempotencyKeys('POST /games/:id/start');
+    expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   test.each([
@@ -86,7 +84,7 @@ describe('playing', () => {
   test('loading time is not counted', async () => {
     await openGame(phone);
 
-    await applyChange(() => phone.clock.advanceTime(30));
+    await advanceClock(phone, 30);
 
     expect(screen.getByText('0:00')).toBeOnTheScreen();
   });
@@ -108,27 +106,27 @@ describe('playing', () => {
   test('a minute without input asks "Still playing?"', async () => {
     await playGame(phone, 0);
 
-    await applyChange(() => phone.clock.advanceTime(60));
+    await advanceClock(phone, 60);
 
     expect(screen.getByText('Still playing?')).toBeOnTheScreen();
   });
 
   test('a touch counts as input', async () => {
     await playGame(phone, 0);
-    await applyChange(() => phone.clock.advanceTime(50));
+    await advanceClock(phone, 50);
 
     await applyChange(getGameView().onTouch);
-    await applyChange(() => phone.clock.advanceTime(50));
+    await advanceClock(phone, 50);
 
     expect(screen.queryByText('Still playing?')).toBeNull();
   });
 
   test('the timer continues after an idle pause, without the time away', async () => {
     await playGame(phone, 0);
-    await applyChange(() => phone.clock.advanceTime(600));
+    await advanceClock(phone, 600);
 
     await pressControl("I'm still here");
-    await applyChange(() => phone.clock.advanceTime(30));
+    await advanceClock(phone, 30);
     await leaveGame();
 
     expect(listSubmittedMinutes(phone)).toEqual([1.5]);
@@ -160,7 +158,7 @@ describe('after 2 minutes of play, 30 in the background and a killed web view', 
     await playGame(phone, 120);
     killedView = screen.getByTestId('game-view');
     await setAppState('background');
-    await applyChange(() => phone.clock.advanceTime(30 * 60));
+    await advanceClock(phone, 30 * 60);
     await applyChange(getGameView().onProcessTerminated);
     await setAppState('active');
   });
@@ -190,7 +188,7 @@ describe('leaving', () => {
   test('the time spent on the question is not counted', async () => {
     await playGame(phone, 120);
     await pressControl('Close game');
-    await applyChange(() => phone.clock.advanceTime(45));
+    await advanceClock(phone, 45);
 
     await pressControl('Keep playing');
     await leaveGame();

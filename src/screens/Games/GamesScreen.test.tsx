@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGame, buildGameList } from '../../../dev/memoryApi/games';
 import { createPhoneWithGames, openGamesTab } from '../../../test/gameSteps';
-import { applyChange } from '../../../test/testPhone';
+import { advanceClock } from '../../../test/testPhone';
 
 const SKY_STACK = buildGame({
   id: 'sky',
@@ -43,7 +43,7 @@ test('the list is refetched when the caps reset', async () => {
   await openGamesTab(phone);
   phone.api.handlers['GET /games'] = () => buildGameList([buildGame()]);
 
-  await applyChange(() => phone.clock.advanceTime(12 * 3600));
+  await advanceClock(phone, 12 * 3600);
 
   expect(await screen.findAllByText('0 of 50 XP today')).toHaveLength(2);
 });

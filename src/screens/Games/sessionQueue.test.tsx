@@ -9,13 +9,14 @@ import {
   playGame,
 } from '../../../test/gameSteps';
 import {
+  advanceClock,
   advanceTimers,
-  applyChange,
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
+  storeSession,
 } from '../../../test/testPhone';
-import { persistSession } from '../../store/session';
 import { buildReceipt } from '../../../dev/memoryApi/games';
 
 const EXPIRY_NOTICE = /Gem Merge expired before it could be sent/;
@@ -41,11 +42,7 @@ async function switchUser(userId) {
   await pressControl('Yes, sign out');
   phone.api.home.user.id = userId;
   phone.api.requests.length = 0;
-  await persistSession(phone.services, {
-    accessToken: 'access-2',
-    refreshToken: 'refresh-2',
-    user: phone.api.home.user,
-  });
+  await storeSession(phone);
   await relaunchApp(phone);
 }
 
@@ -83,14 +80,14 @@ test('a session that the server rejects is not retried', async () => {
 
 describe('after leaving a game offline', () => {
   beforeEach(async () => {
-    await applyChange(() => phone.network.setAirplaneMode(true));
+    await setAirplaneMode(phone, true);
     await leaveGame();
   });
 
   async function reconnectAfterHours(hours) {
     await pressControl('Done');
-    await applyChange(() => phone.clock.advanceTime(hours * 3600));
-    await applyChange(() => phone.network.setAirplaneMode(false));
+    await advanceClock(phone, hours * 3600);
+    await setAirplaneMode(phone, false);
   }
 
   test('the result says that the session is saved', () => {
@@ -98,7 +95,7 @@ describe('after leaving a game offline', () => {
   });
 
   test('the open result becomes the receipt on reconnect', async () => {
-    await applyChange(() => phone.network.setAirplaneMode(false));
+    await setAirplaneMode(phone, false);
 
     expect(screen.getByText('+10 XP')).toBeOnTheScreen();
   });

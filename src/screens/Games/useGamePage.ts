@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface GamePage {
+interface GamePage {
   status: 'loading' | 'loaded' | 'failed';
   /** The web view's key: a new value remounts it, which loads the page again. */
   loadCount: number;

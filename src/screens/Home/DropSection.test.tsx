@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { addDrop } from '../../../dev/memoryApi/drops';
 import { getTimestamp } from '../../../dev/memoryApi/state';
-import { applyChange, createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import {
+  applyChange,
+  createSignedInPhone,
+  launchApp,
+  pressControl,
+  setAirplaneMode,
+} from '../../../test/testPhone';
 
 let phone;
 
@@ -41,7 +47,7 @@ test('Grab is disabled while offline', async () => {
   addDrop(phone.api);
   await launchApp(phone);
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import { usePhasedDrops } from '../../hooks/useDrops';
+import { usePhasedDrops } from '../../hooks/usePhasedDrops';
 import { useHome } from '../../hooks/useHome';
 import { HomeDrop } from './HomeDrop';
 

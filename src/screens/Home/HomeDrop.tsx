@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button/Button';
 import { DropRow } from '../../components/Card/DropRow';
-import { type PhasedDrop, useDropGrab } from '../../hooks/useDrops';
+import { useDropGrab } from '../../hooks/useDropGrab';
+import type { PhasedDrop } from '../../hooks/usePhasedDrops';
 
 interface HomeDropProps {
   drop: PhasedDrop;

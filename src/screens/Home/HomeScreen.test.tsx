@@ -8,6 +8,7 @@ import {
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
   setAppState,
 } from '../../../test/testPhone';
 import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
@@ -39,7 +40,7 @@ test('a launch needs one request', async () => {
 
 test('an offline launch shows the age of the cached data', async () => {
   const phone = await launchWithBalance(3420);
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
   jest.setSystemTime(Date.now() + 12 * 60_000);
 
   await relaunchApp(phone);
@@ -50,7 +51,7 @@ test('an offline launch shows the age of the cached data', async () => {
 test('earning is disabled offline', async () => {
   const phone = await launchWithBalance(0);
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Start mining' })).toBeDisabled();
 });
@@ -116,7 +117,7 @@ test('a response that caused a rendering error is not restored on the next launc
 test('the disabled mining button has its reason beside it', async () => {
   const phone = await launchWithBalance(0);
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByText("Available when you're back online.")).toBeOnTheScreen();
 });

@@ -3,11 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { buildStreak } from '../../../dev/memoryApi/streak';
 import {
-  applyChange,
+  advanceClock,
   createSignedInPhone,
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
 } from '../../../test/testPhone';
 
 const CLAIM_ROUTE = 'POST /streak/claim';
@@ -37,7 +38,7 @@ test('the streak is claimed when the UTC day changes while the app is open', asy
   const phone = await createSignedInPhone();
   await launchApp(phone);
 
-  await applyChange(() => phone.clock.advanceTime(12 * 3600));
+  await advanceClock(phone, 12 * 3600);
 
   expect(screen.getByText('Day 2: +20 XP')).toBeOnTheScreen();
 });
@@ -45,10 +46,10 @@ test('the streak is claimed when the UTC day changes while the app is open', asy
 test('a streak that became due offline is claimed on reconnect', async () => {
   const phone = await createSignedInPhone();
   await launchApp(phone);
-  await applyChange(() => phone.network.setAirplaneMode(true));
-  await applyChange(() => phone.clock.advanceTime(12 * 3600));
+  await setAirplaneMode(phone, true);
+  await advanceClock(phone, 12 * 3600);
 
-  await applyChange(() => phone.network.setAirplaneMode(false));
+  await setAirplaneMode(phone, false);
 
   expect(screen.getByText('Day 2: +20 XP')).toBeOnTheScreen();
 });

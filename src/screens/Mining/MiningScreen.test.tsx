@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
-import { applyChange, createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import {
+  advanceClock,
+  createSignedInPhone,
+  launchApp,
+  pressControl,
+} from '../../../test/testPhone';
 
 async function startMining(phone) {
   await launchApp(phone);
@@ -12,7 +17,7 @@ async function startMining(phone) {
 async function mineForHours(hours) {
   const phone = await createSignedInPhone();
   await startMining(phone);
-  await applyChange(() => phone.clock.advanceTime(hours * 3600));
+  await advanceClock(phone, hours * 3600);
   return phone;
 }
 

@@ -4,11 +4,11 @@ import { addInboxItem } from '../../../dev/memoryApi/notifications';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { sendNotification } from '../../../test/notifications';
 import {
-  applyChange,
   createSignedInPhone,
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
 } from '../../../test/testPhone';
 
 async function openInbox(items, role = 'player') {
@@ -73,7 +73,7 @@ test('a new notification joins the open inbox', async () => {
 
 test('the inbox is readable after an offline launch', async () => {
   const phone = await openInbox([{ title: 'Support replied' }]);
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
   await relaunchApp(phone);
 
   await pressControl(/^Inbox/);

@@ -5,8 +5,13 @@ import {
   findReminder,
   sendNotification,
 } from '../../../test/notifications';
-import { launchApp, pressControl, relaunchApp, setAppState } from '../../../test/testPhone';
-import { persistSession } from '../../store/session';
+import {
+  launchApp,
+  pressControl,
+  relaunchApp,
+  setAppState,
+  storeSession,
+} from '../../../test/testPhone';
 
 async function openSettings(permission = 'granted', role = 'player') {
   const phone = await createPhoneWithPermission(permission);
@@ -55,12 +60,8 @@ test('a kind that is off shows no banner', async () => {
 test('a toggle does not apply to another user of the phone', async () => {
   const phone = await openSettings();
   await pressControl(/Streak at risk/, 'switch');
-  const user = Object.assign(phone.api.home.user, { id: 'player-2' });
-  await persistSession(phone.services, {
-    accessToken: 'access-2',
-    refreshToken: 'refresh-2',
-    user,
-  });
+  phone.api.home.user.id = 'player-2';
+  await storeSession(phone);
 
   await relaunchApp(phone);
 

@@ -13,6 +13,7 @@ import {
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
   setAppState,
 } from '../../../test/testPhone';
 
@@ -52,7 +53,7 @@ test("a banner does not need the system's permission", async () => {
   expect(queryBanner()).toBeOnTheScreen();
 });
 
-test('a banner leaves after 6 seconds', async () => {
+test('a banner is dismissed after 6 seconds', async () => {
   await sendNotification(await launchPhone());
 
   await advanceTimers(6_000);
@@ -92,10 +93,10 @@ test('a message refetches the record that it concerns', async () => {
 
 test('a message missed while offline is shown on reconnect', async () => {
   const phone = await launchPhone();
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
   await sendNotification(phone);
 
-  await applyChange(() => phone.network.setAirplaneMode(false));
+  await setAirplaneMode(phone, false);
 
   expect(queryBanner()).toBeOnTheScreen();
 });

@@ -6,7 +6,13 @@ import {
   findReminder,
   listDisplayedTitles,
 } from '../../../test/notifications';
-import { applyChange, launchApp, pressControl, relaunchApp } from '../../../test/testPhone';
+import {
+  advanceClock,
+  applyChange,
+  launchApp,
+  pressControl,
+  relaunchApp,
+} from '../../../test/testPhone';
 
 const HOUR_MS = 3_600_000;
 const REMINDER_PROMISE = /We'll remind you when it's done/;
@@ -41,7 +47,7 @@ test('a denied permission is not requested again', async () => {
 test('the mining reminder is displayed when the run ends', async () => {
   const phone = await startMining();
 
-  await applyChange(() => phone.clock.advanceTime(8 * 3600));
+  await advanceClock(phone, 8 * 3600);
 
   expect(listDisplayedTitles(phone)).toEqual(['Mining is done']);
 });
@@ -75,7 +81,7 @@ test("claiming a day's streak moves its reminder to the next day", async () => {
   const phone = await createPhoneWithPermission('granted');
   await launchApp(phone);
 
-  await applyChange(() => phone.clock.advanceTime(24 * 3600));
+  await advanceClock(phone, 24 * 3600);
   await relaunchApp(phone);
 
   expect(findReminder(phone, 'streakAtRisk').triggerEpochMs).toBe(
@@ -126,7 +132,7 @@ test('Mining promises no reminder once the run has ended', async () => {
   const phone = await startMining();
   await pressControl('Open mining');
 
-  await applyChange(() => phone.clock.advanceTime(8 * 3600));
+  await advanceClock(phone, 8 * 3600);
 
   expect(screen.queryByText(REMINDER_PROMISE)).toBeNull();
 });

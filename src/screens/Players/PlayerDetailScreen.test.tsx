@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { createConsolePhone, openPlayer } from '../../../test/consolePhone';
-import { applyChange, fillField, pressControl } from '../../../test/testPhone';
+import { fillField, pressControl, setAirplaneMode } from '../../../test/testPhone';
 
 const SUSPEND_ROUTE = 'POST /operator/players/:id/suspend';
 const RENAME_ROUTE = 'POST /operator/players/:id/rename';
@@ -82,7 +82,7 @@ test('suspending is disabled offline', async () => {
   const phone = await createConsolePhone();
   await openPlayer(phone);
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Suspend' })).toBeDisabled();
 });

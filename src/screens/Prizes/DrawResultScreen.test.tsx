@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addDraw, publishResult } from '../../../dev/memoryApi/draws';
 import {
+  advanceClock,
   advanceTimers,
   applyChange,
   createSignedInPhone,
@@ -66,7 +67,7 @@ test('a late event does not reopen a result', async () => {
 
 test('without the socket, a drawing draw is polled until its result', async () => {
   await openCurrentDraw();
-  await applyChange(() => phone.clock.advanceTime(3_600));
+  await advanceClock(phone, 3_600);
   publishResult(draw);
 
   await advanceTimers(6_000);
@@ -80,10 +81,15 @@ test('a result that follows from its seed passes the check', async () => {
   expect(screen.getByText('Checked on your phone')).toBeOnTheScreen();
 });
 
-test('a result from the second attempt passes and names the skipped number', async () => {
+test('a result from the second attempt passes the check', async () => {
   await openResult({ attemptCount: 2, winningNumber: 80 });
 
   expect(screen.getByText('Checked on your phone')).toBeOnTheScreen();
+});
+
+test('a result from the second attempt names the skipped number', async () => {
+  await openResult({ attemptCount: 2, winningNumber: 80 });
+
   expect(screen.getByText(/^#177 came up first/)).toBeOnTheScreen();
 });
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
+import { openConsole } from '../../../test/consolePhone';
 import { buildRedemption } from '../../../test/redemptionFixtures';
 import {
-  applyChange,
   createSignedInPhone,
   fillField,
-  launchApp,
   pressControl,
+  setAirplaneMode,
 } from '../../../test/testPhone';
 import type { RedemptionTotals } from '../../store/api/generatedApi';
 
@@ -23,13 +23,10 @@ const TOTALS: RedemptionTotals = {
 
 async function openQueue(redemption = buildRedemption()) {
   const phone = await createSignedInPhone();
-  phone.api.home.user.role = 'operator';
   phone.api.handlers[QUEUE_ROUTE] = () => ({ items: [redemption], nextCursor: null });
   phone.api.handlers['GET /operator/redemptions/totals'] = () => TOTALS;
   phone.api.handlers['GET /operator/redemptions/:id'] = () => redemption;
-  await launchApp(phone);
-  await pressControl(/profile/i);
-  await pressControl(/Operator console/);
+  await openConsole(phone);
   await pressControl(/Redemptions/);
   return phone;
 }
@@ -66,7 +63,7 @@ test("a suspended player's request cannot be approved", async () => {
 test('a request cannot be approved offline', async () => {
   const phone = await openQueue();
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });

@@ -7,6 +7,7 @@ import {
   launchApp,
   pressControl,
   relaunchApp,
+  setAirplaneMode,
 } from '../../../test/testPhone';
 import type { ReferralSummary, ReferredFriend } from '../../store/api/generatedApi';
 
@@ -98,7 +99,7 @@ test('a failed report is sent again without another share', async () => {
 test('sharing is disabled offline', async () => {
   const phone = await openRefer(await createPhone());
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Share my code' })).toBeDisabled();
 });
@@ -170,7 +171,7 @@ test.each(['GET /referrals', 'GET /referrals/friends'])(
 
 test('an offline launch shows the cached friends', async () => {
   const phone = await openRefer(await createPhone({}, [FRIEND]));
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   await relaunchApp(phone);
   await pressControl(/Invite friends/);

@@ -69,10 +69,8 @@ test('a retry repeats the Idempotency-Key', async () => {
 
   await pressControl('Try again');
 
-  const [firstKey, secondKey] = phone.api
-    .listRequests('POST /tickets')
-    .map(({ headers }) => headers.get('Idempotency-Key'));
-  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+  const keys = phone.api.listIdempotencyKeys('POST /tickets');
+  expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
 test('the ticket limit leads to the existing tickets', async () => {

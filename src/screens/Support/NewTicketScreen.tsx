@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { LinkButton } from '../../components/Button/LinkButton';
 import { SubmitButton } from '../../components/Button/SubmitButton';
 import { Notice } from '../../components/Feedback/Notice';
-import { ChipGroup } from '../../components/Input/ChipGroup';
+import { ChoiceField } from '../../components/Input/ChoiceField';
 import { FieldFrame } from '../../components/Input/FieldFrame';
 import { FormField } from '../../components/Input/FormField';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
@@ -83,15 +83,7 @@ export function NewTicketScreen({ navigation, route }: PlayerScreenProps<'NewTic
         </FieldFrame>
       )}
       <AttachedRecord ledgerEntryId={ledgerEntryId} redemptionId={redemptionId} />
-      <FieldFrame label="Category">
-        <Controller
-          control={control}
-          name="category"
-          render={({ field: { value, onChange } }) => (
-            <ChipGroup options={CATEGORY_OPTIONS} value={value} onChange={onChange} />
-          )}
-        />
-      </FieldFrame>
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <FormField
         control={control}
         name="subject"

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { buildMessage } from '../../../dev/memoryApi/support';
 import { createSupportPhone, openSupport, type SupportPhone } from '../../../test/supportPhone';
-import { advanceTimers, applyChange, fillField, pressControl } from '../../../test/testPhone';
+import {
+  advanceTimers,
+  applyChange,
+  fillField,
+  pressControl,
+  setAirplaneMode,
+} from '../../../test/testPhone';
 import type { TicketReview } from '../../store/api/generatedApi';
 import { sendNotification } from '../../../test/notifications';
 
@@ -84,7 +90,7 @@ test.each([
 test('a reply cannot be sent offline', async () => {
   const phone = await draftReply();
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
 });

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
-import { applyChange, createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import {
+  advanceClock,
+  applyChange,
+  createSignedInPhone,
+  launchApp,
+  pressControl,
+  setAirplaneMode,
+} from '../../../test/testPhone';
 
 const CLAIM_LABEL = 'Claim: Share your code';
 const CLAIM_ROUTE = 'POST /tasks/:id/claim';
@@ -58,7 +65,7 @@ test("the summary totals today's unclaimed rewards", async () => {
 test('the summary counts down to the reset', async () => {
   const phone = await openTasks(buildTask());
 
-  await applyChange(() => phone.clock.advanceTime(4 * 3600 + 30));
+  await advanceClock(phone, 4 * 3600 + 30);
 
   expect(screen.getByText(/^Resets in 7:59:/)).toBeOnTheScreen();
 });
@@ -133,7 +140,7 @@ test('an expired claim is explained', async () => {
 test('claiming is disabled offline, with the reason', async () => {
   const phone = await openTasks(buildTask({ progress: 1 }));
 
-  await applyChange(() => phone.network.setAirplaneMode(true));
+  await setAirplaneMode(phone, true);
 
   expect(screen.getByRole('button', { name: CLAIM_LABEL })).toBeDisabled();
   expect(screen.getByText("Available when you're back online.")).toBeOnTheScreen();

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTimestamp } from '../../../dev/memoryApi/state';
+import { openConsole } from '../../../test/consolePhone';
 import { createSupportPhone, type SupportPhone } from '../../../test/supportPhone';
-import { fillField, launchApp, pressControl } from '../../../test/testPhone';
+import { fillField, pressControl } from '../../../test/testPhone';
 import type { TicketQueueSummary } from '../../store/api/generatedApi';
 
 async function openQueue(phone: SupportPhone) {
-  phone.api.home.user.role = 'operator';
-  await launchApp(phone);
-  await pressControl('Profile');
-  await pressControl(/^Operator console/);
+  await openConsole(phone);
   await pressControl(/^Tickets/);
 }
 

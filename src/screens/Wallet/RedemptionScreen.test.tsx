@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
+import { sendNotification } from '../../../test/notifications';
 import { buildRedemption } from '../../../test/redemptionFixtures';
-import { applyChange, pressControl } from '../../../test/testPhone';
+import { pressControl } from '../../../test/testPhone';
 import { createWalletPhone, openWallet } from '../../../test/walletPhone';
 
 const CLOSED_AT = '2027-01-06T09:15:00Z';
@@ -81,17 +82,7 @@ test('the code appears when a notification reports the payment', async () => {
   const phone = await openRedemption(redemption);
   Object.assign(redemption, PAID_FIELDS);
 
-  await applyChange(() =>
-    phone.socket.emitEvent('notificationCreated', {
-      id: 'notification-1',
-      kind: 'redemptionChanged',
-      title: 'Your reward has been sent',
-      body: 'Open it to see the details.',
-      refId: redemption.id,
-      isRead: false,
-      createdAt: CLOSED_AT,
-    }),
-  );
+  await sendNotification(phone, { kind: 'redemptionChanged', refId: redemption.id });
 
   expect(screen.getByText(GIFT_CODE)).toBeOnTheScreen();
 });

@@ -8,7 +8,6 @@ export function AndroidDateTimePicker({
   isOpen,
   mode,
   value,
-  minimumDate,
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
@@ -25,7 +24,6 @@ export function AndroidDateTimePicker({
     DateTimePickerAndroid.open({
       mode: 'date',
       value,
-      minimumDate,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
       onDismiss: onCancel,
     });

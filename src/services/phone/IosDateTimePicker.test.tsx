@@ -36,14 +36,6 @@ test('Done confirms the selected date', () => {
   expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
 });
 
-test('Done confirms minimumDate in place of an earlier value', () => {
-  const { onConfirm } = renderPicker({ minimumDate: LATER_DATE });
-
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-
-  expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
-});
-
 test('Cancel reports a cancellation', () => {
   const { onCancel } = renderPicker();
 

@@ -10,18 +10,8 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
   return props.isOpen ? <PickerSheet {...props} /> : null;
 }
 
-function PickerSheet({
-  mode,
-  title,
-  value,
-  minimumDate,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps) {
-  // The spinner shows minimumDate in place of an earlier value without emitting a change.
-  const [selectedDate, setSelectedDate] = useState(
-    minimumDate && value < minimumDate ? minimumDate : value,
-  );
+function PickerSheet({ mode, title, value, onConfirm, onCancel }: DateTimePickerProps) {
+  const [selectedDate, setSelectedDate] = useState(value);
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
@@ -43,7 +33,6 @@ function PickerSheet({
             themeVariant="dark"
             mode={mode}
             value={selectedDate}
-            minimumDate={minimumDate}
             onValueChange={(_event, date) => setSelectedDate(date)}
           />
         </View>

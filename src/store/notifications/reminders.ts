@@ -17,7 +17,7 @@ const STREAK_FALLBACK_LEAD_HOURS = 2;
 /** The server picks a winner within this time of a draw's closing. */
 const DRAW_RESULT_DELAY_MINUTES = 5;
 
-export interface PlannedReminder extends PushMessage {
+interface PlannedReminder extends PushMessage {
   kind: MessageKind;
   /** On the server's clock. */
   dueAt: Date;

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
+import { ChoiceField } from '../../../components/Input/ChoiceField';
 import type { Frequency } from '../../../store/api/generatedApi';
-import { ChoiceField } from './ChoiceField';
 
 const REPEAT_OPTIONS: { value: Frequency | null; label: string }[] = [
   { value: null, label: 'Once' },

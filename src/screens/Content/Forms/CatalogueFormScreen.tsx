@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { RewardCard } from '../../../components/Card/RewardCard';
 import { REWARD_TYPES } from '../../../components/Card/rewardTypes';
+import { ChoiceField } from '../../../components/Input/ChoiceField';
 import { FormField } from '../../../components/Input/FormField';
 import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
 import {
@@ -19,7 +20,6 @@ import { formatXp } from '../../../utils/formatNumbers';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
 import { ActiveField } from '../Fields/ActiveField';
-import { ChoiceField } from '../Fields/ChoiceField';
 import { createIntegerSchema, createNameSchema, parseInteger } from '../Fields/contentSchemas';
 import { FieldRow } from '../Fields/FieldRow';
 import { NumberField } from '../Fields/NumberField';

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DropCard } from '../../../components/Card/DropCard';
+import { ChoiceField } from '../../../components/Input/ChoiceField';
 import { CURRENCY_OPTIONS } from '../../../components/Input/currencyOptions';
 import { FormField } from '../../../components/Input/FormField';
 import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
@@ -16,7 +17,6 @@ import {
 } from '../../../store/api/generatedApi';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
-import { ChoiceField } from '../Fields/ChoiceField';
 import {
   createIntegerSchema,
   createNameSchema,

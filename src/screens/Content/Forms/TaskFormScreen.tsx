@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Card } from '../../../components/Card/Card';
+import { ChoiceField } from '../../../components/Input/ChoiceField';
 import { FormField } from '../../../components/Input/FormField';
 import { TaskRow } from '../../../components/List/TaskRow';
 import { useIdempotentRequest } from '../../../hooks/useIdempotentRequest';
@@ -16,7 +17,6 @@ import {
 } from '../../../store/api/generatedApi';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
-import { ChoiceField } from '../Fields/ChoiceField';
 import {
   createIntegerSchema,
   createNameSchema,

@@ -35,9 +35,7 @@ test('a retry repeats the Idempotency-Key', async () => {
 
   await pressControl('Try again');
 
-  const keys = phone.api
-    .listRequests(ADJUST_ROUTE)
-    .map(({ headers }) => headers.get('Idempotency-Key'));
+  const keys = phone.api.listIdempotencyKeys(ADJUST_ROUTE);
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 

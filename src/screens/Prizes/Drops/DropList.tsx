@@ -4,7 +4,7 @@ import { DropRow } from '../../../components/Card/DropRow';
 import { EmptyState } from '../../../components/Feedback/EmptyState';
 import { Notice } from '../../../components/Feedback/Notice';
 import { SectionHeader } from '../../../components/Layout/SectionHeader';
-import { type DropPhase, usePhasedDrops } from '../../../hooks/useDrops';
+import { type DropPhase, usePhasedDrops } from '../../../hooks/usePhasedDrops';
 import type { PlayerDrop } from '../../../store/api/generatedApi';
 import { LiveDrop } from './LiveDrop';
 

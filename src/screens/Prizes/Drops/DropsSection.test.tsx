@@ -4,6 +4,7 @@ import { addDrop } from '../../../../dev/memoryApi/drops';
 import { createRefusal } from '../../../../dev/memoryApi/routes';
 import { getTimestamp } from '../../../../dev/memoryApi/state';
 import {
+  advanceClock,
   applyChange,
   createSignedInPhone,
   launchApp,
@@ -84,12 +85,18 @@ test('a new drop appears from its socket event', async () => {
   expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeEnabled();
 });
 
+test('an upcoming drop cannot be grabbed', async () => {
+  addDrop(phone.api, { opensAt: getTimestamp(phone.clock, 600) });
+  await openDrops();
+
+  expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
+});
+
 test('an upcoming drop goes live when its countdown ends', async () => {
   addDrop(phone.api, { opensAt: getTimestamp(phone.clock, 600) });
   await openDrops();
-  expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
 
-  await applyChange(() => phone.clock.advanceTime(600));
+  await advanceClock(phone, 600);
 
   expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeEnabled();
 });
@@ -98,7 +105,7 @@ test('a drop leaves the list at its closing time', async () => {
   addDrop(phone.api);
   await openDrops();
 
-  await applyChange(() => phone.clock.advanceTime(3_600));
+  await advanceClock(phone, 3_600);
 
   expect(screen.getByText('No drops right now')).toBeOnTheScreen();
 });

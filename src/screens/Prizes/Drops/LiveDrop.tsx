@@ -1,5 +1,5 @@
 import { DropCard } from '../../../components/Card/DropCard';
-import { useDropGrab } from '../../../hooks/useDrops';
+import { useDropGrab } from '../../../hooks/useDropGrab';
 import type { PlayerDrop } from '../../../store/api/generatedApi';
 import { CardAction } from '../CardAction';
 

@@ -1,34 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
-import { useServices } from '../services/ServicesContext';
-import { openMessage, receiveMessage } from '../store/notifications/messages';
 import { planReminders, scheduleReminders } from '../store/notifications/reminders';
 import { selectDisabledKinds, selectPermission } from '../store/slices/notificationSlice';
 import { selectClockOffset } from '../store/slices/serverClockSlice';
 import { useHome } from './useHome';
 import { useStoreDispatch, useStoreSelector } from './useStore';
-
-/** Passes the server's messages, and taps on system notifications, to the store. */
-export function useMessageDelivery(): void {
-  const { pushGateway } = useServices();
-  const dispatch = useStoreDispatch();
-  const { latestItems } = useHome().inbox;
-
-  useEffect(
-    () => pushGateway.onMessage(message => dispatch(receiveMessage(message))),
-    [dispatch, pushGateway],
-  );
-  useEffect(
-    () => pushGateway.onTap(message => dispatch(openMessage(message))),
-    [dispatch, pushGateway],
-  );
-
-  // Home is refetched on launch and on every reconnect, so it carries what the socket missed.
-  useEffect(() => {
-    pushGateway.deliverMissedMessages(latestItems.filter(item => !item.isRead).reverse());
-  }, [latestItems, pushGateway]);
-}
 
 /** Keeps the phone's reminders consistent with Home, the toggles and the system's permission. */
 export function useReminderScheduling(): void {
