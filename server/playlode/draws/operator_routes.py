@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from playlode.accounts.guards import get_current_user_id
 from playlode.audit.router import OperatorRouter
 from playlode.core.dependencies import get_current_time
@@ -18,7 +20,7 @@ def list_scheduled_draws(query: ScheduleQuery) -> ScheduledDrawPage:
     return ScheduledDrawPage.model_validate(fetch_schedule_page(Draw, query))
 
 
-@router.post("/operator/draws")
+@router.post("/operator/draws", HTTPStatus.CREATED)
 def create_draw(header: OptionalIdempotencyHeader, body: NewDrawRequest) -> PublicDraw:
     draw_id = run_idempotently(
         get_current_user_id(),

@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from playlode.accounts.guards import get_current_user_id
 from playlode.audit.router import OperatorRouter
 from playlode.core.database import get_row
@@ -18,7 +20,7 @@ def list_scheduled_drops(query: ScheduleQuery) -> ScheduledDropPage:
     return ScheduledDropPage.model_validate(fetch_schedule_page(Drop, query))
 
 
-@router.post("/operator/drops")
+@router.post("/operator/drops", HTTPStatus.CREATED)
 def create_drop(header: OptionalIdempotencyHeader, body: NewDropRequest) -> PublicDrop:
     drop_id = run_idempotently(
         get_current_user_id(),
