@@ -8,13 +8,13 @@ from playlode.core.pagination import fetch_page
 from playlode.ledger.models import AdjustmentReason, LedgerEntry
 from playlode.ledger.schemas import LedgerItem, LedgerPage, LedgerQuery
 
-_ITEM_SELECT = select(
+LEDGER_ITEM_SELECT = select(
     LedgerEntry.__table__, AdjustmentReason.reason.label("adjustment_reason")
 ).outerjoin_from(LedgerEntry, AdjustmentReason)
 
 
 def list_entries(user_id: UUID, query: LedgerQuery) -> LedgerPage:
-    statement = _ITEM_SELECT.where(LedgerEntry.user_id == user_id)
+    statement = LEDGER_ITEM_SELECT.where(LedgerEntry.user_id == user_id)
     if query.currency is not None:
         statement = statement.where(LedgerEntry.currency == query.currency)
     if query.direction is not None:
@@ -26,7 +26,7 @@ def list_entries(user_id: UUID, query: LedgerQuery) -> LedgerPage:
 
 def get_entry(user_id: UUID, entry_id: UUID) -> LedgerItem:
     row = db.session.execute(
-        _ITEM_SELECT.where(LedgerEntry.id == entry_id, LedgerEntry.user_id == user_id)
+        LEDGER_ITEM_SELECT.where(LedgerEntry.id == entry_id, LedgerEntry.user_id == user_id)
     ).first()
     if row is None:
         raise NotFoundError(f"LedgerEntry id={entry_id} does not exist")

@@ -10,6 +10,7 @@ from playlode.core.errors import NotFoundError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import select_json_object
 from playlode.ledger.models import LedgerEntry
+from playlode.ledger.queries import LEDGER_ITEM_SELECT
 from playlode.redemptions import queries as redemption_queries
 from playlode.redemptions.models import Redemption
 from playlode.support.models import SupportTicket, TicketMessage, TicketState
@@ -33,9 +34,9 @@ _LAST_MESSAGE = select_json_object(
 ).label("last_message")
 
 _LEDGER_ENTRY = select_json_object(
-    select(LedgerEntry)
-    .where(LedgerEntry.id == SupportTicket.ledger_entry_id)
-    .correlate(SupportTicket)
+    LEDGER_ITEM_SELECT.where(LedgerEntry.id == SupportTicket.ledger_entry_id).correlate(
+        SupportTicket
+    )
 ).label("ledger_entry")
 
 _REDEMPTION = select_json_object(

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.clients import get_refusal
 from tests.support.factories import create_player
+from tests.support.moderation import adjust_balance
 from tests.support.redemptions import (
     GIFT_CODE,
     approve_redemption,
@@ -30,6 +31,14 @@ def test_either_side_sees_the_linked_ledger_entry(player, record_ids, actor):
     ticket = create_ticket(player, ledgerEntryId=record_ids["ledgerEntryId"])
 
     assert ticket.get_detail(actor)["ledgerEntry"]["amount"] == 6_000
+
+
+def test_linked_adjustment_includes_its_reason(player, operator, actor):
+    entry_id = adjust_balance(operator, player, 50, reason="For the outage.").json["id"]
+
+    ticket = create_ticket(player, ledgerEntryId=entry_id)
+
+    assert ticket.get_detail(actor)["ledgerEntry"]["adjustmentReason"] == "For the outage."
 
 
 def test_either_side_sees_the_current_state_of_the_redemption(player, operator, record_ids, actor):

@@ -1182,7 +1182,7 @@ export type ListScheduledDrawsApiArg = {
   /** `repeating` lists the next occurrence of each running series. */
   view?: ScheduleView;
 };
-export type CreateDrawApiResponse = /** status 200 OK */ PublicDraw;
+export type CreateDrawApiResponse = /** status 201 Created */ PublicDraw;
 export type CreateDrawApiArg = {
   'Idempotency-Key'?: string;
   newDrawRequest: NewDrawRequest;
@@ -1229,7 +1229,7 @@ export type ListScheduledDropsApiArg = {
   /** `repeating` lists the next occurrence of each running series. */
   view?: ScheduleView;
 };
-export type CreateDropApiResponse = /** status 200 OK */ PublicDrop;
+export type CreateDropApiResponse = /** status 201 Created */ PublicDrop;
 export type CreateDropApiArg = {
   'Idempotency-Key'?: string;
   newDropRequest: NewDropRequest;
