@@ -1,10 +1,11 @@
-"""Creating, migrating and dropping the development and test databases."""
+"""Creating, migrating, emptying and dropping the development and test databases."""
 
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, text
 
 from dev.settings import SERVER_DIRECTORY
+from playlode.core.database import Base, db
 from playlode.core.settings import DatabaseSettings
 
 
@@ -38,3 +39,13 @@ def migrate_database(settings: DatabaseSettings) -> None:
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"settings": settings}
     )
     command.upgrade(config, "head")
+
+
+def delete_all_rows() -> None:
+    """DELETE, because TRUNCATE takes far longer on tables this small."""
+    statements = [
+        "ALTER TABLE ledger_entries DISABLE TRIGGER USER",
+        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
+        "ALTER TABLE ledger_entries ENABLE TRIGGER USER",
+    ]
+    db.session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))

@@ -2,9 +2,9 @@ from datetime import date, datetime
 
 from pydantic import Field
 
-from playlode.accounts.models import Role
+from playlode.accounts.models import AvatarKey, Role
 from playlode.auth.schemas import Session
-from playlode.core.fields import Nickname
+from playlode.core.fields import EmailAddress, Nickname
 from playlode.core.schemas import ApiModel, ParameterModel, RequestModel
 
 
@@ -38,6 +38,11 @@ class DevUserRequest(RequestModel):
     ticket_balance: int = Field(default=0, ge=0, le=1_000_000)
     streak_day: int = Field(default=0, ge=0, le=10_000)
     last_streak_date: date | None = None
+
+
+class DevAccountRequest(DevUserRequest):
+    email: EmailAddress | None = None
+    avatar_key: AvatarKey = AvatarKey.AVATAR_01
 
 
 class DevUser(Session):
