@@ -17,7 +17,7 @@ export function IconButton({ icon: Icon, label, onPress, isDisabled = false }: I
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-input border border-outline bg-canvasDeep/60 active:bg-surfaceRaised ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
+      className={`h-11 w-11 scale-100 items-center justify-center rounded-input border border-outline bg-canvasDeep/60 active:scale-95 active:bg-surfaceRaised ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
     >
       <Icon size={21} color={palette.content} />
     </Pressable>

@@ -18,7 +18,7 @@ export function SendButton({ isBusy, isDisabled, onPress }: SendButtonProps) {
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`-mr-2.5 h-11 w-11 items-center justify-center rounded-full active:opacity-70 ${isDisabled ? 'bg-content/10' : 'bg-brand'}`}
+      className={`-mr-2.5 h-11 w-11 scale-100 items-center justify-center rounded-full active:scale-95 active:opacity-70 ${isDisabled ? 'bg-content/10' : 'bg-brand'}`}
     >
       {isBusy ? (
         <Spinner color="content" />
