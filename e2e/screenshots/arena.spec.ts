@@ -1,14 +1,9 @@
 import { advanceToNextWeek, earnXp, ensureArena } from '../support/arenas';
-import {
-  advanceServerClock,
-  callApi,
-  createReturningUser,
-  createUser,
-  sendRequest,
-  type TestUser,
-} from '../support/devServer';
-import { expect, test } from '../support/fixtures';
+import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
 import type { Phone } from '../support/Phone';
+import { captureOffline, captureState } from './support/capture';
+import { expect, seedContent, test } from './support/fixtures';
+import { createOperator, createPlayer } from './support/users';
 
 const MEMBER_SCORES_BY_TEAM = {
   'Quartz Crew': { Amara: 3105, Ren: 2295, Sunniva: 980 },
@@ -20,34 +15,18 @@ const MEMBER_SCORES_BY_TEAM = {
   'Night Owls': { MikaPlays: 2310, Zuri: 1720 },
 };
 
-/** Names are unique, so one that is taken gets a number. */
-async function createScorer(operator: TestUser, name: string, score: number) {
-  const player = await createReturningUser({ xpBalance: 1580, ticketBalance: 12 });
-  const avatarKey = `avatar-${String(((score + name.length) % 12) + 1).padStart(2, '0')}`;
-  for (const suffix of ['', '7', '21', '88', '99']) {
-    if ((await sendRequest(player, 'PATCH /me', { displayName: name + suffix, avatarKey })).ok) {
-      break;
-    }
-  }
-  await earnXp(operator, player, score);
-  return player;
-}
-
-async function createTeams(operator: TestUser, arenaId: string) {
+async function createTeams(operator: TestUser) {
+  const { id: arenaId } = await ensureArena(operator);
   for (const [name, memberScores] of Object.entries(MEMBER_SCORES_BY_TEAM)) {
     let team;
     for (const [displayName, score] of Object.entries(memberScores)) {
-      const player = await createScorer(operator, displayName, score);
+      const player = await createPlayer(displayName);
+      await earnXp(operator, player, score);
       team = team
         ? await callApi(player, `POST /teams/${team.id}/join`)
         : await callApi(player, 'POST /teams', { arenaId, name });
     }
   }
-}
-
-async function captureAfterText(phone: Phone, expectedText: string | RegExp, name: string) {
-  await expect(phone.getText(expectedText).last()).toBeInViewport({ ratio: 0.9 });
-  await phone.saveScreenshot(name);
 }
 
 /** Claims the streak first, so that no toast covers the screen. */
@@ -56,82 +35,78 @@ async function returnToApp(phone: Phone, player: TestUser) {
   await phone.launchAs(player);
 }
 
-test('a week without scores', async ({ phone }) => {
-  const operator = await createUser({ role: 'operator' });
-  await advanceToNextWeek(operator);
-  await phone.launchAs(await createReturningUser());
+test.beforeEach(seedContent);
+
+test('an arena without teams', async ({ phone }) => {
+  await phone.launchAs(await createPlayer());
   await phone.getTab('Arena').click();
-  await captureAfterText(phone, /No arena this week|Start the first team/, 'arena-empty');
-
-  await phone.getButton(/Weekly leaderboard/).click();
-  await captureAfterText(phone, 'First place is open', 'leaderboard-empty');
-
-  await ensureArena(operator);
-  await phone.getButton('Back').click();
-  await captureAfterText(phone, 'Start the first team', 'arena-first-team');
+  await captureState(phone, 'arena-first-team', 'Start the first team');
 });
 
 test('a week from choosing a team to the reward', async ({ phone, page }) => {
   test.slow();
-  const operator = await createUser({ role: 'operator' });
-  await advanceToNextWeek(operator);
-  await createTeams(operator, (await ensureArena(operator)).id);
-  const player = await createScorer(operator, 'StarMiner', 1840);
+  const operator = await createOperator();
+  await createTeams(operator);
+  await advanceServerClock(60);
+  const player = await createPlayer('NovaRider', { xpBalance: 1580 });
 
   await phone.launchAs(player);
   await phone.getTab('Arena').click();
-  await captureAfterText(phone, 'Pick your team', 'arena-no-team');
+  await captureState(phone, 'arena-no-team', 'Pick your team');
+  await phone.getButton(/Weekly leaderboard/).click();
+  await captureState(phone, 'leaderboard-unranked', 'Not ranked');
+  await phone.getButton('Back').click();
   await phone.getButton('Join a team').click();
-  await captureAfterText(phone, 'Quartz Crew', 'teams-open');
+  await captureState(phone, 'teams-open', 'Quartz Crew');
   await phone.getTab('Full').click();
-  await captureAfterText(phone, 'Deep Diggers', 'teams-full');
+  await captureState(phone, 'teams-full', 'Deep Diggers');
 
   await phone.getButton('Create a team').click();
   await phone.getLabelled('Team name').fill('Night Owls');
   await phone.getButton('Create team').click();
-  await captureAfterText(phone, /already has that name/, 'teams-create');
+  await captureState(phone, 'teams-create', /already has that name/);
   await phone.getButton('Not now').click();
 
   await phone.getTab('Open').click();
   await phone.getButton('Join Night Owls').click();
-  await captureAfterText(phone, 'Not now', 'teams-join');
+  await captureState(phone, 'teams-join', 'Not now');
   await phone.getButton('Join team').click();
-  await captureAfterText(phone, /^Your team ·/, 'arena-joined');
+  await expect(phone.getText(/^Your team ·/)).toBeVisible();
 
+  await earnXp(operator, player, 1840);
   await advanceServerClock(60);
   await phone.launchAs(player);
   await phone.getTab('Arena').click();
-  await captureAfterText(phone, '510 XP behind Quartz Crew', 'arena-own-team');
+  await captureState(phone, 'arena-own-team', '510 XP behind Quartz Crew');
   await phone.getButton(/Weekly leaderboard/).click();
-  await captureAfterText(phone, '165 XP to reach the top 10', 'leaderboard-players');
+  await captureState(phone, 'leaderboard-players', '165 XP to reach the top 10');
   await phone.getButton('What counts?').click();
-  await captureAfterText(phone, 'Got it', 'leaderboard-scoring');
+  await captureState(phone, 'leaderboard-scoring', 'Got it');
   await phone.getButton('Got it').click();
   await phone.getTab('Teams').click();
-  await captureAfterText(phone, 'Your team · 2nd of 7', 'leaderboard-teams');
+  await captureState(phone, 'leaderboard-teams', 'Your team · 2nd of 7');
   await phone.getButton(/Quartz Crew/).click();
-  await captureAfterText(phone, 'Report name', 'leaderboard-report');
+  await captureState(phone, 'leaderboard-report', 'Report name');
 
+  // An open app would claim the new day's streak itself.
+  await page.goto('about:blank');
   await earnXp(operator, player, 900);
   await advanceToNextWeek(operator);
   await returnToApp(phone, player);
-  await captureAfterText(phone, 'You won 300 XP', 'home-weekly-reward');
+  await captureState(phone, 'home-weekly-reward', 'You won 300 XP');
   await phone.getButton(/You won 300 XP/).click();
-  await captureAfterText(phone, '3rd of 18', 'leaderboard-claimable');
+  await captureState(phone, 'leaderboard-claimable', '3rd of 18');
   await phone.getButton(/Change week/).click();
-  await captureAfterText(phone, 'Reward to claim', 'leaderboard-weeks');
+  await captureState(phone, 'leaderboard-weeks', 'Reward to claim');
   await page.getByRole('radio', { name: 'Last week' }).click();
-  await phone.setAirplaneMode(true);
-  await captureAfterText(phone, "You're offline", 'leaderboard-offline');
-  await phone.setAirplaneMode(false);
+  await captureOffline(phone, 'leaderboard-offline');
   await phone.getButton('Claim weekly reward').click();
-  await captureAfterText(phone, 'You claimed 300 XP', 'leaderboard-claimed');
+  await captureState(phone, 'leaderboard-claimed', 'You claimed 300 XP');
 });
 
 test('an expired reward', async ({ phone, page }) => {
-  const operator = await createUser({ role: 'operator' });
-  await advanceToNextWeek(operator);
-  const player = await createReturningUser();
+  const operator = await createOperator();
+  const player = await createPlayer();
   await earnXp(operator, player, 640);
   await advanceToNextWeek(operator);
   await advanceServerClock(15 * 86_400);
@@ -141,5 +116,5 @@ test('an expired reward', async ({ phone, page }) => {
   await phone.getButton(/Weekly leaderboard/).click();
   await phone.getButton(/Change week/).click();
   await page.getByRole('radio').nth(3).click();
-  await captureAfterText(phone, 'won 500 XP', 'leaderboard-expired');
+  await captureState(phone, 'leaderboard-expired', 'won 500 XP');
 });

@@ -1,40 +1,36 @@
 import { earnXp, ensureArena } from '../support/arenas';
 import { changeStatus, openConsole, openPlayer } from '../support/console';
-import { advanceServerClock, callApi, createReturningUser, createUser } from '../support/devServer';
-import { expect, test } from '../support/fixtures';
-import { createUniqueName } from '../support/guestSteps';
+import { advanceServerClock, callApi } from '../support/devServer';
 import type { Phone } from '../support/Phone';
 import { registerFriend } from '../support/referrals';
-import { createTicket, redeemGiftCard } from '../support/tickets';
+import { createTicket } from '../support/tickets';
+import { captureSection, captureState } from './support/capture';
+import { expect, seedContent, test } from './support/fixtures';
+import { createOperator, createPlayer, redeemReward } from './support/users';
 
 const DAILY_SIGN_UP_COUNTS = [1, 2, 2, 1, 3, 4, 2, 3, 2, 4, 5, 3, 4, 3];
 const PLAYER_NAMES = ['Amara', 'Ren', 'PixelFox', 'LuckyComet', 'Mirela'];
 
-function createOperator() {
-  return createReturningUser({ role: 'operator', displayName: createUniqueName('Keeper') });
-}
-
 async function simulateTwoWeeks() {
-  for (const signUpCount of DAILY_SIGN_UP_COUNTS) {
+  for (const [dayIndex, signUpCount] of DAILY_SIGN_UP_COUNTS.entries()) {
     await advanceServerClock(86_400);
     for (const [index, name] of PLAYER_NAMES.slice(0, signUpCount).entries()) {
-      const xpBalance = 5200 + index * 730;
-      const player = await createUser({ displayName: createUniqueName(name), xpBalance });
+      const attributes = { xpBalance: 5200 + index * 730, lastStreakDate: null };
+      const player = await createPlayer(`${name}${85 + dayIndex}`, attributes);
       await callApi(player, 'POST /streak/claim');
       if (index % 2 === 1) {
-        await redeemGiftCard(player);
+        await redeemReward(player, 'giftCard');
       }
     }
   }
   await advanceServerClock(60);
 }
 
-async function openPlayerWithHistory(phone: Phone, namePrefix: string, xpBalance: number) {
+async function openPlayerWithHistory(phone: Phone, displayName: string, xpBalance: number) {
   const operator = await createOperator();
-  const displayName = createUniqueName(namePrefix);
-  const player = await createUser({ displayName, xpBalance, ticketBalance: 12 });
+  const player = await createPlayer(displayName, { xpBalance, lastStreakDate: null });
   await callApi(player, 'POST /streak/claim');
-  await redeemGiftCard(player);
+  await redeemReward(player, 'giftCard');
   await createTicket(player, {
     category: 'rewards',
     subject: 'Missing game XP',
@@ -46,7 +42,7 @@ async function openPlayerWithHistory(phone: Phone, namePrefix: string, xpBalance
     reason: 'For the Gem Merge session that was cut short.',
   });
   const { id: arenaId } = await ensureArena(operator);
-  await callApi(player, 'POST /teams', { arenaId, name: createUniqueName('Night Owls') });
+  await callApi(player, 'POST /teams', { arenaId, name: 'Night Owls' });
   const friend = await registerFriend(player, 'Chidi', 'avatar-07');
   await earnXp(operator, friend, 120);
   await callApi(null, 'POST /auth/session', {
@@ -58,44 +54,39 @@ async function openPlayerWithHistory(phone: Phone, namePrefix: string, xpBalance
   await openPlayer(phone, player);
 }
 
-async function captureSheet(phone: Phone, name: string) {
-  // A trial click waits until the sheet has stopped moving.
-  await phone.getButton('Not now').click({ trial: true });
-  await phone.saveScreenshot(name);
+async function captureAndCloseSheet(phone: Phone, name: string) {
+  await captureState(phone, name, 'Not now');
   await phone.getButton('Not now').click();
   await expect(phone.getButton('Dismiss')).toBeHidden();
 }
+
+test.beforeEach(seedContent);
 
 test('dashboard and search', async ({ phone }) => {
   test.slow();
   await simulateTwoWeeks();
   await openConsole(phone, await createOperator());
-  await expect(phone.getText('Outstanding XP')).toBeVisible();
-  await phone.saveScreenshot('console-dashboard');
+  await captureState(phone, 'console-dashboard', 'Outstanding XP');
 
   await phone.getButton('Previous day').click();
-  await phone.getText(/^Days start at midnight/).scrollIntoViewIfNeeded();
-  await phone.saveScreenshot('console-charts');
+  await captureSection(phone, 'console-charts', /^Days start at midnight/);
 
   await phone.getButton('Players').click();
-  await expect(phone.getText('Newest players')).toBeVisible();
-  await phone.saveScreenshot('players-newest');
+  await captureState(phone, 'players-newest', 'Newest players');
 
   await phone.getLabelled('Find a player').fill('zebra');
-  await expect(phone.getText('No one found')).toBeVisible();
-  await phone.saveScreenshot('players-no-match');
+  await captureState(phone, 'players-no-match', 'No one found');
 });
 
 test("a player's records", async ({ phone }) => {
   async function captureList(title: string, expectedText: RegExp, name: string) {
     await phone.getButton(title).click();
-    await expect(phone.getText(expectedText)).toBeVisible();
-    await phone.saveScreenshot(`player-${name}`);
+    await captureState(phone, `player-${name}`, expectedText);
     await phone.getButton('Back').click();
   }
 
   await openPlayerWithHistory(phone, 'Amara', 8360);
-  await phone.saveScreenshot('player-detail');
+  await captureState(phone, 'player-detail', 'Joined');
   await captureList('Activity', /^Added by support/, 'activity');
   await captureList('Redemptions', /gift card/, 'redemptions');
   await captureList('Support tickets', /^Missing game XP/, 'tickets');
@@ -106,7 +97,7 @@ test("a player's records", async ({ phone }) => {
 
   await phone.getButton('Devices').click();
   await phone.getButton(/^Unlink Device/).click();
-  await captureSheet(phone, 'player-unlink');
+  await captureAndCloseSheet(phone, 'player-unlink');
 });
 
 test('moderation', async ({ phone }) => {
@@ -115,16 +106,16 @@ test('moderation', async ({ phone }) => {
   await phone.getButton('Adjust').click();
   await phone.getLabelled('Amount').fill('250');
   await phone.getLabelled('Reason').fill("For the mining run lost in Tuesday's outage.");
-  await captureSheet(phone, 'player-adjust');
+  await captureAndCloseSheet(phone, 'player-adjust');
 
   await phone.getButton('Rename').click();
   await phone.getLabelled('New name').fill('Admin');
   await phone.getButton('Save name').click();
   await expect(phone.getText(/^That name isn't allowed/)).toBeVisible();
-  await captureSheet(phone, 'player-rename-refused');
+  await captureAndCloseSheet(phone, 'player-rename-refused');
 
   await phone.getButton('Suspend').click();
-  await captureSheet(phone, 'player-suspend');
+  await captureAndCloseSheet(phone, 'player-suspend');
 
   await changeStatus(phone, 'Suspend', 'Several accounts sent rewards to one phone number.');
   await expect(phone.getButton('Restore')).toBeVisible();
@@ -132,8 +123,7 @@ test('moderation', async ({ phone }) => {
   await phone.saveScreenshot('player-suspended');
 
   await phone.getButton('Suspensions').click();
-  await expect(phone.getText(/^Suspended by/)).toBeVisible();
-  await phone.saveScreenshot('player-suspensions');
+  await captureState(phone, 'player-suspensions', /^Suspended by/);
 
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();

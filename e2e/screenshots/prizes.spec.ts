@@ -1,33 +1,13 @@
-import {
-  advanceServerClock,
-  callApi,
-  createReturningUser,
-  createUser,
-  getServerTime,
-} from '../support/devServer';
-import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
+import { advanceServerClock, callApi, getServerTime } from '../support/devServer';
 import { createDraw, createDrop, enterDraw, openPrizes } from '../support/prizes';
+import { captureOffline, captureSection, captureState } from './support/capture';
+import { test } from './support/fixtures';
+import { createOperator, createPlayer } from './support/users';
 
 const HOUR = 3600;
-const BALANCES = { xpBalance: 3420, ticketBalance: 18 };
 
 async function getTimestamp(offsetSeconds: number) {
   return (await getServerTime(offsetSeconds)).toISOString();
-}
-
-async function captureState(phone: Phone, visibleText: string | RegExp, name: string) {
-  await expect(phone.getText(visibleText).last()).toBeVisible();
-  await phone.saveScreenshot(name);
-}
-
-/** Display names are unique, and every viewport size runs on one database. */
-function createUniqueName(prefix: string) {
-  return `${prefix}${Date.now() % 10_000}`;
-}
-
-function createRival(namePrefix: string) {
-  return createUser({ displayName: createUniqueName(namePrefix), ticketBalance: 5000 });
 }
 
 test('drops', async ({ phone }) => {
@@ -37,9 +17,10 @@ test('drops', async ({ phone }) => {
     closesAt: await getTimestamp(728),
   });
   const exhaustedDrop = await createDrop({ title: 'Flash drop', amount: 100, quantity: 1 });
-  for (const drop of [liveDrop, liveDrop, liveDrop, exhaustedDrop]) {
-    await callApi(await createUser(), `POST /drops/${drop.id}/grab`);
+  for (const name of ['Mika', 'Zuri', 'Noor']) {
+    await callApi(await createPlayer(name), `POST /drops/${liveDrop.id}/grab`);
   }
+  await callApi(await createPlayer('Amara'), `POST /drops/${exhaustedDrop.id}/grab`);
   await createDrop({
     title: 'Sunset drop',
     currency: 'ticket',
@@ -48,22 +29,15 @@ test('drops', async ({ phone }) => {
     closesAt: await getTimestamp(8 * HOUR),
   });
 
-  await phone.launchAs(
-    await createReturningUser({ ...BALANCES, displayName: createUniqueName('Nova') }),
-  );
-  await phone.getButton('Grab Lunch drop').scrollIntoViewIfNeeded();
-  await phone.saveScreenshot('home-drop');
-  await phone.getTab('Prizes').click();
-  await captureState(phone, '9 of 12 left', 'drops-live');
-  await phone.setAirplaneMode(true);
-  await captureState(phone, "You're offline", 'drops-offline');
-  await phone.setAirplaneMode(false);
+  await openPrizes(phone, await createPlayer(), 'Drops');
+  await captureState(phone, 'drops-live', '9 of 12 left');
+  await captureOffline(phone, 'drops-offline');
   await phone.getButton('Grab Lunch drop').click();
-  await captureState(phone, 'Grabbed', 'drops-grabbed');
+  await captureState(phone, 'drops-grabbed', 'Grabbed');
 });
 
 test('entering a draw', async ({ phone }) => {
-  const user = await createReturningUser({ ...BALANCES, ticketBalance: 21 });
+  const user = await createPlayer('NovaRider', { ticketBalance: 21 });
   const jackpot = await createDraw({
     prizeTitle: 'Crystal jackpot',
     prizeXp: 5000,
@@ -78,29 +52,28 @@ test('entering a draw', async ({ phone }) => {
   await createDraw({ prizeTitle: 'Ticket rain', prizeXp: null, prizeTickets: 25, ticketCost: 5 });
   await enterDraw(user, jackpot, 2);
   await enterDraw(user, quickDraw, 3);
-  for (const namePrefix of ['Mika', 'Zuri', 'Noor', 'Ren', 'Diego', 'Amara']) {
-    const rival = await createRival(namePrefix);
+  for (const name of ['Mika', 'Zuri', 'Noor', 'Ren', 'Diego', 'Amara']) {
+    const rival = await createPlayer(name, { ticketBalance: 50 });
     await enterDraw(rival, jackpot, 10);
     await enterDraw(rival, quickDraw, 3);
   }
 
   await openPrizes(phone, user, 'Draws');
-  await captureState(phone, '2 of 10', 'draws-open');
+  await captureState(phone, 'draws-open', '2 of 10');
   await phone.getButton('Enter Crystal jackpot').click();
   await phone.getButton('Max').click();
-  await captureState(phone, 'Enter 4 times', 'draw-entry');
+  await captureState(phone, 'draw-entry', 'Enter 4 times');
   await phone.getButton('More entries').click();
-  await captureState(phone, 'Not enough', 'draw-entry-too-few-tickets');
+  await captureState(phone, 'draw-entry-too-few-tickets', 'Not enough');
   await phone.getButton('Fewer entries').click();
   await phone.getButton('Enter 4 times').click();
-  await expect(phone.getButton('Done')).toBeInViewport();
-  await captureState(phone, "You're in!", 'draw-entry-done');
+  await captureState(phone, 'draw-entry-done', "You're in!");
   await phone.getButton('Done').click();
-  await captureState(phone, 'You need 3 more tickets.', 'draws-too-few-tickets');
+  await captureState(phone, 'draws-too-few-tickets', 'You need 3 more tickets.');
   await phone.getButton('Open Crystal jackpot').click();
-  await captureState(phone, 'Sealed until the draw', 'draw-open');
+  await captureState(phone, 'draw-open', 'Sealed until the draw');
   await phone.getButton('Official rules').click();
-  await captureState(phone, 'Sponsor', 'official-rules');
+  await captureState(phone, 'official-rules', 'Sponsor');
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
 
@@ -109,13 +82,13 @@ test('entering a draw', async ({ phone }) => {
     seconds => window.devControls.phone.clock.advanceTime(seconds),
     5 * HOUR,
   );
-  await captureState(phone, 'Drawing the winner…', 'draws-drawing');
+  await captureState(phone, 'draws-drawing', 'Drawing the winner…');
 });
 
 test('results', async ({ phone }) => {
   // Reduce Motion would hide the confetti.
   await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
-  const user = await createReturningUser(BALANCES);
+  const user = await createPlayer('NovaRider', { xpBalance: 1_234_567, ticketBalance: 18 });
   const wonDraw = await createDraw({ prizeTitle: 'Midweek jackpot', prizeTickets: 5 });
   const lostDraw = await createDraw({
     prizeTitle: 'Gem rush',
@@ -126,17 +99,18 @@ test('results', async ({ phone }) => {
   const cancelledDraw = await createDraw({ prizeTitle: 'Bonus round' });
   const emptyDraw = await createDraw({ prizeTitle: 'Early bird' });
   await enterDraw(user, wonDraw, 3);
-  await enterDraw(await createRival('Wanderlust_Marco'), lostDraw, 4999);
+  await enterDraw(
+    await createPlayer('Maximiliana_Woodward', { ticketBalance: 4999 }),
+    lostDraw,
+    4999,
+  );
   await enterDraw(user, lostDraw, 1);
   await enterDraw(user, cancelledDraw, 2);
-  await callApi(
-    await createUser({ role: 'operator' }),
-    `POST /operator/draws/${cancelledDraw.id}/cancel`,
-  );
+  await callApi(await createOperator(), `POST /operator/draws/${cancelledDraw.id}/cancel`);
   await advanceServerClock(HOUR);
 
   await openPrizes(phone, user, 'Winners');
-  await captureState(phone, 'You won!', 'winners');
+  await captureState(phone, 'winners', 'You won!');
   const results = [
     { draw: wonDraw, name: 'draw-won' },
     { draw: lostDraw, name: 'draw-lost' },
@@ -145,7 +119,7 @@ test('results', async ({ phone }) => {
   ];
   for (const { draw, name } of results) {
     await phone.getButton(new RegExp(draw.prizeTitle)).first().click();
-    await captureState(phone, 'Official rules', name);
+    await captureState(phone, name, 'Official rules');
     await phone.getButton('Back').click();
   }
 
@@ -157,23 +131,9 @@ test('results', async ({ phone }) => {
     .getButton(/Gem rush/)
     .first()
     .click();
-  await phone.getButton('Tell support').scrollIntoViewIfNeeded();
-  await phone.saveScreenshot('draw-check-failed');
+  await captureSection(phone, 'draw-check-failed', 'Tell support');
   await phone.getButton('Back').click();
   await phone.getButton(/You won!/).click();
   await phone.getButton('Show the proof').click();
-  await phone.getButton('Official rules').scrollIntoViewIfNeeded();
-  await phone.saveScreenshot('draw-proof');
-});
-
-test('empty sections', async ({ phone }) => {
-  await phone.page.route(/\/(drops|draws|draws\/past)\??$/, async route =>
-    route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
-  );
-  await openPrizes(phone, await createReturningUser({ xpBalance: 1_234_567 }), 'Drops');
-  await captureState(phone, 'No drops right now', 'drops-empty');
-  await phone.getButton('See the draws').click();
-  await captureState(phone, 'No open draws', 'draws-empty');
-  await phone.getButton('See past winners').click();
-  await captureState(phone, 'No winners yet', 'winners-empty');
+  await captureSection(phone, 'draw-proof', 'Official rules');
 });

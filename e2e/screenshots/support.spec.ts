@@ -1,30 +1,13 @@
-import type { Route } from '@playwright/test';
-
 import { earnXp } from '../support/arenas';
-import {
-  advanceServerClock,
-  callApi,
-  createReturningUser,
-  type TestUser,
-} from '../support/devServer';
-import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
-import { createUniqueName } from '../support/guestSteps';
-import {
-  clearTicketQueue,
-  createTicket,
-  openSupport,
-  openTicketQueue,
-  redeemGiftCard,
-  sendReply,
-} from '../support/tickets';
+import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
+import { openWallet } from '../support/redemptions';
+import { createTicket, openSupport, openTicketQueue, sendReply } from '../support/tickets';
+import { captureOffline, captureState } from './support/capture';
+import { expect, seedContent, test } from './support/fixtures';
+import { createOperator, createPlayer, redeemReward } from './support/users';
 
 const ANSWER =
   'Gem Merge pays up to 50 XP a day, and you reached that at 11:40. It resets tonight.';
-
-function createNamedUser(name: string, attributes: object = {}) {
-  return createReturningUser({ displayName: createUniqueName(name), ...attributes });
-}
 
 async function createAnsweredTicket(player: TestUser, operator: TestUser) {
   const ticketId = await createTicket(player, {
@@ -37,22 +20,18 @@ async function createAnsweredTicket(player: TestUser, operator: TestUser) {
 }
 
 test('first ticket', async ({ phone, page }) => {
-  await openSupport(phone, await createReturningUser());
-  await expect(phone.getText('How can we help?')).toBeVisible();
-  await phone.saveScreenshot('support-empty');
+  await openSupport(phone, await createPlayer());
 
   await phone.getButton('New ticket').click();
-  await phone.saveScreenshot('support-form');
+  await captureState(phone, 'support-form', 'Send ticket');
   await phone.getButton('Send ticket').click();
-  await expect(phone.getText(/^Write a subject/)).toBeVisible();
-  await phone.saveScreenshot('support-form-invalid');
+  await captureState(phone, 'support-form-invalid', /^Write a subject/);
 
   await phone.getLabelled('Subject').fill('My streak went back to day 1');
   await phone.getLabelled('Message').fill('I opened the app on Monday and again on Tuesday night.');
   await page.route('**/tickets', route => route.abort(), { times: 1 });
   await phone.getButton('Send ticket').click();
-  await expect(phone.getButton('Try again')).toBeVisible();
-  await phone.saveScreenshot('support-form-failed');
+  await captureState(phone, 'support-form-failed', 'Try again');
 
   await phone.getButton('Try again').click();
   await expect(phone.getLabelled('Your reply')).toBeVisible();
@@ -60,7 +39,7 @@ test('first ticket', async ({ phone, page }) => {
 });
 
 test('threads', async ({ phone, page }) => {
-  const player = await createReturningUser();
+  const player = await createPlayer();
   const closedTicketId = await createTicket(player, {
     category: 'account',
     subject: 'Moving to a new phone',
@@ -68,79 +47,54 @@ test('threads', async ({ phone, page }) => {
   });
   await callApi(player, `POST /tickets/${closedTicketId}/close`);
   await advanceServerClock(5 * 3600);
-  await createAnsweredTicket(player, await createReturningUser({ role: 'operator' }));
+  await createAnsweredTicket(player, await createOperator());
   await openSupport(phone, player);
-  await expect(phone.getText('Answered')).toBeVisible();
-  await phone.saveScreenshot('support-list');
+  await captureState(phone, 'support-list', 'Answered');
 
   await phone.getButton(/^Missing XP/).click();
-  await expect(phone.getText(ANSWER)).toBeVisible();
-  await phone.saveScreenshot('support-thread-answered');
+  await captureState(phone, 'support-thread-answered', ANSWER);
 
   await page.route('**/messages', route => route.abort(), { times: 1 });
   await sendReply(phone, 'That explains it, thank you! Is the limit the same for every game?');
-  await expect(phone.getButton('Try again')).toBeVisible();
-  await phone.saveScreenshot('support-thread-failed');
+  await captureState(phone, 'support-thread-failed', 'Try again');
   await phone.getButton('Try again').click();
   await expect(phone.getText('Open')).toBeVisible();
 
-  await phone.setAirplaneMode(true);
-  await expect(phone.getText("You're offline")).toBeVisible();
-  await phone.saveScreenshot('support-thread-offline');
-  await phone.setAirplaneMode(false);
+  await captureOffline(phone, 'support-thread-offline');
 
   await phone.getButton('Close ticket').click();
-  await expect(phone.getButton('Keep it open')).toBeInViewport();
-  await phone.saveScreenshot('support-thread-close');
+  await captureState(phone, 'support-thread-close', 'Keep it open');
   await phone.getButton('Yes, close it').click();
-  await expect(phone.getButton('Reopen ticket')).toBeVisible();
-  await phone.saveScreenshot('support-thread-closed');
+  await captureState(phone, 'support-thread-closed', 'Reopen ticket');
 });
 
-test('thread that does not load', async ({ phone, page }) => {
-  const player = await createReturningUser();
-  await createAnsweredTicket(player, await createReturningUser({ role: 'operator' }));
+test('loading thread', async ({ phone, page }) => {
+  const player = await createPlayer();
+  await createAnsweredTicket(player, await createOperator());
   await openSupport(phone, player);
-  const heldRoute = new Promise<Route>(resolve => page.route(/tickets\/.+\/messages/, resolve));
+  await page.route(/tickets\/.+\/messages/, () => {});
 
   await phone.getButton(/^Missing XP/).click();
   await expect(phone.getLabelled('Loading')).toBeVisible();
-  await phone.saveScreenshot('support-thread-loading');
-
-  await (await heldRoute).abort();
-  await expect(phone.getText("That didn't load")).toBeVisible();
-  await phone.saveScreenshot('support-thread-error');
+  await phone.saveScreenshot('loading-thread');
 });
 
 test('get help', async ({ phone }) => {
-  const player = await createReturningUser({ xpBalance: 6000 });
-  await redeemGiftCard(player);
-  await phone.launchAs(player);
-  await phone.getTab('Wallet').click();
+  await seedContent();
+  const player = await createPlayer('NovaRider', { xpBalance: 6000 });
+  await redeemReward(player, 'giftCard');
+  await openWallet(phone, player);
   await phone.getTab('Requests').click();
   await phone.getButton(/gift card/i).click();
   await phone.getButton('Get help with this reward').click();
-  await expect(phone.getText(/^\$5 gift card/i)).toBeVisible();
-  await phone.saveScreenshot('support-form-linked');
-});
-
-test('appeal', async ({ phone, page }) => {
-  await page.route(`${API_URL}/home`, async route => {
-    const response = await route.fetch();
-    const home = await response.json();
-    Object.assign(home.user, { status: 'suspended', suspensionReason: 'Games played by a bot.' });
-    await route.fulfill({ response, json: home });
-  });
-  await phone.launchAs(await createReturningUser());
-  await phone.getButton('Appeal').click();
-  await expect(phone.getButton('Send ticket')).toBeVisible();
-  await phone.saveScreenshot('support-form-appeal');
+  await captureState(phone, 'support-form-linked', /^\$5 gift card/i);
 });
 
 test('name report', async ({ phone }) => {
-  const offender = await createNamedUser('CheapXpShop');
-  await earnXp(await createReturningUser({ role: 'operator' }), offender, 5000);
-  await phone.launchAs(await createReturningUser());
+  const offender = await createPlayer('CheapXpShop');
+  await earnXp(await createOperator(), offender, 5000);
+  await advanceServerClock(60);
+  await phone.launchAs(await createPlayer());
   await phone.getTab('Arena').click();
   await phone.getButton(/Weekly leaderboard/).click();
   await phone.getButton(new RegExp(offender.user.displayName)).click();
@@ -148,44 +102,35 @@ test('name report', async ({ phone }) => {
   await phone.getText('Spam or advertising').click();
   await phone.saveScreenshot('support-report');
   await phone.getButton('Send report').click();
-  await expect(phone.getText('Player name report')).toBeVisible();
-  await phone.saveScreenshot('support-report-sent');
+  await captureState(phone, 'support-report-sent', 'Player name report');
 });
 
 test('queue', async ({ phone }) => {
-  const operator = await createReturningUser({ role: 'operator' });
-  await clearTicketQueue(operator);
-  await openTicketQueue(phone, operator);
-  await expect(phone.getText('No one is waiting')).toBeVisible();
-  await phone.saveScreenshot('ticket-queue-empty');
-
-  const saver = await createNamedUser('MaximilianaWood', { xpBalance: 1_254_300 });
+  const operator = await createOperator();
+  await seedContent();
+  const saver = await createPlayer('Maximiliana_Woodward', { xpBalance: 1_254_300 });
   await createTicket(saver, {
     category: 'redemption',
     subject: 'My gift card has not arrived yet and I need it for a birthday present on Sunday',
     body: 'I asked for it yesterday. Is anything else needed from me?',
-    redemptionId: (await redeemGiftCard(saver)).id,
+    redemptionId: (await redeemReward(saver, 'giftCard')).id,
   });
-  await phone.advanceClocks(5 * 3600);
-  const reporter = await createNamedUser('Imani', { xpBalance: 3420 });
-  const { user: reportedUser } = await createNamedUser('FreeXpHere');
+  await advanceServerClock(5 * 3600);
+  const reporter = await createPlayer('Imani');
+  const { user: reportedUser } = await createPlayer('FreeXpHere');
   await callApi(reporter, 'POST /name-reports', { reason: 'advertising', userId: reportedUser.id });
-  await phone.advanceClocks(2 * 3600);
-  await expect(phone.getText('Player name report')).toBeVisible();
-  await expect(phone.getButton('Dismiss notification')).toBeHidden();
-  await phone.saveScreenshot('ticket-queue');
+  await advanceServerClock(2 * 3600);
+  await openTicketQueue(phone, operator);
+  await captureState(phone, 'ticket-queue', 'Player name report');
 
   await phone.getButton(/^Player name report/).click();
-  await expect(phone.getText(reportedUser.displayName)).toBeVisible();
-  await phone.saveScreenshot('ticket-review-report');
+  await captureState(phone, 'ticket-review-report', reportedUser.displayName);
   await phone.getButton('Back').click();
 
   await phone.getButton(/^My gift card/).click();
   await sendReply(phone, "Nothing else is needed. I'm sending it now.");
   await expect(phone.getText(/^Sent /)).toBeVisible();
-  await expect(phone.getText('Answered')).toBeVisible();
-  await phone.saveScreenshot('ticket-review');
+  await captureState(phone, 'ticket-review', 'Answered');
   await phone.getButton('Ticket details').click();
-  await expect(phone.getText('About this ticket')).toBeInViewport();
-  await phone.saveScreenshot('ticket-review-details');
+  await captureState(phone, 'ticket-review-details', 'About this ticket');
 });

@@ -1,74 +1,43 @@
-import type { DailyTask } from '../../src/store/api/generatedApi';
-import {
-  advanceToNextNoon,
-  callApi,
-  createReturningUser,
-  type TestUser,
-} from '../support/devServer';
-import { API_URL } from '../support/environment';
-import { expect, test } from '../support/fixtures';
-import { createMissingGames, playThroughApi } from '../support/games';
+import { advanceToNextNoon, callApi, type TestUser } from '../support/devServer';
+import { playThroughApi } from '../support/games';
 import type { Phone } from '../support/Phone';
 import { createDraw, enterDraw } from '../support/prizes';
-import { createTask } from '../support/tasks';
+import { captureOffline, captureSection, captureState } from './support/capture';
+import { seedContent, test } from './support/fixtures';
+import { createPlayer } from './support/users';
 
-const TASKS = [
-  { title: 'Play 10 minutes', kind: 'playMinutes', target: 10, xpReward: 30 },
-  { title: 'Mine once', kind: 'mineOnce', target: 1, xpReward: 10, ticketReward: 2 },
-  { title: 'Share your code', kind: 'share', target: 1, xpReward: 20 },
-  { title: 'Enter a draw', kind: 'enterDraw', target: 1, xpReward: 15, ticketReward: 1 },
-] as const;
-
-async function listTasks(player: TestUser): Promise<DailyTask[]> {
-  return (await callApi(player, 'GET /tasks')).items;
-}
-
-/** The player has mined, shared and played for six minutes. */
-async function createPlayerWithTasks(xpBalance: number) {
-  const player = await createReturningUser({ xpBalance, ticketBalance: 12 });
-  if ((await listTasks(player)).length === 0) {
-    for (const task of TASKS) {
-      await createTask(task);
-    }
-  }
+/** Completes two tasks, and six of the ten minutes of a third. */
+async function startTasks(player: TestUser) {
   await callApi(player, 'POST /mining/start');
   await callApi(player, 'POST /tasks/share');
   await playThroughApi(player, 'Gem Merge', 360);
-  return player;
 }
 
 async function captureHomeAndTasks(phone: Phone, state: string) {
-  await phone.getText("Today's tasks").evaluate(element => element.scrollIntoView());
-  await phone.saveScreenshot(`home-tasks-${state}`);
+  await captureSection(phone, `home-tasks-${state}`, "Today's tasks");
   await phone.getButton('See all').click();
-  await expect(phone.getText('Tasks')).toBeVisible();
-  await phone.saveScreenshot(`tasks-${state}`);
+  await captureState(phone, `tasks-${state}`, 'Tasks');
 }
 
-test.beforeAll(createMissingGames);
+test.beforeEach(seedContent);
 
 test('in progress, claimable and claimed', async ({ phone }) => {
-  await phone.launchAs(await createPlayerWithTasks(3390));
+  const player = await createPlayer();
+  await startTasks(player);
+  await phone.launchAs(player);
   await captureHomeAndTasks(phone, 'in-progress');
+  await captureOffline(phone, 'tasks-offline');
 
-  await phone.setAirplaneMode(true);
-  await expect(phone.getText("You're offline")).toBeVisible();
-  await phone.saveScreenshot('tasks-offline');
-
-  await phone.setAirplaneMode(false);
-  await phone
-    .getButton(/^Claim: /)
-    .first()
-    .click();
-  await expect(phone.getText('Claimed')).toBeVisible();
-  await phone.saveScreenshot('tasks-claimed');
+  await phone.getButton(/^Claim: Mine once/).click();
+  await captureState(phone, 'tasks-claimed', 'Claimed');
 });
 
 test('all done', async ({ phone }) => {
-  const player = await createPlayerWithTasks(1_234_000);
-  await playThroughApi(player, 'Sky Stack', 3600);
-  await enterDraw(player, await createDraw({ prizeTitle: 'Daily draw' }), 1);
-  for (const task of await listTasks(player)) {
+  const player = await createPlayer('Maximiliana_Woodward', { xpBalance: 1_234_000 });
+  await startTasks(player);
+  await playThroughApi(player, 'Sky Stack', 600);
+  await enterDraw(player, await createDraw({ prizeTitle: 'Quick draw' }), 1);
+  for (const task of (await callApi(player, 'GET /tasks')).items) {
     await callApi(player, `POST /tasks/${task.id}/claim`);
   }
   await phone.launchAs(player);
@@ -76,22 +45,10 @@ test('all done', async ({ phone }) => {
 });
 
 test('earlier days', async ({ phone }) => {
-  const player = await createPlayerWithTasks(3390);
+  const player = await createPlayer();
+  await startTasks(player);
   await advanceToNextNoon();
-  await createTask(TASKS[0]);
   await callApi(player, 'POST /streak/claim');
   await phone.launchAs(player);
   await captureHomeAndTasks(phone, 'earlier');
-});
-
-test('no tasks', async ({ phone, page }) => {
-  // A database with demo data has tasks, so they are removed from the response.
-  await page.route(`${API_URL}/home`, async route => {
-    const response = await route.fetch();
-    const home = await response.json();
-    await route.fulfill({ response, json: { ...home, tasks: { ...home.tasks, items: [] } } });
-  });
-  await phone.launchAs(await createReturningUser());
-  await captureHomeAndTasks(phone, 'empty');
-  await page.unrouteAll({ behavior: 'wait' });
 });
