@@ -1,6 +1,7 @@
 import { callApi, createReturningUser } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { createMissingGames, playThroughApi } from './support/games';
+import { createUniqueName } from './support/guestSteps';
 import { registerFriend } from './support/referrals';
 
 test.beforeAll(createMissingGames);
@@ -8,7 +9,7 @@ test.beforeAll(createMissingGames);
 test('acceptance 7: a referral pays both 200 XP, then the referrer 5%', async ({ phone }) => {
   const referrer = await createReturningUser();
   await phone.launchAs(referrer);
-  const friend = await registerFriend(referrer, 'Amara');
+  const friend = await registerFriend(referrer, createUniqueName('Amara'));
 
   await playThroughApi(friend, 'Gem Merge', 600);
   await playThroughApi(friend, 'Sky Stack', 600);
@@ -22,7 +23,7 @@ test('acceptance 7: a referral pays both 200 XP, then the referrer 5%', async ({
 
 test("a friend's progress becomes the bonus while the screen is open", async ({ phone }) => {
   const referrer = await createReturningUser();
-  const friend = await registerFriend(referrer, 'Amara');
+  const friend = await registerFriend(referrer, createUniqueName('Amara'));
   await playThroughApi(friend, 'Gem Merge', 600);
   await phone.launchAs(referrer);
   await phone.getButton(/Invite friends/).click();

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { callApi, type TestUser } from './devServer';
-import { createUniqueName, getMailedCode, NEW_PASSWORD } from './guestSteps';
+import { getMailedCode, NEW_PASSWORD } from './guestSteps';
 
 /** Signs up through the API with the referral code of `referrer`. */
 export async function registerFriend(
   referrer: TestUser,
-  namePrefix: string,
+  displayName: string,
   avatarKey = 'avatar-01',
 ): Promise<TestUser> {
   const deviceId = randomUUID();
@@ -22,7 +22,7 @@ export async function registerFriend(
     ...credentials,
     registration: {
       verificationToken,
-      displayName: createUniqueName(namePrefix),
+      displayName,
       avatarKey,
       referralCode: referrer.user.referralCode,
       termsAccepted: true,

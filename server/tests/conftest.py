@@ -3,7 +3,12 @@ import os
 import pytest
 
 from dev.clocks import ManualClock
-from dev.databases import create_database_if_missing, drop_database, migrate_database
+from dev.databases import (
+    create_database_if_missing,
+    delete_all_rows,
+    drop_database,
+    migrate_database,
+)
 from dev.settings import create_suffixed_settings
 from playlode.app import create_app
 from playlode.core.dependencies import Dependencies
@@ -12,7 +17,7 @@ from playlode.core.sockets import socketio
 from playlode.ledger.verification import list_balance_mismatches
 from tests.support import context
 from tests.support.clients import ApiClient
-from tests.support.context import START_TIME, delete_all_rows, open_transaction
+from tests.support.context import START_TIME, open_transaction
 from tests.support.factories import create_operator, create_player
 from tests.support.recorders import EventRecorder, MailRecorder
 

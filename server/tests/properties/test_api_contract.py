@@ -15,10 +15,11 @@ from schemathesis.specs.openapi.checks import (
 )
 from sqlalchemy.orm import Session
 
+from dev.databases import delete_all_rows
 from dev.settings import SERVER_DIRECTORY
 from playlode.core.rate_limits import limiter
 from tests.properties.real_values import create_real_values
-from tests.support.context import START_TIME, delete_all_rows, open_transaction
+from tests.support.context import START_TIME, open_transaction
 from tests.support.factories import create_operator, create_player
 
 CHECKS = [

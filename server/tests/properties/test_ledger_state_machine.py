@@ -13,13 +13,14 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
+from dev.databases import delete_all_rows
 from playlode.accounts.models import UserStatus
 from playlode.accounts.users import is_deleted
 from playlode.core.clock import get_week_start
 from tests.properties.ledger_invariants import check_account, take_snapshot
 from tests.support import games, prizes, redemptions, tasks
 from tests.support.arenas import claim_reward
-from tests.support.context import START_TIME, delete_all_rows, open_transaction, run_jobs
+from tests.support.context import START_TIME, open_transaction, run_jobs
 from tests.support.deletion import delete_account
 from tests.support.factories import create_operator, create_player
 

@@ -5,10 +5,10 @@ from contextlib import contextmanager
 from datetime import UTC, datetime
 from threading import Barrier
 
-from sqlalchemy import event, text
+from sqlalchemy import event
 
 from dev.jobs import run_periodic_jobs
-from playlode.core.database import Base, db
+from playlode.core.database import db
 from playlode.core.transactions import run_transaction
 
 START_TIME = datetime(2027, 1, 6, 12, tzinfo=UTC)
@@ -54,13 +54,3 @@ def count_statements(action):
     finally:
         event.remove(engine, "before_cursor_execute", record_statement)
     return len(statements)
-
-
-def delete_all_rows():
-    """DELETE, because TRUNCATE takes far longer on tables this small."""
-    statements = [
-        "ALTER TABLE ledger_entries DISABLE TRIGGER USER",
-        *(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)),
-        "ALTER TABLE ledger_entries ENABLE TRIGGER USER",
-    ]
-    db.session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))
