@@ -85,7 +85,7 @@ test("a player's records", async ({ phone }) => {
     await phone.getButton('Back').click();
   }
 
-  await openPlayerWithHistory(phone, 'Amara', 8360);
+  await openPlayerWithHistory(phone, 'Mirela', 8360);
   await captureState(phone, 'player-detail', 'Joined');
   await captureList('Activity', /^Added by support/, 'activity');
   await captureList('Redemptions', /gift card/, 'redemptions');

@@ -1,4 +1,4 @@
-import { API_URL } from '../support/environment';
+import { PREVIEW_URL } from '../support/environment';
 import type { Phone } from '../support/Phone';
 import { captureState } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
@@ -9,9 +9,13 @@ async function captureSkeleton(phone: Phone, screenName: string) {
   await phone.saveScreenshot(`loading-${screenName}`);
 }
 
+function isApiUrl(url: URL) {
+  return url.origin !== PREVIEW_URL;
+}
+
 /** No later API request gets a response. */
 async function holdRequests(phone: Phone) {
-  await phone.page.route(`${API_URL}/**`, () => {});
+  await phone.page.route(isApiUrl, () => {});
 }
 
 test.beforeEach(async ({ phone }) => {
@@ -50,7 +54,7 @@ test("the operator's skeletons", async ({ phone }) => {
 });
 
 test('failed requests', async ({ phone, page }) => {
-  await page.route(`${API_URL}/**`, route => route.abort());
+  await page.route(isApiUrl, route => route.abort());
   await phone.getTab('Wallet').click();
   await captureState(phone, 'failure-wallet', "That didn't load");
   await phone.getTab('Home').click();

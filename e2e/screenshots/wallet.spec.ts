@@ -1,6 +1,5 @@
 import type { Reward } from '../../src/store/api/generatedApi';
 import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
-import { API_URL } from '../support/environment';
 import { openRedemptionQueue, openWallet, searchQueue } from '../support/redemptions';
 import { captureOffline, captureState } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
@@ -66,7 +65,7 @@ test('redeeming', async ({ phone }) => {
   await phone.getButton('Continue').click();
   await captureState(phone, 'redeem-confirm', 'Change phone number');
 
-  await phone.page.route(`${API_URL}/redemptions`, route => route.abort(), { times: 1 });
+  await phone.page.route('**/redemptions', route => route.abort(), { times: 1 });
   await phone.getButton('Redeem for 5,000 XP').click();
   await captureState(phone, 'redeem-failure', 'Try again');
   await phone.getButton('Try again').click();
@@ -77,7 +76,7 @@ test('redeeming', async ({ phone }) => {
 
 test('a changed price', async ({ phone, page }) => {
   await page.route(
-    `${API_URL}/catalogue`,
+    '**/catalogue',
     async route => {
       const response = await route.fetch();
       const catalogue = await response.json();
