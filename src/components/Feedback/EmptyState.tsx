@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { ArtworkName } from '../../assets/images';
 import { Button, type ButtonProps } from '../Button/Button';
 import { Artwork } from '../Media/Artwork';
@@ -14,11 +15,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ artwork, title, message, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View className="grow items-center justify-center gap-2 px-3 py-8">
+    <View
+      className={`grow items-center justify-center gap-2 px-3 ${isShortWindow ? 'py-1' : 'py-8'}`}
+    >
       <View className="mb-2">
         <Glow className="-inset-12" />
-        <Artwork name={artwork} size={112} />
+        <Artwork name={artwork} size={isShortWindow ? 80 : 112} />
       </View>
       <Typography role="heading" variant="subtitle" className="text-center">
         {title}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { palette } from '../../theme/tokens';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 interface FormEmblemProps {
   icon: LucideIcon;

@@ -10,7 +10,7 @@ import { selectSessionFailure } from '../../store/slices/sessionSlice';
 import type { GuestScreenProps } from '../../types/guestStack';
 import { ReferralCodeField } from './ReferralCodeField';
 import { SessionFailureNotice } from './SessionFailureNotice';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { isReferralInvalid, useReferralCheck } from './useReferralCheck';
 
 export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {

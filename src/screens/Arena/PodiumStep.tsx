@@ -15,6 +15,8 @@ const APPEARANCES = {
   3: { color: 'bronze', imageSize: 52, blockHeight: 68 },
 } as const;
 
+const LONG_NAME_LENGTH = 11;
+
 interface PodiumStepProps {
   rank: keyof typeof APPEARANCES;
   /** Undefined while no one holds the rank. */
@@ -35,7 +37,7 @@ export function PodiumStep({ rank, competitor }: PodiumStepProps) {
             <CompetitorImage competitor={competitor} size={imageSize} />
           </View>
           <Typography
-            variant="smallStrong"
+            variant={competitor.name.length > LONG_NAME_LENGTH ? 'captionStrong' : 'smallStrong'}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="self-stretch text-center"
           >
