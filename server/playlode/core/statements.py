@@ -15,12 +15,15 @@ from sqlalchemy import (
     Integer,
     Result,
     Select,
+    TextClause,
     Uuid,
     bindparam,
     func,
     literal_column,
     select,
+    text,
 )
+from sqlalchemy.dialects.postgresql.base import PGDialect
 
 from playlode.core.database import db
 
@@ -41,10 +44,24 @@ def execute_statement(
 
 
 def execute_for_user(
-    statement: AnySelect, user_id: UUID, now: datetime
+    statement: Executable, user_id: UUID, now: datetime
 ) -> Result[*tuple[Any, ...]]:
     """Execute a select that uses `USER_ID`, `NOW` or `TODAY`."""
     return execute_statement(statement, {"user_id": user_id, "now": now, "today": now.date()})
+
+
+def precompile_select(statement: AnySelect) -> TextClause:
+    """Render a long select once. SQLAlchemy otherwise hashes its whole tree on every execution.
+
+    Its columns get psycopg's own conversions and none of SQLAlchemy's, which suits JSON.
+    """
+    compiled = statement.compile(dialect=PGDialect(paramstyle="named"))  # type: ignore[no-untyped-call]
+    parameters = (
+        bindparam(name, bind.value, bind.type, required=bind.required)
+        for bind, name in compiled.bind_names.items()
+    )
+    # `text` does not recognize a parameter that a cast follows without a space.
+    return text(compiled.string.replace("::", " ::")).bindparams(*parameters)
 
 
 def inline_integer(value: int) -> ColumnElement[int]:

@@ -6,7 +6,12 @@ from playlode.accounts.queries import ACCOUNT_SELECT
 from playlode.accounts.schemas import Account
 from playlode.arenas.queries import UNCLAIMED_WEEKLY_REWARDS_SELECT
 from playlode.core.dependencies import get_current_time
-from playlode.core.statements import execute_for_user, select_json_array, select_json_object
+from playlode.core.statements import (
+    execute_for_user,
+    precompile_select,
+    select_json_array,
+    select_json_object,
+)
 from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
 from playlode.daily_tasks.service import describe_tasks
 from playlode.draws.queries import ENTERED_DRAWS_SELECT
@@ -31,11 +36,12 @@ _HOME_SELECT = select(
     select_json_array(LISTED_DROPS_SELECT).label("drops"),
     select_json_array(ENTERED_DRAWS_SELECT).label("entered_draws"),
 )
+_HOME_STATEMENT = precompile_select(_HOME_SELECT)
 
 
 def get_home(user_id: UUID) -> Home:
     now = get_current_time()
-    row = execute_for_user(_HOME_SELECT, user_id, now).one()
+    row = execute_for_user(_HOME_STATEMENT, user_id, now).one()
     user = Account.model_validate(row.user)
     return Home(
         server_time=now,

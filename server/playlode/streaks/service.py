@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from playlode.core.clock import get_day_start
@@ -36,7 +37,9 @@ def claim_streak(user_id: UUID) -> StreakClaim:
     )
 
 
+@lru_cache(maxsize=1024)
 def describe_streak(streak_day: int, last_streak_date: date | None, today: date) -> Streak:
+    """Cached, because many players are on the same day of a streak."""
     day = get_unbroken_streak_day(streak_day, last_streak_date, today)
     is_claimed_today = last_streak_date == today
     next_claim_opens_at = get_day_start(today + timedelta(days=1) if is_claimed_today else today)
