@@ -9,7 +9,7 @@ from sqlalchemy import delete, func, insert, select
 from playlode.core.clock import get_week_start
 from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
-from playlode.core.statements import execute_statement
+from playlode.core.statements import execute_statement, precompile_select
 from playlode.leaderboards.models import ClosedWeek, FinalRank, ScoreBucket
 from playlode.leaderboards.queries import (
     ELIGIBLE_SCORES,
@@ -20,12 +20,13 @@ from playlode.leaderboards.queries import (
 from playlode.leaderboards.rules import RANK_REWARDS, TOP_PLAYER_COUNT
 from playlode.leaderboards.schemas import PlayerLeaderboard, RankedPlayer
 
+_LEADERBOARD_STATEMENT = precompile_select(LEADERBOARD_SELECT)
 _RANKED_PLAYERS_ADAPTER = TypeAdapter(list[RankedPlayer])
 
 
 def get_player_leaderboard(user_id: UUID, week_start: date | None) -> PlayerLeaderboard:
     week_start = week_start or get_week_start(get_current_time().date())
-    row = execute_statement(LEADERBOARD_SELECT, {"user_id": user_id, "week": week_start}).one()
+    row = execute_statement(_LEADERBOARD_STATEMENT, {"user_id": user_id, "week": week_start}).one()
     top_players_by_id = _parse_top_players(row.top_players_json)
     top_players = list(top_players_by_id.values())
     own_entry = top_players_by_id.get(user_id)
