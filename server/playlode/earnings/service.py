@@ -13,6 +13,7 @@ from playlode.core.database import db
 from playlode.core.statements import USER_ID
 from playlode.earnings.schemas import XpGrant
 from playlode.leaderboards.scores import add_weekly_score
+from playlode.ledger.models import EARNED_SOURCES
 from playlode.ledger.schemas import Balances
 from playlode.ledger.service import Posting, post_entry
 from playlode.referrals.service import pay_referral_rewards
@@ -50,6 +51,8 @@ def grant_earned_xp(
 
     The score goes to the week of `score_date`, which defaults to today.
     """
+    if posting.source not in EARNED_SOURCES:
+        raise ValueError(f"source={posting.source} is not in EARNED_SOURCES")
     entry = post_entry(earner.user, posting, now)
     add_weekly_score(earner.user.id, get_week_start(score_date or now.date()), entry.amount, now)
     if earner.referrer is not None:

@@ -1,8 +1,10 @@
 from datetime import date
 
+import pytest
 from sqlalchemy import select
 
 from playlode.leaderboards.models import ClosedWeek, WeeklyScore
+from playlode.ledger.models import LedgerSource
 from tests.support.context import START_TIME, open_transaction
 from tests.support.factories import create_player, earn_xp
 
@@ -22,6 +24,11 @@ def test_earned_xp_accumulates_in_the_current_week():
     earn_xp(player, 15)
 
     assert list_scores() == [(CURRENT_WEEK, 25)]
+
+
+def test_prize_cannot_be_granted_as_earned_xp():
+    with pytest.raises(ValueError, match="source=draw"):
+        earn_xp(create_player(), 10, LedgerSource.DRAW)
 
 
 def test_adjustment_adds_no_score():
