@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ArtworkName } from '../../assets/images';
 import { Artwork } from '../Media/Artwork';
 import { Typography } from '../Text/Typography';
-
-const NARROW_WINDOW_WIDTH = 375;
 
 interface PrizeHeadingProps {
   badge: ReactNode;
@@ -17,7 +16,7 @@ interface PrizeHeadingProps {
 
 /** The top of a drop's or a draw's FeatureCard. */
 export function PrizeHeading({ badge, title, prizeParts, artwork }: PrizeHeadingProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const [mainPrize, extraPrize] = prizeParts;
   return (
     <View className="flex-row items-center gap-1">

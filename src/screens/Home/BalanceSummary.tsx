@@ -5,10 +5,13 @@ import { AnimatedNumber } from '../../components/Text/AnimatedNumber';
 import { BalanceChip } from '../../components/Text/BalanceChip';
 import { Typography } from '../../components/Text/Typography';
 import { useAccount } from '../../hooks/useHome';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { formatXp } from '../../utils/formatNumbers';
 
 export function BalanceSummary() {
   const { xpBalance, ticketBalance } = useAccount();
+  const isNarrow = useIsNarrowWindow();
+  const ticketSuffix = ticketBalance === 1 ? ' ticket' : ' tickets';
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <View
@@ -25,7 +28,7 @@ export function BalanceSummary() {
       <BalanceChip
         currency="ticket"
         value={ticketBalance}
-        suffix={ticketBalance === 1 ? ' ticket' : ' tickets'}
+        suffix={isNarrow ? undefined : ticketSuffix}
       />
     </View>
   );

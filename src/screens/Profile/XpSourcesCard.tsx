@@ -11,9 +11,9 @@ const SOURCE_GROUPS: { label: string; color: string; sources: LedgerSource[] }[]
   { label: 'Games', color: palette.xp, sources: ['game'] },
   { label: 'Mining', color: palette.brandBright, sources: ['mining'] },
   { label: 'Tasks', color: palette.success, sources: ['task'] },
-  { label: 'Streak', color: palette.bronze, sources: ['streak'] },
+  { label: 'Streak', color: palette.silver, sources: ['streak'] },
   { label: 'Prizes', color: palette.ticket, sources: ['drop', 'draw', 'arena'] },
-  { label: 'Invites', color: palette.silver, sources: ['referral', 'referralPerk'] },
+  { label: 'Invites', color: palette.bronze, sources: ['referral', 'referralPerk'] },
 ];
 
 function sumXp(totals: SourceTotal[]): number {
