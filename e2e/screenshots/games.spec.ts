@@ -75,7 +75,8 @@ test('waiting and expired session', async ({ phone }) => {
 test('loading and failure', async ({ phone, page }) => {
   await phone.getTab('Games').click();
   await page.route('**/gem-merge/index.html', async route => {
-    await captureState(phone, 'game-loading', 'Getting your game ready');
+    await expect(phone.getText('Getting your game ready')).toBeVisible();
+    await phone.saveScreenshot('game-loading');
     await route.abort();
   });
   await phone.getButton('Play Gem Merge now').click();

@@ -1,7 +1,7 @@
 import { advanceServerClock, callApi, getServerTime } from '../support/devServer';
 import { createDraw, createDrop, enterDraw, openPrizes } from '../support/prizes';
 import { captureOffline, captureSection, captureState } from './support/capture';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { createOperator, createPlayer } from './support/users';
 
 const HOUR = 3600;
@@ -82,12 +82,11 @@ test('entering a draw', async ({ phone }) => {
     seconds => window.devControls.phone.clock.advanceTime(seconds),
     5 * HOUR,
   );
-  await captureState(phone, 'draws-drawing', 'Drawing the winner…');
+  await expect(phone.getText('Drawing the winner…').first()).toBeVisible();
+  await phone.saveScreenshot('draws-drawing');
 });
 
 test('results', async ({ phone }) => {
-  // Reduce Motion would hide the confetti.
-  await phone.page.emulateMedia({ reducedMotion: 'no-preference' });
   const user = await createPlayer('NovaRider', { xpBalance: 1_234_567, ticketBalance: 18 });
   const wonDraw = await createDraw({ prizeTitle: 'Midweek jackpot', prizeTickets: 5 });
   const lostDraw = await createDraw({
