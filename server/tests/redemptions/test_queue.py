@@ -4,7 +4,7 @@ import pytest
 
 from playlode.ledger.models import LedgerSource
 from tests.support.context import count_statements
-from tests.support.factories import create_player, earn_xp
+from tests.support.factories import create_player, earn_xp, post_xp
 from tests.support.redemptions import approve_redemption, create_redemption, reject_redemption
 
 
@@ -146,6 +146,6 @@ def test_account_under_7_days_old_is_flagged(operator, established_player, clock
 def test_referral_xp_is_flagged_above_half(
     operator, established_player, referral_xp, expected_flags
 ):
-    earn_xp(established_player, referral_xp, LedgerSource.REFERRAL)
+    post_xp(established_player, referral_xp, LedgerSource.REFERRAL)
 
     assert get_risk_flags(operator, create_redemption(established_player)) == expected_flags
