@@ -11,9 +11,9 @@ import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 import { watchConnectivity } from './src/store/connectivity';
 import { createStore } from './src/store/createStore';
+import { clearResponses } from './src/store/responseCache';
 import { restoreSession } from './src/store/session';
 import { palette } from './src/theme/tokens';
-import { clearResponses } from './src/store/responseCache';
 
 interface AppProps {
   services: Services;

@@ -1,9 +1,9 @@
+import { readdirSync } from 'node:fs';
 import eslint from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import jestPlugin from 'eslint-plugin-jest';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
-import { readdirSync } from 'node:fs';
 import typescriptEslint from 'typescript-eslint';
 
 /** A layer may import only the layers after it. */
@@ -56,6 +56,7 @@ export default typescriptEslint.config(
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
     },
   },

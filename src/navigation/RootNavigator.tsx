@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 
+import { SheetHost } from '../components/Sheet/SheetHost';
 import { useStoreSelector } from '../hooks/useStore';
 import { selectSessionStatus } from '../store/slices/sessionSlice';
 import { palette } from '../theme/tokens';
@@ -7,7 +8,6 @@ import { GuestNavigator } from './GuestNavigator';
 import { HomeProvider } from './HomeProvider';
 import { PlayerNavigator } from './PlayerNavigator';
 import { SessionEffects } from './SessionEffects';
-import { SheetHost } from '../components/Sheet/SheetHost';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,

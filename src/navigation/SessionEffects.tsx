@@ -1,8 +1,8 @@
+import { useDailyRefetch } from '../hooks/useDailyRefetch';
 import { useGameSessionDelivery } from '../hooks/useGameSessionDelivery';
 import { useLivePrizes } from '../hooks/useLivePrizes';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMessageDelivery } from '../hooks/useMessageDelivery';
-import { useDailyRefetch } from '../hooks/useDailyRefetch';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
 import { useAutomaticStreakClaim } from '../hooks/useStreakClaim';
 import { useTappedMessageNavigation } from './useTappedMessageNavigation';

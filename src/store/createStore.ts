@@ -2,11 +2,11 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 
 import type { Services } from '../services/types';
 import { api } from './api/cacheTags';
+import { listenForListRefetch } from './listRefetch';
 import { listenForNotificationSetup } from './notifications/preferences';
 import { listenForResponses } from './responseCache';
 import { rootReducer, type StoreDispatch, type StoreState } from './rootReducer';
 import { listenForSessionEnd } from './session';
-import { listenForListRefetch } from './listRefetch';
 
 export function createStore(services: Services): Store<StoreState> & { dispatch: StoreDispatch } {
   const listeners = createListenerMiddleware<StoreState, StoreDispatch, Services>({

@@ -4,11 +4,11 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 import type { Device, KeyValueStore } from '../services/types';
 import { restoreCachedQueries } from './api/apiClient';
 import { api } from './api/cacheTags';
+import { limitPages } from './api/pagination';
+import { getQueryRequest, QUERY_FULFILLED_TYPE } from './api/queryActions';
 import type { StartListening, StoreThunk } from './rootReducer';
 import { setClockOffset } from './slices/serverClockSlice';
 import { selectUserId } from './slices/sessionSlice';
-import { limitPages } from './api/pagination';
-import { getQueryRequest, QUERY_FULFILLED_TYPE } from './api/queryActions';
 
 export const MAX_RESPONSE_COUNT = 60;
 const RESPONSE_KEY_PREFIX = 'response:';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { OFFLINE_LOCK_REASON } from '../../hooks/useActionLock';
 import { useStoreSelector } from '../../hooks/useStore';
 import { getFailureMessage } from '../../store/api/failureMessages';
 import { isRetryableFailure, type RequestError } from '../../store/api/failures';
@@ -7,7 +8,6 @@ import { selectIsOnline } from '../../store/slices/connectivitySlice';
 import { Notice } from '../Feedback/Notice';
 import { Typography } from '../Text/Typography';
 import { Button, type ButtonProps } from './Button';
-import { OFFLINE_LOCK_REASON } from '../../hooks/useActionLock';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'className'> {
   /** The request's failure, unless a field already shows it. */

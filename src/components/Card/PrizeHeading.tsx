@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ArtworkName } from '../../assets/images';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Artwork } from '../Media/Artwork';
 import { Typography } from '../Text/Typography';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { ArtworkName } from '../../assets/images';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Button, type ButtonProps } from '../Button/Button';
 import { Artwork } from '../Media/Artwork';
 import { Glow } from '../Media/Glow';

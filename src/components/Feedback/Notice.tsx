@@ -4,10 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette } from '../../theme/tokens';
 import { Card } from '../Card/Card';
 import { Typography } from '../Text/Typography';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface NoticeProps {
   message: string;

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
 import { dismissToast, type Toast } from '../../store/slices/toastSlice';
@@ -10,7 +11,6 @@ import { palette, SCREEN_GUTTER } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
 import { CoinBurst } from './CoinBurst';
 import { SlideIn } from './SlideIn';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const VISIBLE_DURATION_MS = 4_000;
 

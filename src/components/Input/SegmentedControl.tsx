@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
 import { describeTab } from '../../utils/describeTab';
+import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
 
 export interface ChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];

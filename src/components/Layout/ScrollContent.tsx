@@ -1,12 +1,12 @@
 import { type ReactNode, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { QueryState } from '../../store/api/queryState';
-import { PullToRefresh } from '../List/PullToRefresh';
-import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
-import { ScrollInsetContext } from './ScrollInsetContext';
 import { SCREEN_GUTTER } from '../../theme/tokens';
+import { PullToRefresh } from '../List/PullToRefresh';
+import { ScrollInsetContext } from './ScrollInsetContext';
 
 interface ScrollContentProps {
   children: ReactNode;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PaletteColor } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const COLUMN_CLASSES = { row: '', label: 'max-w-[65%]', value: 'min-w-0 flex-1' };
 /** Moves a value that does not fit beside its label to the next line. */

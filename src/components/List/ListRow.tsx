@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2';
 

@@ -3,16 +3,16 @@ import { FlatList, View } from 'react-native';
 
 import { usePagedItems } from '../../hooks/usePagedItems';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { MAX_REFETCHED_PAGE_COUNT } from '../../store/api/pagination';
 import type { PagedQueryState } from '../../store/api/queryState';
+import { SCREEN_GUTTER } from '../../theme/tokens';
 import { LinkButton } from '../Button/LinkButton';
 import { QueryContent } from '../Feedback/QueryContent';
 import { RefreshFailure } from '../Feedback/RefreshFailure';
 import { SkeletonList } from '../Feedback/SkeletonList';
 import { Spinner } from '../Feedback/Spinner';
-import { PullToRefresh } from './PullToRefresh';
-import { MAX_REFETCHED_PAGE_COUNT } from '../../store/api/pagination';
 import { ScrollInsetContext } from '../Layout/ScrollInsetContext';
-import { SCREEN_GUTTER } from '../../theme/tokens';
+import { PullToRefresh } from './PullToRefresh';
 
 interface PagedListProps<Item> {
   query: PagedQueryState<Item>;

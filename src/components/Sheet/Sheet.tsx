@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -8,11 +9,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress';
 
 import { Typography } from '../Text/Typography';
-import { SheetContext } from './SheetContext';
-import { useIsFocused } from '@react-navigation/native';
-import { SheetHostContext } from './SheetHost';
-import { SheetHandle } from './SheetHandle';
 import { SheetBackground } from './SheetBackground';
+import { SheetContext } from './SheetContext';
+import { SheetHandle } from './SheetHandle';
+import { SheetHostContext } from './SheetHost';
 
 interface SheetProps {
   children: ReactNode;

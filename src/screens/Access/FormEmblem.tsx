@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
-import { palette } from '../../theme/tokens';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { palette } from '../../theme/tokens';
 
 interface FormEmblemProps {
   icon: LucideIcon;

@@ -5,12 +5,12 @@ import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { Artwork } from '../../components/Media/Artwork';
 import { Glow } from '../../components/Media/Glow';
 import { Typography } from '../../components/Text/Typography';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectSessionFailure } from '../../store/slices/sessionSlice';
 import type { GuestScreenProps } from '../../types/guestStack';
 import { ReferralCodeField } from './ReferralCodeField';
 import { SessionFailureNotice } from './SessionFailureNotice';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { isReferralInvalid, useReferralCheck } from './useReferralCheck';
 
 export function WelcomeScreen({ navigation }: GuestScreenProps<'Welcome'>) {

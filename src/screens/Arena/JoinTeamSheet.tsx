@@ -2,9 +2,9 @@ import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useToasts } from '../../hooks/useToasts';
 import { type TeamListItem, useJoinTeamMutation } from '../../store/api/generatedApi';
+import { describeMemberCount } from './captions';
 import { convertTeam } from './competitors';
 import { CompetitorSummary } from './CompetitorSummary';
-import { describeMemberCount } from './captions';
 
 interface JoinTeamSheetProps {
   team: TeamListItem;

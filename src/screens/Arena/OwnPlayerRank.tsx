@@ -1,6 +1,6 @@
 import type { PlayerLeaderboard, WeekState } from '../../store/api/generatedApi';
-import { convertPlayer } from './competitors';
 import { describeOwnEntry } from './captions';
+import { convertPlayer } from './competitors';
 import { RankRow } from './RankRow';
 import { UnrankedRow } from './UnrankedRow';
 

@@ -9,8 +9,8 @@ import { Typography } from '../../components/Text/Typography';
 import { useAccount } from '../../hooks/useHome';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import type { CurrentArena, OwnTeam } from '../../store/api/generatedApi';
-import { convertPlayer } from './competitors';
 import { describeMemberCount, describeRank, describeTeamGap } from './captions';
+import { convertPlayer } from './competitors';
 import { RankRow } from './RankRow';
 
 interface OwnTeamCardProps {

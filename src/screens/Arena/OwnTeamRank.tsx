@@ -1,6 +1,6 @@
 import type { ArenaRecord, RankedTeam } from '../../store/api/generatedApi';
-import { convertTeam } from './competitors';
 import { describeRank } from './captions';
+import { convertTeam } from './competitors';
 import { RankRow } from './RankRow';
 import { UnrankedRow } from './UnrankedRow';
 

@@ -3,8 +3,8 @@ import { useAccount } from '../../hooks/useHome';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import type { LeaderboardWeek, PlayerLeaderboard } from '../../store/api/generatedApi';
 import type { QueryState } from '../../store/api/queryState';
-import { convertPlayer } from './competitors';
 import { describePrize } from './captions';
+import { convertPlayer } from './competitors';
 import { RankingList } from './RankingList';
 import { WeekSummary } from './WeekSummary';
 

@@ -7,11 +7,11 @@ import { ListRow } from '../../components/List/ListRow';
 import { Amount } from '../../components/Text/Amount';
 import { useActionLock } from '../../hooks/useActionLock';
 import type { CurrentArena, TeamListItem } from '../../store/api/generatedApi';
+import { describeMemberCount } from './captions';
 import { CompetitorButton } from './CompetitorButton';
 import { CompetitorImage } from './CompetitorImage';
 import { convertTeam } from './competitors';
 import { MemberAvatars } from './MemberAvatars';
-import { describeMemberCount } from './captions';
 
 interface TeamCardProps {
   arena: CurrentArena;

@@ -3,8 +3,8 @@ import { ChipGroup } from '../../components/Input/ChipGroup';
 import type { ArenaRecord, LeaderboardWeek, RankedTeam } from '../../store/api/generatedApi';
 import type { PagedQueryState } from '../../store/api/queryState';
 import { formatCount } from '../../utils/formatNumbers';
-import { convertTeam } from './competitors';
 import { describePrize } from './captions';
+import { convertTeam } from './competitors';
 import { RankingList } from './RankingList';
 import { WeekSummary } from './WeekSummary';
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildReceipt } from '../../../dev/memoryApi/games';
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import {
   createPhoneWithGames,
@@ -17,7 +18,6 @@ import {
   setAirplaneMode,
   storeSession,
 } from '../../../test/testPhone';
-import { buildReceipt } from '../../../dev/memoryApi/games';
 
 const EXPIRY_NOTICE = /Gem Merge expired before it could be sent/;
 

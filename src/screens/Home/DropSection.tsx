@@ -1,5 +1,5 @@
-import { usePhasedDrops } from '../../hooks/usePhasedDrops';
 import { useHome } from '../../hooks/useHome';
+import { usePhasedDrops } from '../../hooks/usePhasedDrops';
 import { HomeDrop } from './HomeDrop';
 
 /** Every open drop or, between drops, the next one. */

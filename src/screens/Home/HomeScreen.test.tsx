@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
+import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
 import {
   advanceTimers,
   applyChange,
@@ -11,7 +12,6 @@ import {
   setAirplaneMode,
   setAppState,
 } from '../../../test/testPhone';
-import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
 
 async function launchWithBalance(xpBalance) {
   const phone = await createSignedInPhone();

@@ -6,13 +6,13 @@ import { Card } from '../../components/Card/Card';
 import { SectionHeader } from '../../components/Layout/SectionHeader';
 import { ListRow } from '../../components/List/ListRow';
 import { IconTile } from '../../components/Media/IconTile';
+import { Typography } from '../../components/Text/Typography';
+import { useActionLock } from '../../hooks/useActionLock';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useTasks } from '../../hooks/useTasks';
 import { formatCount } from '../../utils/formatNumbers';
-import { HomeTask } from './HomeTask';
-import { useActionLock } from '../../hooks/useActionLock';
 import { getTaskPhase } from '../../utils/taskPhase';
-import { Typography } from '../../components/Text/Typography';
+import { HomeTask } from './HomeTask';
 
 export function TaskSection() {
   const navigation = usePlayerNavigation();

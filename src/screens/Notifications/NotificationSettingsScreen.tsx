@@ -2,8 +2,8 @@ import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useAccount } from '../../hooks/useHome';
 import { PermissionCard } from './PermissionCard';
-import { ToggleSection } from './ToggleSection';
 import { OPERATOR_TOGGLES, REMINDER_TOGGLES, UPDATE_TOGGLES } from './toggleGroups';
+import { ToggleSection } from './ToggleSection';
 
 export function NotificationSettingsScreen() {
   const { role } = useAccount();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createRefusal } from '../../../dev/memoryApi/routes';
 import { buildMessage } from '../../../dev/memoryApi/support';
+import { sendNotification } from '../../../test/notifications';
 import { createSupportPhone, openSupport, type SupportPhone } from '../../../test/supportPhone';
 import {
   advanceTimers,
@@ -11,7 +12,6 @@ import {
   setAirplaneMode,
 } from '../../../test/testPhone';
 import type { TicketReview } from '../../store/api/generatedApi';
-import { sendNotification } from '../../../test/notifications';
 
 async function openThread(phone: SupportPhone) {
   await openSupport(phone);

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { formatRewardTitle } from '../../components/Card/rewardTypes';
 import { Sheet } from '../../components/Sheet/Sheet';
-import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { useAccount } from '../../hooks/useHome';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useServices } from '../../services/ServicesContext';
 import { hasFailureCode } from '../../store/api/failures';
