@@ -15,11 +15,11 @@ from playlode.core.dependencies import Dependencies
 from playlode.core.rate_limits import limiter
 from playlode.core.sockets import socketio
 from playlode.ledger.verification import list_balance_mismatches
-from tests.support import context
-from tests.support.clients import ApiClient
-from tests.support.context import START_TIME, open_transaction
-from tests.support.factories import create_operator, create_player
-from tests.support.recorders import EventRecorder, MailRecorder
+from tests.helpers import context
+from tests.helpers.clients import ApiClient
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.recorders import EventRecorder, MailRecorder
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player, suspend_user
 
 
 @pytest.mark.parametrize("name", ["Zoë", "李小龍", "محمد", "Night Owl", "Badminton", "x" * 20])

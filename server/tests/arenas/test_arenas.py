@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     NEXT_WEEK_START,
     WEEK_START,
     create_arena,
@@ -8,8 +8,8 @@ from tests.support.arenas import (
     create_team,
     get_own_team,
 )
-from tests.support.context import count_statements
-from tests.support.factories import create_operator, create_player
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.statements import count_statements
 
 ARENA_FIELDS = {"name": "Crystal Cup", "weekStart": WEEK_START, "teamSize": 5}
 

@@ -1,7 +1,7 @@
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     NEXT_WEEK_START,
     WEEK_END,
     close_week,
@@ -10,8 +10,8 @@ from tests.support.arenas import (
     create_team,
     get_own_team,
 )
-from tests.support.context import run_jobs
-from tests.support.factories import (
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import (
     INELIGIBLE_USER_VALUES,
     create_player,
     earn_xp,

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from playlode.arenas.models import Team
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     NEXT_WEEK_START,
     WEEK_END,
     create_arena,
@@ -15,9 +15,11 @@ from tests.support.arenas import (
     join_team,
     request_team,
 )
-from tests.support.clients import get_refusal
-from tests.support.context import count_statements, open_transaction, run_in_parallel
-from tests.support.factories import create_operator, create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_operator, create_player, suspend_user
+from tests.helpers.statements import count_statements
 
 
 @pytest.fixture

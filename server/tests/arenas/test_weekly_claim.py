@@ -1,15 +1,15 @@
 import pytest
 
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     claim_reward,
     close_week,
     create_arena,
     create_scored_player,
     create_team,
 )
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player, suspend_user
 
 
 @pytest.fixture

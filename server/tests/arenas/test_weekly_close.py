@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from playlode.notifications.models import Notification
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     CLOSE_TIME,
     WEEK_END,
     close_week,
@@ -13,8 +13,9 @@ from tests.support.arenas import (
     get_leaderboard,
     insert_weekly_scores,
 )
-from tests.support.context import START_TIME, open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import create_player, earn_xp, suspend_user
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import START_TIME, open_transaction, run_jobs
+from tests.helpers.factories import create_player, earn_xp, suspend_user
 
 
 def list_rewards(player, field_name="totalXp"):

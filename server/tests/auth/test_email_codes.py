@@ -1,10 +1,11 @@
 from sqlalchemy import func, select
 
 from playlode.accounts.models import EmailCode
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import create_player
-from tests.support.registration import request_code, submit_code
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.factories import create_player
+from tests.helpers.registration import request_code, submit_code
 
 INCORRECT_CODE = "incorrect"
 

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.clients import ApiClient, get_refusal
-from tests.support.factories import create_player
-from tests.support.registration import verify_email
+from tests.helpers.clients import ApiClient, get_refusal
+from tests.helpers.factories import create_player
+from tests.helpers.registration import verify_email
 
 NEW_PASSWORD = "a new password"
 

@@ -4,11 +4,12 @@ from functools import partial
 import pytest
 
 from playlode.accounts.models import User
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.deletion import delete_account
-from tests.support.factories import create_player
-from tests.support.registration import register_account, submit_registration, verify_email
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_player
+from tests.helpers.registration import register_account, submit_registration, verify_email
 
 
 def test_registration_returns_the_new_account(mailer):

@@ -1,7 +1,7 @@
 from playlode.accounts.models import UserStatus
-from tests.support.clients import ApiClient, get_refusal
-from tests.support.context import START_TIME
-from tests.support.factories import create_player, suspend_user, update_user
+from tests.helpers.clients import ApiClient, get_refusal
+from tests.helpers.context import START_TIME
+from tests.helpers.factories import create_player, suspend_user, update_user
 
 INCORRECT_PASSWORD = "incorrect password"
 

@@ -3,9 +3,9 @@ from datetime import timedelta
 import jwt
 
 from playlode.accounts import tokens
-from tests.support.clients import ApiClient, get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player
+from tests.helpers.clients import ApiClient, get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player
 
 
 def refresh_tokens(refresh_token):

@@ -1,8 +1,8 @@
-from tests.support.arenas import NEXT_WEEK_START, create_arena, create_team, join_team, request_team
-from tests.support.clients import get_refusal
-from tests.support.content import cancel_content, edit_content, get_field_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player
+from tests.helpers.arenas import NEXT_WEEK_START, create_arena, create_team, join_team, request_team
+from tests.helpers.clients import get_field_refusal, get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.content import cancel_content, edit_content
+from tests.helpers.factories import create_player
 
 
 def create_arena_with_pair():

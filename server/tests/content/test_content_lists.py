@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.content import (
+from tests.helpers.content import (
     SCHEDULED_BODIES,
     cancel_content,
     create_content,
@@ -8,8 +8,8 @@ from tests.support.content import (
     list_content,
     start_series,
 )
-from tests.support.context import count_statements
-from tests.support.redemptions import GIFT_CARD_FIELDS
+from tests.helpers.redemptions import GIFT_CARD_FIELDS
+from tests.helpers.statements import count_statements
 
 BODIES = SCHEDULED_BODIES | {
     "games": {"title": "Gem Merge", "url": "https://games.example/gems", "xpPerMinute": 5},

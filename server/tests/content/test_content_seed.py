@@ -3,10 +3,10 @@ from sqlalchemy import exists, select
 
 from playlode.accounts.models import User
 from playlode.daily_tasks.models import TaskKind
-from tests.support.content import SCHEDULED_BODIES, list_content, stop_series
-from tests.support.context import open_transaction, run_jobs
-from tests.support.factories import create_player
-from tests.support.tasks import list_tasks
+from tests.helpers.content import SCHEDULED_BODIES, list_content, stop_series
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.factories import create_player
+from tests.helpers.tasks import list_tasks
 
 
 def run_seed_command(app):

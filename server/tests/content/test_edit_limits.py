@@ -1,15 +1,9 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.content import (
-    SCHEDULED_BODIES,
-    cancel_content,
-    create_content,
-    edit_content,
-    get_field_refusal,
-)
-from tests.support.games import create_game
-from tests.support.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
+from tests.helpers.clients import get_field_refusal, get_refusal
+from tests.helpers.content import SCHEDULED_BODIES, cancel_content, create_content, edit_content
+from tests.helpers.games import create_game
+from tests.helpers.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
 
 
 @pytest.mark.parametrize("segment", SCHEDULED_BODIES)

@@ -1,10 +1,10 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.content import cancel_content, edit_content, format_time, get_field_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player
-from tests.support.prizes import create_draw, create_drop, enter_draw, get_draw, grab_drop
+from tests.helpers.clients import get_field_refusal, get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.content import cancel_content, edit_content, format_time
+from tests.helpers.factories import create_player
+from tests.helpers.prizes import create_draw, create_drop, enter_draw, get_draw, grab_drop
 
 
 @pytest.fixture

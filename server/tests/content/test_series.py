@@ -1,20 +1,20 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.content import (
+from tests.helpers.clients import get_field_refusal, get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.content import (
     SCHEDULED_BODIES,
     cancel_content,
     create_content,
     edit_content,
     edit_series,
     format_time,
-    get_field_refusal,
     list_content,
     start_series,
     stop_series,
 )
-from tests.support.context import run_in_parallel, run_jobs
-from tests.support.factories import create_player
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import create_player
 
 
 def list_values(operator, segment, field_name, view="current"):

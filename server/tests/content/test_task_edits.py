@@ -1,10 +1,10 @@
 import pytest
 
 from playlode.daily_tasks.models import TaskKind
-from tests.support.clients import get_refusal
-from tests.support.content import cancel_content, create_content, edit_content, get_field_refusal
-from tests.support.factories import create_player
-from tests.support.tasks import claim_task, create_task, list_tasks, record_activity
+from tests.helpers.clients import get_field_refusal, get_refusal
+from tests.helpers.content import cancel_content, create_content, edit_content
+from tests.helpers.factories import create_player
+from tests.helpers.tasks import claim_task, create_task, list_tasks, record_activity
 
 
 def test_task_dated_in_the_past_is_refused(operator):

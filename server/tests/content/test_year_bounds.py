@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.content import create_content, get_field_refusal, list_content
+from tests.helpers.clients import get_field_refusal
+from tests.helpers.content import create_content, list_content
 
 
 @pytest.mark.parametrize("opens_at", ["2000-01-01T00:00:00+05:00", "2999-12-31T23:00:00-05:00"])

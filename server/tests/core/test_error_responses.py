@@ -1,8 +1,8 @@
 import pytest
 
 from playlode.home import service
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player
 
 
 def test_unknown_path_gets_the_error_body(guest):

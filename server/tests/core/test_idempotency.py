@@ -1,8 +1,8 @@
-from tests.support.clients import get_refusal
-from tests.support.context import run_jobs
-from tests.support.factories import create_player, earn_xp
-from tests.support.redemptions import create_catalogue_item, redeem_item
-from tests.support.tickets import submit_ticket
+from tests.helpers.clients import get_refusal
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import create_player, earn_xp
+from tests.helpers.redemptions import create_catalogue_item, redeem_item
+from tests.helpers.tickets import submit_ticket
 
 
 def test_key_is_refused_with_another_body(player):

@@ -8,11 +8,11 @@ from playlode.arenas.schemas import ArenaRequest
 from playlode.arenas.service import update_arena
 from playlode.core.database import db, lock_row
 from playlode.core.idempotency import IdempotencyRecord
-from tests.support.arenas import create_arena
-from tests.support.content import SCHEDULED_BODIES, edit_content
-from tests.support.context import START_TIME
-from tests.support.locks import send_request_between
-from tests.support.moderation import rename_player
+from tests.helpers.arenas import create_arena
+from tests.helpers.concurrency import send_request_between
+from tests.helpers.content import SCHEDULED_BODIES, edit_content
+from tests.helpers.context import START_TIME
+from tests.helpers.moderation import rename_player
 
 
 @pytest.fixture(params=["player", "operator"])

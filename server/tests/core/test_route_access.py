@@ -8,8 +8,8 @@ from flask import Flask
 
 from playlode.accounts.models import Role
 from playlode.blueprints import BLUEPRINTS
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player, suspend_user, update_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player, suspend_user, update_user
 
 PUBLIC_RULES = {
     "/auth/codes",

@@ -2,9 +2,9 @@
 
 import pytest
 
-from tests.support.context import count_statements
-from tests.support.factories import create_operator, create_player, earn_xp
-from tests.support.redemptions import create_catalogue_item
+from tests.helpers.factories import create_operator, create_player, earn_xp
+from tests.helpers.redemptions import create_catalogue_item
+from tests.helpers.statements import count_statements
 
 ITEM_FACTORIES = {
     "/ledger": lambda user: earn_xp(user, 10),

@@ -4,8 +4,8 @@ from sqlalchemy import func, select
 
 from playlode.core.sockets import socketio
 from playlode.core.transactions import enable_autocommit, run_after_commit
-from tests.support.context import open_transaction
-from tests.support.factories import create_player
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player
 
 
 def count_transactions_of_two_statements(session):

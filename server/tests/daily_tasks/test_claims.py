@@ -1,9 +1,9 @@
 from uuid import uuid4
 
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player, earn_xp, suspend_user
-from tests.support.tasks import claim_task, create_task
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player, earn_xp, suspend_user
+from tests.helpers.tasks import claim_task, create_task
 
 
 def test_claim_pays_the_xp_and_the_tickets(sharer):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.factories import create_operator, create_player
-from tests.support.tasks import TASK_BODY, list_tasks
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.tasks import TASK_BODY, list_tasks
 
 
 def submit_task(**fields):

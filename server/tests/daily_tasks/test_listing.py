@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.context import count_statements
-from tests.support.factories import create_player
-from tests.support.tasks import claim_task, create_task, list_tasks
+from tests.helpers.factories import create_player
+from tests.helpers.statements import count_statements
+from tests.helpers.tasks import claim_task, create_task, list_tasks
 
 
 def test_task_is_listed_with_its_rewards_and_expiry():

@@ -2,10 +2,11 @@ import pytest
 
 from playlode.daily_tasks.models import TaskKind
 from playlode.daily_tasks.queries import list_play_tasks
-from tests.support.clients import get_refusal
-from tests.support.context import START_TIME, open_transaction, run_in_parallel
-from tests.support.factories import create_player, suspend_user
-from tests.support.tasks import create_task, list_tasks, record_activity
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_player, suspend_user
+from tests.helpers.tasks import create_task, list_tasks, record_activity
 
 
 def get_progress(player):

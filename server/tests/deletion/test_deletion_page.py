@@ -1,10 +1,10 @@
 import pytest
 
-from tests.support import context
-from tests.support.clients import get_refusal
-from tests.support.deletion import delete_account
-from tests.support.factories import create_operator, create_player
-from tests.support.registration import request_code
+from tests.helpers import context
+from tests.helpers.clients import get_refusal
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.registration import request_code
 
 UNKNOWN_EMAIL = "nobody@example.com"
 

@@ -4,13 +4,14 @@ import pytest
 
 from playlode.accounts.models import User
 from playlode.redemptions.models import Redemption, RedemptionState
-from tests.support.arenas import get_leaderboard
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.deletion import delete_account
-from tests.support.factories import create_operator, create_player, earn_xp, suspend_user
-from tests.support.redemptions import approve_redemption, create_redemption, pay_redemption
-from tests.support.registration import request_code, submit_registration
+from tests.helpers.arenas import get_leaderboard
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_operator, create_player, earn_xp, suspend_user
+from tests.helpers.redemptions import approve_redemption, create_redemption, pay_redemption
+from tests.helpers.registration import request_code, submit_registration
 
 
 def get_stored_xp_balance(user):

@@ -2,12 +2,13 @@ from sqlalchemy import select
 
 from playlode.ledger.models import LedgerEntry, LedgerSource
 from playlode.redemptions.models import Redemption, RedemptionState
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.deletion import delete_account, erase_account
-from tests.support.factories import create_operator, create_player
-from tests.support.redemptions import approve_redemption, create_redemption
-from tests.support.registration import register_account
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.deletion import delete_account, erase_account
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.redemptions import approve_redemption, create_redemption
+from tests.helpers.registration import register_account
 
 
 def test_account_is_kept_until_day_28(clock):

@@ -12,23 +12,23 @@ from playlode.core.crypto import compute_digest
 from playlode.core.database import Base
 from playlode.ledger.models import LedgerEntry, LedgerSource
 from playlode.redemptions.models import Redemption
-from tests.support.arenas import claim_reward, close_week, create_arena, create_team
-from tests.support.clients import UserClient
-from tests.support.context import open_transaction
-from tests.support.deletion import erase_account
-from tests.support.factories import create_operator, create_player, update_user
-from tests.support.games import create_game, play_game
-from tests.support.moderation import adjust_balance, restore_player, suspend_player
-from tests.support.prizes import create_draw, create_drop, enter_draw, grab_drop
-from tests.support.redemptions import (
+from tests.helpers.arenas import claim_reward, close_week, create_arena, create_team
+from tests.helpers.clients import UserClient
+from tests.helpers.context import open_transaction
+from tests.helpers.deletion import erase_account
+from tests.helpers.factories import create_operator, create_player, update_user
+from tests.helpers.games import create_game, play_game
+from tests.helpers.moderation import adjust_balance, restore_player, suspend_player
+from tests.helpers.prizes import create_draw, create_drop, enter_draw, grab_drop
+from tests.helpers.redemptions import (
     approve_redemption,
     create_redemption,
     pay_redemption,
     reject_redemption,
 )
-from tests.support.registration import request_code
-from tests.support.tasks import claim_task, create_task
-from tests.support.tickets import create_ticket
+from tests.helpers.registration import request_code
+from tests.helpers.tasks import claim_task, create_task
+from tests.helpers.tickets import create_ticket
 
 TYPED_VALUES = {
     "team_name": "Okafor Family",

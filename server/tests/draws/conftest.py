@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.factories import create_player
-from tests.support.prizes import create_draw, enter_draw
+from tests.helpers.factories import create_player
+from tests.helpers.prizes import create_draw, enter_draw
 
 
 @pytest.fixture

@@ -1,8 +1,9 @@
 from playlode.draws import jobs
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel, run_jobs
-from tests.support.factories import create_operator, suspend_user
-from tests.support.prizes import enter_draw, get_draw
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import create_operator, suspend_user
+from tests.helpers.prizes import enter_draw, get_draw
 
 
 def cancel_draw(draw):

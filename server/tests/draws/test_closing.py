@@ -10,9 +10,10 @@ from playlode.draws.models import Draw, DrawState
 from playlode.draws.rules import select_winning_number
 from playlode.leaderboards.models import WeeklyScore
 from playlode.notifications.models import Notification
-from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import INELIGIBLE_USER_VALUES, create_player, suspend_user, update_user
-from tests.support.prizes import create_draw, enter_draw, get_draw
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.factories import INELIGIBLE_USER_VALUES, create_player, suspend_user, update_user
+from tests.helpers.prizes import create_draw, enter_draw, get_draw
 
 
 def close_draws(clock):

@@ -3,10 +3,11 @@ from uuid import uuid4
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.clients import get_refusal
-from tests.support.context import count_statements, run_jobs
-from tests.support.factories import create_operator, create_player, update_user
-from tests.support.prizes import DRAW_BODY, create_draw, enter_draw
+from tests.helpers.clients import get_refusal
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import create_operator, create_player, update_user
+from tests.helpers.prizes import DRAW_BODY, create_draw, enter_draw
+from tests.helpers.statements import count_statements
 
 
 def list_titles(page):

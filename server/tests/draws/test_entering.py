@@ -5,10 +5,11 @@ import pytest
 from sqlalchemy import select
 
 from playlode.daily_tasks.models import TaskActivity, TaskKind
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_operator, create_player, suspend_user
-from tests.support.prizes import create_draw, enter_draw, get_draw
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_operator, create_player, suspend_user
+from tests.helpers.prizes import create_draw, enter_draw, get_draw
 
 
 def test_4_entries_at_cost_3_are_refused_with_10_tickets(draw):

@@ -1,6 +1,6 @@
-from tests.support.context import run_jobs
-from tests.support.factories import create_player
-from tests.support.prizes import create_drop, grab_drop
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import create_player
+from tests.helpers.prizes import create_drop, grab_drop
 
 
 def grab_repeatedly(drop, grab_count):

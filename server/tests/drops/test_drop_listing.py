@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.context import count_statements
-from tests.support.factories import create_operator, create_player
-from tests.support.prizes import DROP_BODY, create_drop, grab_drop
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.prizes import DROP_BODY, create_drop, grab_drop
+from tests.helpers.statements import count_statements
 
 
 def list_titles(player):

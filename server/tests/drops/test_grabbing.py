@@ -7,10 +7,11 @@ from sqlalchemy import func, select
 
 from playlode.leaderboards.models import WeeklyScore
 from playlode.ledger.models import LedgerEntry
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_operator, create_player, suspend_user
-from tests.support.prizes import create_drop, grab_drop
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_operator, create_player, suspend_user
+from tests.helpers.prizes import create_drop, grab_drop
 
 
 @pytest.mark.parametrize(

@@ -5,8 +5,8 @@ from sqlalchemy import select
 
 from playlode.leaderboards.models import ClosedWeek, WeeklyScore
 from playlode.ledger.models import LedgerSource
-from tests.support.context import START_TIME, open_transaction
-from tests.support.factories import create_player, earn_xp
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_player, earn_xp
 
 CURRENT_WEEK = date(2027, 1, 4)
 PREVIOUS_WEEK = date(2026, 12, 28)

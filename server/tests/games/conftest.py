@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.games import create_game
+from tests.helpers.games import create_game
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_operator
+from tests.helpers.factories import create_operator
 
 
 def post_game(**overrides):

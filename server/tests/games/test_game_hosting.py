@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import get_refusal
+from tests.helpers.clients import get_refusal
 
 FILE_PATHS = [
     "dist/orbit/index.html",

@@ -1,7 +1,8 @@
 from playlode.games.seed import seed_games
-from tests.support.context import count_statements, open_transaction
-from tests.support.factories import create_player
-from tests.support.games import create_game, play_game
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player
+from tests.helpers.games import create_game, play_game
+from tests.helpers.statements import count_statements
 
 
 def list_games(player):

@@ -5,9 +5,10 @@ import pytest
 from sqlalchemy import select
 
 from playlode.leaderboards.models import WeeklyScore
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_player, earn_xp
-from tests.support.games import create_game, play_game, start_session, submit_session, update_game
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player, earn_xp
+from tests.helpers.games import create_game, play_game, start_session, submit_session, update_game
 
 
 @pytest.mark.parametrize(("seconds", "expected_xp"), [(0, 0), (59, 0), (60, 5), (71, 5), (252, 21)])

@@ -1,9 +1,9 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player
-from tests.support.games import play_game, start_session, submit_session
-from tests.support.tasks import create_task
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player
+from tests.helpers.games import play_game, start_session, submit_session
+from tests.helpers.tasks import create_task
 
 
 def test_receipt_shows_what_the_cap_removed(player, game_id, clock):

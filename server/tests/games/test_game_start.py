@@ -1,8 +1,8 @@
 from uuid import uuid4
 
-from tests.support.clients import get_refusal
-from tests.support.factories import suspend_user
-from tests.support.games import create_game, play_game
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import suspend_user
+from tests.helpers.games import create_game, play_game
 
 
 def test_start_returns_the_terms_of_the_session(player, game_id, clock):

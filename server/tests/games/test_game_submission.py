@@ -2,10 +2,10 @@ from functools import partial
 
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player, suspend_user
-from tests.support.games import create_game, play_game, start_session, submit_session
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player, suspend_user
+from tests.helpers.games import create_game, play_game, start_session, submit_session
 
 
 def test_forged_duration_counts_only_the_server_time(player, game_id, clock):

@@ -1,5 +1,5 @@
-from tests.support.context import count_statements
-from tests.support.factories import create_player
+from tests.helpers.factories import create_player
+from tests.helpers.statements import count_statements
 
 
 def test_home_reports_the_server_time():

@@ -1,7 +1,7 @@
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.arenas import (
+from tests.helpers.arenas import (
     WEEK_END,
     WEEK_START,
     close_week,
@@ -9,14 +9,15 @@ from tests.support.arenas import (
     get_leaderboard,
     insert_weekly_scores,
 )
-from tests.support.context import count_statements, run_jobs
-from tests.support.factories import (
+from tests.helpers.context import run_jobs
+from tests.helpers.factories import (
     INELIGIBLE_USER_VALUES,
     create_player,
     earn_xp,
     suspend_user,
     update_user,
 )
+from tests.helpers.statements import count_statements
 
 
 def get_own_rank(player):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_player, earn_xp
+from tests.helpers.factories import create_player, earn_xp
 
 
 def list_amounts(page):

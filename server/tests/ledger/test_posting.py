@@ -7,8 +7,9 @@ from sqlalchemy.exc import IntegrityError
 
 from playlode.ledger.models import LedgerEntry
 from playlode.ledger.service import InsufficientBalanceError
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_player, post_xp, update_user
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player, post_xp, update_user
 
 
 def test_entry_carries_the_balance_after_it():

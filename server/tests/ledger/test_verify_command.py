@@ -1,4 +1,4 @@
-from tests.support.factories import create_player, update_user
+from tests.helpers.factories import create_player, update_user
 
 
 def test_command_succeeds_when_balances_match(app):

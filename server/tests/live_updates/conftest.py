@@ -6,9 +6,9 @@ import pytest
 from socketio import SimpleClient
 
 from dev.processes import WAIT_TIMEOUT_SECONDS, ProcessRunner
-from tests.support.sockets import wait_for_subscription
+from tests.helpers.sockets import wait_for_subscription
 
-ENTRY_MODULE = "tests.support.subprocess_entry"
+ENTRY_MODULE = "tests.helpers.subprocess_entry"
 
 
 @pytest.fixture(autouse=True)

@@ -7,8 +7,8 @@ from sqlalchemy import exc
 
 from playlode.accounts import sockets
 from playlode.celery_app import create_celery_app
-from tests.support.factories import create_player, earn_xp
-from tests.support.prizes import create_draw, create_drop, enter_draw
+from tests.helpers.factories import create_player, earn_xp
+from tests.helpers.prizes import create_draw, create_drop, enter_draw
 
 EVENT_TIMEOUT_SECONDS = 60
 

@@ -2,9 +2,10 @@ import pytest
 from sqlalchemy import select
 
 from playlode.mining.models import MiningSession, MiningState
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.factories import create_player, suspend_user
 
 
 @pytest.fixture

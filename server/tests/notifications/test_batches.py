@@ -1,8 +1,9 @@
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_users
-from tests.support.context import START_TIME, count_statements, open_transaction
-from tests.support.factories import create_player
-from tests.support.sockets import get_room
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_player
+from tests.helpers.sockets import get_room
+from tests.helpers.statements import count_statements
 
 CONTENT = NotificationContent(kind=NotificationKind.DRAW_RESULT, title="Drawn", body="Check it.")
 

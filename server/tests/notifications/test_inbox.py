@@ -1,8 +1,9 @@
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_operators, notify_user
-from tests.support.clients import get_refusal
-from tests.support.context import START_TIME, count_statements, open_transaction
-from tests.support.factories import create_operator, create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_operator, create_player, suspend_user
+from tests.helpers.statements import count_statements
 
 
 def build_content(title="Support replied"):

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.factories import create_operator, create_player
-from tests.support.redemptions import cancel_redemption, create_redemption
-from tests.support.tickets import create_ticket
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.redemptions import cancel_redemption, create_redemption
+from tests.helpers.tickets import create_ticket
 
 
 @pytest.fixture

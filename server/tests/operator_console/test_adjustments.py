@@ -1,9 +1,9 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.deletion import delete_account
-from tests.support.moderation import adjust_balance, suspend_player
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.deletion import delete_account
+from tests.helpers.moderation import adjust_balance, suspend_player
 
 
 def test_positive_amount_adds_xp(operator, player):

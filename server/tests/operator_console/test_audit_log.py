@@ -6,11 +6,12 @@ from playlode.daily_tasks.models import Task
 from playlode.draws.models import Draw
 from playlode.drops.models import Drop
 from playlode.operator_console.audit_log import ACTION_DESCRIPTIONS
-from tests.support.context import count_statements, open_transaction
-from tests.support.deletion import erase_account
-from tests.support.moderation import adjust_balance, restore_player, suspend_player
-from tests.support.redemptions import GIFT_CARD_FIELDS, approve_redemption, create_redemption
-from tests.support.tickets import create_ticket
+from tests.helpers.context import open_transaction
+from tests.helpers.deletion import erase_account
+from tests.helpers.moderation import adjust_balance, restore_player, suspend_player
+from tests.helpers.redemptions import GIFT_CARD_FIELDS, approve_redemption, create_redemption
+from tests.helpers.statements import count_statements
+from tests.helpers.tickets import create_ticket
 
 
 def list_entries(operator, query=""):

@@ -2,12 +2,13 @@ from sqlalchemy import update
 
 from playlode.operator_console.jobs import refresh_hourly_totals
 from playlode.operator_console.models import HourlyTotal
-from tests.support import context
-from tests.support.context import open_transaction, run_in_parallel, run_jobs
-from tests.support.factories import earn_xp
-from tests.support.moderation import adjust_balance
-from tests.support.redemptions import create_catalogue_item, create_redemption, reject_redemption
-from tests.support.tickets import create_ticket
+from tests.helpers import context
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction, run_jobs
+from tests.helpers.factories import earn_xp
+from tests.helpers.moderation import adjust_balance
+from tests.helpers.redemptions import create_catalogue_item, create_redemption, reject_redemption
+from tests.helpers.tickets import create_ticket
 
 
 def refresh_totals():

@@ -1,5 +1,5 @@
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player
 
 
 def unlink_device(operator, player, device_id):

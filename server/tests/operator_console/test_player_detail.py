@@ -1,13 +1,13 @@
 from uuid import uuid4
 
-from tests.support.arenas import create_arena, create_team
-from tests.support.clients import get_refusal
-from tests.support.context import count_statements
-from tests.support.deletion import erase_account
-from tests.support.factories import create_player
-from tests.support.moderation import list_player_records
-from tests.support.redemptions import create_redemption
-from tests.support.tickets import create_ticket
+from tests.helpers.arenas import create_arena, create_team
+from tests.helpers.clients import get_refusal
+from tests.helpers.deletion import erase_account
+from tests.helpers.factories import create_player
+from tests.helpers.moderation import list_player_records
+from tests.helpers.redemptions import create_redemption
+from tests.helpers.statements import count_statements
+from tests.helpers.tickets import create_ticket
 
 
 def get_detail(operator, player):

@@ -3,7 +3,7 @@ from urllib.parse import urlencode
 import pytest
 
 from playlode.operator_console import player_search
-from tests.support.factories import create_player, update_user
+from tests.helpers.factories import create_player, update_user
 
 
 def search_players(operator, search):

@@ -1,8 +1,8 @@
-from tests.support.arenas import create_arena, create_team, get_own_team
-from tests.support.clients import get_refusal
-from tests.support.deletion import erase_account
-from tests.support.factories import create_player
-from tests.support.moderation import rename_player
+from tests.helpers.arenas import create_arena, create_team, get_own_team
+from tests.helpers.clients import get_refusal
+from tests.helpers.deletion import erase_account
+from tests.helpers.factories import create_player
+from tests.helpers.moderation import rename_player
 
 
 def rename_team(operator, team_id, name):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_operator, suspend_user
+from tests.helpers.factories import create_operator, suspend_user
 
 
 @pytest.fixture

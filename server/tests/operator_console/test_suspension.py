@@ -1,10 +1,10 @@
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.deletion import delete_account
-from tests.support.factories import create_operator
-from tests.support.moderation import list_player_records, restore_player, suspend_player
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_operator
+from tests.helpers.moderation import list_player_records, restore_player, suspend_player
 
 
 def test_suspended_player_reads_the_reason(operator, player):

@@ -10,6 +10,7 @@ from dev.databases import create_database_if_missing, drop_database
 from dev.processes import ProcessRunner
 from dev.settings import create_suffixed_settings
 from playlode.core.settings import Settings
+from tests.helpers.sockets import wait_for_subscription
 from tests.production.deployment import (
     GRANT_COMMAND,
     MIGRATE_COMMAND,
@@ -22,7 +23,6 @@ from tests.production.deployment import (
     register_account,
 )
 from tests.production.tls_servers import SMTP_PASSWORD, SMTP_USERNAME, run_nginx, run_smtp_server
-from tests.support.sockets import wait_for_subscription
 
 
 @pytest.fixture(autouse=True)

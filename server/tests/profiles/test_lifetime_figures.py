@@ -1,13 +1,13 @@
 from playlode.ledger.models import LedgerSource
-from tests.support.context import count_statements
-from tests.support.factories import create_operator, create_player, earn_xp
-from tests.support.games import create_game, play_game
-from tests.support.redemptions import (
+from tests.helpers.factories import create_operator, create_player, earn_xp
+from tests.helpers.games import create_game, play_game
+from tests.helpers.redemptions import (
     approve_redemption,
     create_redemption,
     pay_redemption,
     reject_redemption,
 )
+from tests.helpers.statements import count_statements
 
 
 def get_figures(player):

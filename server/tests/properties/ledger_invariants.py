@@ -11,7 +11,7 @@ from playlode.leaderboards.models import WeeklyScore
 from playlode.ledger.models import EARNED_SOURCES, Currency, LedgerEntry, LedgerSource
 from playlode.redemptions.models import Redemption, RedemptionState
 from playlode.referrals.rules import BONUS_THRESHOLD_XP, BONUS_XP
-from tests.support.context import open_transaction
+from tests.helpers.context import open_transaction
 
 REFUNDED_STATES = {RedemptionState.CANCELLED, RedemptionState.REJECTED}
 

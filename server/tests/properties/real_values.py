@@ -1,17 +1,17 @@
 """Records of every kind, for generated requests to name."""
 
-from tests.properties import records
-from tests.support.arenas import NEXT_WEEK_START, WEEK_START, create_team
-from tests.support.content import SCHEDULED_BODIES, format_time, list_content, start_series
-from tests.support.deletion import delete_account
-from tests.support.factories import create_player, suspend_user
-from tests.support.games import create_game, start_session
-from tests.support.redemptions import (
+from tests.helpers.arenas import NEXT_WEEK_START, WEEK_START, create_team
+from tests.helpers.content import SCHEDULED_BODIES, format_time, list_content, start_series
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_player, suspend_user
+from tests.helpers.games import create_game, start_session
+from tests.helpers.redemptions import (
     approve_redemption,
     create_catalogue_item,
     create_redemption,
     pay_redemption,
 )
+from tests.properties import records
 
 
 def create_real_values(player, operator):

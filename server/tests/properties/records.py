@@ -2,10 +2,10 @@
 
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_user
-from tests.support.context import START_TIME, open_transaction
-from tests.support.games import create_game, start_session, submit_session
-from tests.support.redemptions import create_redemption
-from tests.support.tickets import create_ticket
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.games import create_game, start_session, submit_session
+from tests.helpers.redemptions import create_redemption
+from tests.helpers.tickets import create_ticket
 
 
 def create_game_session_id(owner):

@@ -18,9 +18,9 @@ from sqlalchemy.orm import Session
 from dev.databases import delete_all_rows
 from dev.settings import SERVER_DIRECTORY
 from playlode.core.rate_limits import limiter
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_operator, create_player
 from tests.properties.real_values import create_real_values
-from tests.support.context import START_TIME, open_transaction
-from tests.support.factories import create_operator, create_player
 
 CHECKS = [
     not_a_server_error,

@@ -17,12 +17,12 @@ from dev.databases import delete_all_rows
 from playlode.accounts.models import UserStatus
 from playlode.accounts.users import is_deleted
 from playlode.core.clock import get_week_start
+from tests.helpers import games, prizes, redemptions, tasks
+from tests.helpers.arenas import claim_reward
+from tests.helpers.context import START_TIME, open_transaction, run_jobs
+from tests.helpers.deletion import delete_account
+from tests.helpers.factories import create_operator, create_player
 from tests.properties.ledger_invariants import check_account, take_snapshot
-from tests.support import games, prizes, redemptions, tasks
-from tests.support.arenas import claim_reward
-from tests.support.context import START_TIME, open_transaction, run_jobs
-from tests.support.deletion import delete_account
-from tests.support.factories import create_operator, create_player
 
 PLAYER_NAMES = st.sampled_from(["friend", "referrer"])
 HOUR_COUNTS = st.sampled_from([1, 8, 24, 7 * 24, 29 * 24])

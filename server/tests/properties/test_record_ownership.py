@@ -7,10 +7,10 @@ from dataclasses import dataclass
 import pytest
 
 from dev.settings import SERVER_DIRECTORY
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_operator, create_player
+from tests.helpers.tickets import TICKET_FIELDS
 from tests.properties import records
-from tests.support.clients import get_refusal
-from tests.support.factories import create_operator, create_player
-from tests.support.tickets import TICKET_FIELDS
 
 OPENAPI_DOCUMENT = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())
 

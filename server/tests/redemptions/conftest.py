@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.factories import create_player
-from tests.support.redemptions import approve_redemption, create_redemption, pay_redemption
+from tests.helpers.factories import create_player
+from tests.helpers.redemptions import approve_redemption, create_redemption, pay_redemption
 
 
 @pytest.fixture

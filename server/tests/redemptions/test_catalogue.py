@@ -1,8 +1,8 @@
 import pytest
 
 from playlode.redemptions.seed import seed_catalogue
-from tests.support.context import open_transaction
-from tests.support.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
+from tests.helpers.context import open_transaction
+from tests.helpers.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
 
 
 def list_items(player):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.redemptions import create_catalogue_item, redeem_item
+from tests.helpers.redemptions import create_catalogue_item, redeem_item
 
 
 def check_destination(player, reward_type, destination):

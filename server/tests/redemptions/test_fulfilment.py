@@ -5,10 +5,11 @@ import pytest
 
 from playlode.accounts.models import Role
 from playlode.redemptions.models import Redemption
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_operator, suspend_user, update_user
-from tests.support.redemptions import (
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_operator, suspend_user, update_user
+from tests.helpers.redemptions import (
     GIFT_CODE,
     approve_redemption,
     create_redemption,

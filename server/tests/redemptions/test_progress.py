@@ -1,8 +1,8 @@
 from playlode.redemptions.models import CatalogueItem
-from tests.support.clients import get_refusal
-from tests.support.context import open_transaction
-from tests.support.factories import create_player, earn_xp
-from tests.support.redemptions import create_catalogue_item, reject_redemption
+from tests.helpers.clients import get_refusal
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player, earn_xp
+from tests.helpers.redemptions import create_catalogue_item, reject_redemption
 
 
 def get_goal(player):

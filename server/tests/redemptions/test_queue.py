@@ -3,9 +3,9 @@ from urllib.parse import urlencode
 import pytest
 
 from playlode.ledger.models import LedgerSource
-from tests.support.context import count_statements
-from tests.support.factories import create_player, earn_xp, post_xp
-from tests.support.redemptions import approve_redemption, create_redemption, reject_redemption
+from tests.helpers.factories import create_player, earn_xp, post_xp
+from tests.helpers.redemptions import approve_redemption, create_redemption, reject_redemption
+from tests.helpers.statements import count_statements
 
 
 @pytest.fixture

@@ -5,10 +5,11 @@ import pytest
 from playlode.accounts.users import lock_user
 from playlode.redemptions.models import CatalogueItem
 from playlode.redemptions.service import cancel_pending_redemption, reject_open_redemptions
-from tests.support.clients import get_refusal
-from tests.support.context import START_TIME, count_statements, open_transaction, run_in_parallel
-from tests.support.factories import create_operator, create_player, suspend_user
-from tests.support.redemptions import (
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_operator, create_player, suspend_user
+from tests.helpers.redemptions import (
     GIFT_CARD_FIELDS,
     approve_redemption,
     cancel_redemption,
@@ -16,6 +17,7 @@ from tests.support.redemptions import (
     create_redemption,
     redeem_item,
 )
+from tests.helpers.statements import count_statements
 
 
 def create_cancelled_redemptions(player, count):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_player
+from tests.helpers.factories import create_player
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.context import count_statements
-from tests.support.factories import create_player, earn_xp, suspend_user, update_user
+from tests.helpers.factories import create_player, earn_xp, suspend_user, update_user
+from tests.helpers.statements import count_statements
 
 
 def list_friends(player):

@@ -7,8 +7,9 @@ from playlode.accounts.models import UserStatus
 from playlode.leaderboards.models import WeeklyScore
 from playlode.ledger.models import EARNED_SOURCES, LedgerEntry, LedgerSource
 from playlode.notifications.models import Notification, NotificationKind
-from tests.support.context import open_transaction, run_in_parallel
-from tests.support.factories import create_player, earn_xp, post_xp, suspend_user, update_user
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player, earn_xp, post_xp, suspend_user, update_user
 
 INACTIVE_STATUSES = [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING, UserStatus.ERASED]
 UNEARNED_SOURCES = [

@@ -1,4 +1,4 @@
-from tests.support.factories import create_player, earn_xp
+from tests.helpers.factories import create_player, earn_xp
 
 
 def get_summary(player):

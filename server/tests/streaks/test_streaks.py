@@ -1,9 +1,10 @@
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from tests.support.clients import get_refusal
-from tests.support.context import START_TIME, run_in_parallel
-from tests.support.factories import create_player, suspend_user
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.context import START_TIME
+from tests.helpers.factories import create_player, suspend_user
 
 LOS_ANGELES = ZoneInfo("America/Los_Angeles")
 

@@ -1,9 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
 
 from sqlalchemy import text
 
 from dev.processes import wait_until
-from tests.support.context import open_transaction
+from tests.helpers.context import open_transaction
 
 _IS_BLOCKING_SELECT = text(
     "SELECT EXISTS (SELECT FROM pg_locks"
@@ -22,3 +23,15 @@ def send_request_between(first_step, send_request, second_step):
         wait_until(lambda: session.scalar(_IS_BLOCKING_SELECT), "a blocked request")
         second_step()
     return response_future.result()
+
+
+def run_in_parallel(actions):
+    """Start every action at the same moment, each in its own thread, and return their results."""
+    barrier = Barrier(len(actions))
+
+    def run_action(action):
+        barrier.wait()
+        return action()
+
+    with ThreadPoolExecutor(len(actions)) as executor:
+        return list(executor.map(run_action, actions))

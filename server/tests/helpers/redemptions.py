@@ -1,6 +1,6 @@
 from playlode.redemptions.catalogue import create_item
 from playlode.redemptions.schemas import RewardInput
-from tests.support.context import open_transaction
+from tests.helpers.context import open_transaction
 
 GIFT_CARD_FIELDS = {
     "type": "giftCard",

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.tickets import create_ticket
+from tests.helpers.tickets import create_ticket
 
 
 @pytest.fixture

@@ -2,10 +2,10 @@ import pytest
 from sqlalchemy import select
 
 from playlode.notifications.models import Notification
-from tests.support.context import open_transaction
-from tests.support.factories import create_player, suspend_user
-from tests.support.sockets import get_room
-from tests.support.tickets import TicketClient, create_ticket
+from tests.helpers.context import open_transaction
+from tests.helpers.factories import create_player, suspend_user
+from tests.helpers.sockets import get_room
+from tests.helpers.tickets import TicketClient, create_ticket
 
 
 def list_notifications(user):

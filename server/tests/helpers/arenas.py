@@ -5,8 +5,8 @@ from playlode.arenas import service
 from playlode.arenas.schemas import ArenaRequest
 from playlode.core.clock import get_week_start
 from playlode.leaderboards.models import WeeklyScore
-from tests.support.context import START_TIME, open_transaction, run_jobs
-from tests.support.factories import create_player, earn_xp
+from tests.helpers.context import START_TIME, open_transaction, run_jobs
+from tests.helpers.factories import create_player, earn_xp
 
 WEEK_START = "2027-01-04"
 NEXT_WEEK_START = "2027-01-11"

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
-from tests.support.arenas import WEEK_START
-from tests.support.context import START_TIME
-from tests.support.prizes import DRAW_BODY, DROP_BODY
-from tests.support.tasks import TASK_BODY
+from tests.helpers.arenas import WEEK_START
+from tests.helpers.context import START_TIME
+from tests.helpers.prizes import DRAW_BODY, DROP_BODY
+from tests.helpers.tasks import TASK_BODY
 
 SCHEDULED_BODIES = {
     "tasks": TASK_BODY,
@@ -46,7 +46,3 @@ def edit_series(operator, segment, series_id, **fields):
 
 def stop_series(operator, segment, series_id):
     return operator.post(f"/operator/{segment}/series/{series_id}/stop")
-
-
-def get_field_refusal(response):
-    return response.json.get("code"), *response.json.get("fieldErrors", [])

@@ -1,4 +1,4 @@
-from tests.support.context import run_jobs
+from tests.helpers.context import run_jobs
 
 
 def delete_account(user):

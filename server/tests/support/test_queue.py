@@ -3,9 +3,10 @@ from sqlalchemy import insert
 
 from playlode.accounts.models import UserStatus
 from playlode.support.models import SupportTicket
-from tests.support.context import START_TIME, count_statements, open_transaction
-from tests.support.factories import create_player, suspend_user, update_user
-from tests.support.tickets import create_ticket
+from tests.helpers.context import START_TIME, open_transaction
+from tests.helpers.factories import create_player, suspend_user, update_user
+from tests.helpers.statements import count_statements
+from tests.helpers.tickets import create_ticket
 
 
 @pytest.fixture

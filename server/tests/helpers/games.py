@@ -3,7 +3,7 @@ from sqlalchemy import update
 from playlode.games import service
 from playlode.games.models import Game
 from playlode.games.schemas import GameInput
-from tests.support.context import open_transaction
+from tests.helpers.context import open_transaction
 
 
 def create_game(**overrides):

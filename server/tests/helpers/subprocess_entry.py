@@ -7,8 +7,8 @@ from dev.settings import DevSettings
 from playlode.app import create_app
 from playlode.celery_app import create_celery_app
 from playlode.core.dependencies import Dependencies
-from tests.support.context import START_TIME
-from tests.support.recorders import MailRecorder
+from tests.helpers.context import START_TIME
+from tests.helpers.recorders import MailRecorder
 
 clock = ManualClock(START_TIME + timedelta(hours=1))
 flask_app = create_app(Dependencies(DevSettings(), clock, MailRecorder()))

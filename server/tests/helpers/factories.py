@@ -9,8 +9,8 @@ from playlode.earnings.service import grant_earned_xp, lock_earner
 from playlode.ledger.models import LedgerSource
 from playlode.ledger.service import Posting, post_entry
 from playlode.referrals.service import create_referral
-from tests.support.clients import UserClient
-from tests.support.context import open_transaction
+from tests.helpers.clients import UserClient
+from tests.helpers.context import open_transaction
 
 INELIGIBLE_USER_VALUES = [
     {"role": Role.OPERATOR},

@@ -2,10 +2,10 @@ from functools import partial
 
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import suspend_user
-from tests.support.tickets import TICKET_FIELDS, create_ticket, submit_ticket
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import suspend_user
+from tests.helpers.tickets import TICKET_FIELDS, create_ticket, submit_ticket
 
 
 def create_tickets(player, ticket_count):

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from tests.support.clients import UserClient
+from tests.helpers.clients import UserClient
 
 TICKET_FIELDS = {
     "category": "rewards",

@@ -2,16 +2,16 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.clients import get_refusal
-from tests.support.factories import create_player
-from tests.support.moderation import adjust_balance
-from tests.support.redemptions import (
+from tests.helpers.clients import get_refusal
+from tests.helpers.factories import create_player
+from tests.helpers.moderation import adjust_balance
+from tests.helpers.redemptions import (
     GIFT_CODE,
     approve_redemption,
     create_redemption,
     pay_redemption,
 )
-from tests.support.tickets import create_ticket, submit_ticket
+from tests.helpers.tickets import create_ticket, submit_ticket
 
 
 @pytest.fixture

@@ -4,10 +4,11 @@ from uuid import uuid4
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.clients import get_refusal
-from tests.support.context import count_statements, run_in_parallel
-from tests.support.factories import create_player, suspend_user, update_user
-from tests.support.tickets import create_ticket
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player, suspend_user, update_user
+from tests.helpers.statements import count_statements
+from tests.helpers.tickets import create_ticket
 
 THREAD_ROUTES = [
     ("GET", ""),

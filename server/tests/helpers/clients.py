@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from functools import partialmethod
 from uuid import UUID, uuid4
 
-from tests.support import context
+from tests.helpers import context
 
 
 @dataclass
@@ -51,3 +51,7 @@ class UserClient(ApiClient):
 
 def get_refusal(response):
     return response.status_code, response.json.get("code")
+
+
+def get_field_refusal(response):
+    return response.json.get("code"), *response.json.get("fieldErrors", [])

@@ -4,7 +4,7 @@ from playlode.draws import service as draw_service
 from playlode.draws.schemas import DrawRequest
 from playlode.drops import service as drop_service
 from playlode.drops.schemas import DropRequest
-from tests.support.context import START_TIME, open_transaction
+from tests.helpers.context import START_TIME, open_transaction
 
 DROP_BODY = {
     "title": "Evening drop",

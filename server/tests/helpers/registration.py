@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from tests.support.clients import ApiClient
+from tests.helpers.clients import ApiClient
 
 EMAIL = "new@example.com"
 PASSWORD = "correct horse"

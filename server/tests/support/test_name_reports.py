@@ -4,11 +4,11 @@ from uuid import uuid4
 import pytest
 
 from playlode.accounts.models import UserStatus
-from tests.support.arenas import create_arena, create_team
-from tests.support.clients import get_refusal
-from tests.support.context import run_in_parallel
-from tests.support.factories import create_player, update_user
-from tests.support.tickets import TicketClient, submit_ticket
+from tests.helpers.arenas import create_arena, create_team
+from tests.helpers.clients import get_refusal
+from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.factories import create_player, update_user
+from tests.helpers.tickets import TicketClient, submit_ticket
 
 
 @pytest.fixture

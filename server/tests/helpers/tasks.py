@@ -2,7 +2,7 @@ from playlode.core.dependencies import get_current_time
 from playlode.daily_tasks import service
 from playlode.daily_tasks.activity import record_task_activity
 from playlode.daily_tasks.schemas import TaskRequest
-from tests.support.context import START_TIME, open_transaction
+from tests.helpers.context import START_TIME, open_transaction
 
 TASK_BODY = {
     "title": "Share your code",

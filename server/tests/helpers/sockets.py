@@ -3,7 +3,7 @@ from redis import Redis
 from dev.processes import wait_until
 from playlode.accounts.guards import authenticate_token
 from playlode.accounts.sockets import get_sign_in_room
-from tests.support.context import open_transaction
+from tests.helpers.context import open_transaction
 
 
 def wait_for_subscription(settings):
