@@ -20,6 +20,7 @@ from tests.helpers.clients import ApiClient
 from tests.helpers.context import START_TIME, open_transaction
 from tests.helpers.factories import create_operator, create_player
 from tests.helpers.recorders import EventRecorder, MailRecorder
+from tests.helpers.statements import is_write_or_lock_in_read_request, record_statements
 
 
 @pytest.fixture(scope="session")
@@ -48,6 +49,14 @@ def isolate_test(app, dependencies):
         balance_mismatches = list_balance_mismatches()
         delete_all_rows()
     assert balance_mismatches == []
+
+
+@pytest.fixture(autouse=True)
+def forbid_writes_in_read_requests():
+    """A GET runs in autocommit mode, where a write cannot roll back and a lock is not held."""
+    with record_statements(is_write_or_lock_in_read_request) as forbidden_statements:
+        yield
+    assert forbidden_statements == []
 
 
 @pytest.fixture(autouse=True)
