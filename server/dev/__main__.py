@@ -19,7 +19,7 @@ from dev.tables import create_dev_engine, create_dev_tables
 from playlode.app import create_app
 from playlode.core.clock import SystemClock
 from playlode.core.dependencies import Dependencies
-from playlode.core.mail import SmtpMailer
+from playlode.core.smtp import SmtpMailer
 
 cli = click.Group()
 

@@ -4,6 +4,7 @@ from sqlalchemy import Engine, func, insert, select
 
 from dev.schemas import StoredMail
 from dev.tables import mails
+from playlode.core.dependencies import OutgoingMail
 
 MAX_LISTED_MAILS = 20
 
@@ -14,9 +15,10 @@ class MailSink:
 
     engine: Engine
 
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+    def send_mail(self, mail: OutgoingMail) -> None:
+        statement = insert(mails).values(to=mail.recipient, subject=mail.subject, body=mail.body)
         with self.engine.connect() as connection:
-            connection.execute(insert(mails).values(to=recipient, subject=subject, body=body))
+            connection.execute(statement)
 
     def list_mails(self, recipient: str | None) -> list[StoredMail]:
         statement = select(mails).order_by(mails.c.id.desc()).limit(MAX_LISTED_MAILS)

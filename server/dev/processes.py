@@ -111,6 +111,9 @@ class ProcessRunner:
         """Wait for the command to exit, and return its status and output."""
         return execute_command(command, self.build_environment())
 
+    def read_logs(self) -> str:
+        return "".join(path.read_text() for path in self.log_directory.iterdir())
+
     def build_environment(self) -> dict[str, str]:
         setting_variables = {
             name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)

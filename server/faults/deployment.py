@@ -14,7 +14,7 @@ from faults.postgres import PostgresCluster, run_postgres_cluster
 from playlode.app import create_app
 from playlode.core.clock import SystemClock
 from playlode.core.dependencies import Dependencies
-from playlode.core.mail import SmtpMailer
+from playlode.core.smtp import SmtpMailer
 
 ProcessFactory = Callable[[], AbstractContextManager[RunningProcess]]
 

@@ -10,8 +10,8 @@ from playlode.core.dependencies import Dependencies
 from playlode.core.error_handlers import handle_validation_error, register_error_handlers
 from playlode.core.errors import ErrorBody
 from playlode.core.json_provider import DepthCheckedJsonProvider
-from playlode.core.mail import init_mail
 from playlode.core.rate_limits import init_rate_limits
+from playlode.core.smtp import init_mail
 from playlode.core.sockets import init_sockets, socketio
 from playlode.ledger.commands import ledger_commands
 from playlode.operator_console.content_commands import content_commands

@@ -1,7 +1,6 @@
-from collections.abc import Callable
 from datetime import UTC, datetime
 
-from celery import Celery
+from celery import Celery, Task
 from flask import Flask
 
 from playlode.core.dependencies import get_settings
@@ -9,9 +8,16 @@ from playlode.schedule import PERIODIC_JOBS
 
 
 def create_celery_app(app: Flask) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
     with app.app_context():
         settings = get_settings()
-    celery_app = Celery("playlode", broker=settings.redis_url)
+    celery_app: Celery = Celery("playlode", broker=settings.redis_url, task_cls=AppContextTask)
+    # Binds each `shared_task` to this application, in every thread.
+    celery_app.set_default()
     celery_app.conf.update(
         # In memory: the jobs find their work in PostgreSQL, so beat needs no file of its own.
         beat_scheduler="celery.beat:Scheduler",
@@ -22,7 +28,7 @@ def create_celery_app(app: Flask) -> Celery:
         worker_hijack_root_logger=False,
     )
     for job in PERIODIC_JOBS:
-        task = celery_app.task(name=job.run.__name__)(_bind_app_context(app, job.run))
+        task = celery_app.task(name=job.run.__name__)(job.run)
         celery_app.conf.beat_schedule[task.name] = {
             "task": task.name,
             "schedule": job.interval,
@@ -32,11 +38,3 @@ def create_celery_app(app: Flask) -> Celery:
             "options": {"expires": job.interval.total_seconds()},
         }
     return celery_app
-
-
-def _bind_app_context(app: Flask, run_job: Callable[[], None]) -> Callable[[], None]:
-    def run_in_app_context() -> None:
-        with app.app_context():
-            run_job()
-
-    return run_in_app_context

@@ -1,17 +1,26 @@
-"""What an entry point hands to `create_app`, and its accessors."""
+"""The dependencies that an entry point injects into `create_app`, and their accessors."""
 
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
 
 from flask import current_app
+from pydantic import BaseModel
 
 from playlode.core.clock import Clock
 from playlode.core.settings import Settings
 
 
+class OutgoingMail(BaseModel):
+    recipient: str
+    subject: str
+    body: str
+    should_retry: bool
+    """Whether a failed delivery is retried. Set it if the user cannot request the mail again."""
+
+
 class Mailer(Protocol):
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
+    def send_mail(self, mail: OutgoingMail) -> None:
         """Send a plain-text mail without waiting for the mail server."""
 
 

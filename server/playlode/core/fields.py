@@ -17,7 +17,9 @@ _STAFF_WORDS = {"admin", "administrator", "moderator", "official", "operator", "
 
 
 def normalize_email(address: str) -> str:
-    return validate_email(address.strip(), check_deliverability=False).normalized
+    """The local part must be ASCII, because Flask-Mail cannot send to any other."""
+    email = validate_email(address.strip(), allow_smtputf8=False, check_deliverability=False)
+    return email.normalized
 
 
 def get_email_key(normalized_address: str) -> str:

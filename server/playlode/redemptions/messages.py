@@ -52,10 +52,12 @@ def notify_operators_of_request(redemption: Redemption) -> None:
 
 
 def send_gift_code_mail(recipient: str, item_name: str, code: str, *, is_correction: bool) -> None:
+    """Retried, because a player who has requested deletion cannot read the code in the app."""
     adjective = "corrected " if is_correction else ""
     send_mail_after_commit(
         recipient,
         f"Your {adjective}Playlode gift code",
         f"Here is the {adjective}code for your reward ({item_name}):\n\n{code}\n\n"
         "Anyone who has the code can spend it, so keep it to yourself.",
+        should_retry=True,
     )

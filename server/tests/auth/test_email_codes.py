@@ -14,6 +14,10 @@ def test_request_is_accepted():
     assert request_code().status_code == 202
 
 
+def test_address_with_a_non_ascii_local_part_is_refused():
+    assert list(request_code("josé@example.com").json["fieldErrors"]) == ["email"]
+
+
 def test_code_pasted_with_spaces_is_accepted(mailer):
     request_code()
     code = mailer.get_latest_code()

@@ -3,18 +3,11 @@ from dataclasses import dataclass, field
 
 
 @dataclass
-class RecordedMail:
-    recipient: str
-    subject: str
-    body: str
-
-
-@dataclass
 class MailRecorder:
     mails: list = field(default_factory=list)
 
-    def send_mail(self, recipient, subject, body):
-        self.mails.append(RecordedMail(recipient, subject, body))
+    def send_mail(self, mail):
+        self.mails.append(mail)
 
     def get_latest_code(self):
         return re.search(r"\d{6}", self.mails[-1].body).group()

@@ -11,16 +11,13 @@ from dev.processes import ProcessRunner
 from dev.settings import create_suffixed_settings
 from playlode.core.settings import Settings
 from tests.helpers.sockets import wait_for_subscription
-from tests.production.deployment import (
+from tests.production.clients import PLAYER_IDENTITY, HttpsClient, Identity, register_account
+from tests.production.commands import (
     GRANT_COMMAND,
     MIGRATE_COMMAND,
     OPERATOR_EMAIL,
-    PLAYER_IDENTITY,
     SEED_COMMAND,
-    HttpsClient,
-    Identity,
-    execute_successfully,
-    register_account,
+    execute_checked_command,
 )
 from tests.production.tls_servers import SMTP_PASSWORD, SMTP_USERNAME, run_nginx, run_smtp_server
 
@@ -76,8 +73,8 @@ def runner(settings, authority_path, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def api(runner):
-    execute_successfully(runner, MIGRATE_COMMAND)
-    execute_successfully(runner, SEED_COMMAND)
+    execute_checked_command(runner, MIGRATE_COMMAND)
+    execute_checked_command(runner, SEED_COMMAND)
     with runner.run_worker(), runner.run_beat(), runner.run_api() as api:
         yield api
 
@@ -97,7 +94,7 @@ def player(guest, mailbox):
 @pytest.fixture(scope="session")
 def operator(runner, guest, mailbox):
     client = register_account(guest, mailbox, Identity(OPERATOR_EMAIL, "Orla", "phone-of-orla"))
-    execute_successfully(runner, GRANT_COMMAND)
+    execute_checked_command(runner, GRANT_COMMAND)
     return client
 
 

@@ -3,6 +3,7 @@
 import re
 import socket
 import ssl
+from collections import Counter
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email import message_from_bytes, policy
@@ -37,15 +38,24 @@ http {
 class Mailbox:
     port: int
     latest_messages: dict = field(default_factory=dict)
+    pending_failure_counts: Counter = field(default_factory=Counter)
+    """By recipient, how many deliveries fail with a temporary error before one succeeds."""
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        [recipient] = envelope.rcpt_tos
+        if self.pending_failure_counts[recipient] > 0:
+            self.pending_failure_counts[recipient] -= 1
+            return f"451 Temporary failure for {recipient}"
         message = message_from_bytes(envelope.content, policy=policy.default)
-        self.latest_messages[envelope.rcpt_tos[0]] = message
+        self.latest_messages[recipient] = message
         return "250 OK"
 
-    def wait_for_code(self, recipient):
+    def wait_for_body(self, recipient):
         wait_until(lambda: recipient in self.latest_messages, f"a mail to recipient={recipient}")
-        return re.search(r"\d{6}", self.latest_messages[recipient].get_content()).group()
+        return self.latest_messages[recipient].get_content()
+
+    def wait_for_code(self, recipient):
+        return re.search(r"\d{6}", self.wait_for_body(recipient)).group()
 
 
 @contextmanager

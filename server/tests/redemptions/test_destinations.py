@@ -32,6 +32,7 @@ def test_destination_is_normalized(player, reward_type, destination, expected_de
     ("reward_type", "destination"),
     [
         ("giftCard", "nova@example"),
+        ("giftCard", "josé@example.com"),
         ("giftCard", "nova@example.com\nBcc: ren@example.com"),
         ("topUp", "201 555 0123"),
         ("topUp", "+1 201 555"),

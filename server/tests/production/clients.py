@@ -1,4 +1,4 @@
-"""The documented commands, and a client that reaches the API as the app does."""
+"""A client that calls the API as the app does."""
 
 from contextlib import contextmanager
 from dataclasses import dataclass, replace
@@ -8,14 +8,9 @@ from uuid import uuid4
 import requests
 from socketio import SimpleClient
 
-from dev.processes import WAIT_TIMEOUT_SECONDS
-
-MIGRATE_COMMAND = "alembic upgrade head"
-SEED_COMMAND = "flask content seed"
-GRANT_COMMAND = "flask operators grant owner@example.com"
-VERIFY_COMMAND = "flask ledger verify"
-
-OPERATOR_EMAIL = GRANT_COMMAND.split()[-1]
+from dev.processes import (
+    WAIT_TIMEOUT_SECONDS,
+)
 
 
 @dataclass(frozen=True)
@@ -79,7 +74,9 @@ def register_account(guest, mailbox, identity):
     return replace(guest, access_token=tokens["accessToken"], refresh_token=tokens["refreshToken"])
 
 
-def execute_successfully(runner, command):
-    result = runner.execute_command(command)
-    assert result.returncode == 0, result.stdout + result.stderr
-    return result.stdout
+def exceed_rate_limit(guest, path):
+    """Send one request over the limit, each with another X-Forwarded-For. Return the statuses."""
+    return [
+        guest.post(path, {}, extra_headers={"X-Forwarded-For": f"192.0.2.{index}"}).status_code
+        for index in range(31)
+    ]
