@@ -5,9 +5,7 @@ from flask_openapi3.blueprint import APIBlueprint
 import playlode.accounts.routes
 import playlode.arenas.operator_routes
 import playlode.arenas.routes
-import playlode.audit.models
 import playlode.auth.routes
-import playlode.core.idempotency
 import playlode.daily_tasks.operator_routes
 import playlode.daily_tasks.routes
 import playlode.deletion.pages

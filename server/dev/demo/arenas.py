@@ -6,7 +6,7 @@ from dev.demo.content import find_live_content
 from dev.demo.simulation import Simulation
 from playlode.arenas.models import Arena, WeeklyReward
 from playlode.arenas.schemas import TeamRequest
-from playlode.arenas.service import create_team, join_team
+from playlode.arenas.teams import create_team, join_team
 from playlode.arenas.weeks import claim_weekly_reward
 from playlode.core.clock import get_week_start
 from playlode.core.database import db
@@ -33,7 +33,7 @@ def simulate_arenas(simulation: Simulation) -> None:
         return
 
     login_ids = simulation.login_ids
-    free_ids = [user_id for user_id in simulation.player_ids if user_id not in login_ids.values()]
+    free_ids = simulation.other_player_ids
     simulation.random.shuffle(free_ids)
     own_member_ids = [login_ids["player"], free_ids.pop(), free_ids.pop()]
     if arena.week_start < get_week_start(simulation.end_time.date()):

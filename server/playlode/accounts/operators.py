@@ -1,6 +1,7 @@
 from sqlalchemy import exists, select
 
 from playlode.accounts.models import Role, User, UserStatus
+from playlode.accounts.queries import IS_ACTIVE_OPERATOR
 from playlode.core.database import acquire_advisory_lock, db
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
@@ -15,9 +16,7 @@ def require_not_last_operator(locked_user: User) -> None:
     if locked_user.role is not Role.OPERATOR or locked_user.status is not UserStatus.ACTIVE:
         return
     acquire_advisory_lock("operators")
-    other_operator_exists = exists().where(
-        User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE, User.id != locked_user.id
-    )
+    other_operator_exists = exists().where(IS_ACTIVE_OPERATOR, User.id != locked_user.id)
     if not db.session.scalar(select(other_operator_exists)):
         raise ConflictError(
             ErrorCode.LAST_OPERATOR, f"user_id={locked_user.id} is the only active operator"

@@ -13,6 +13,8 @@ IS_ELIGIBLE_PLAYER = and_(
 )
 """Whether a user can be ranked and can win."""
 
+IS_ACTIVE_OPERATOR = and_(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
+
 PUBLIC_DISPLAY_NAME = case(
     (
         User.status.in_([inline_enum(UserStatus.ACTIVE), inline_enum(UserStatus.SUSPENDED)]),

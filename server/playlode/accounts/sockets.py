@@ -8,7 +8,8 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import bindparam, exc, select
 
 from playlode.accounts.guards import authenticate_token
-from playlode.accounts.models import Role, SignIn, User, UserStatus
+from playlode.accounts.models import SignIn, User
+from playlode.accounts.queries import IS_ACTIVE_OPERATOR
 from playlode.core.database import db
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnauthorizedError
@@ -18,9 +19,7 @@ from playlode.core.statements import execute_statement
 from playlode.core.transactions import run_transaction
 
 SIGN_IN_IDS_SELECT = select(SignIn.id).where(SignIn.user_id == bindparam("recipient_id"))
-_OPERATOR_SIGN_IN_IDS_SELECT = (
-    select(SignIn.id).join(User).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
-)
+_OPERATOR_SIGN_IN_IDS_SELECT = select(SignIn.id).join(User).where(IS_ACTIVE_OPERATOR)
 
 
 def accept_connection(auth: object = None) -> None:

@@ -10,7 +10,7 @@ from playlode.accounts.models import DELETED_STATUSES, AvatarKey, Role, User, Us
 from playlode.accounts.schemas import AccountUpdate
 from playlode.core.database import db, lock_row
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, ForbiddenError, NotFoundError
+from playlode.core.errors import ConflictError, ForbiddenError, RowNotFoundError
 from playlode.core.fields import get_email_key, get_nickname_key
 from playlode.core.transactions import flush_unique
 
@@ -64,7 +64,7 @@ def lock_user_for_rename(user_id: UUID) -> User:
     """
     user = db.session.get(User, user_id, with_for_update=True, populate_existing=True)
     if user is None:
-        raise NotFoundError(f"User id={user_id} does not exist")
+        raise RowNotFoundError(User, user_id)
     return user
 
 

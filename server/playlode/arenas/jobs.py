@@ -10,8 +10,8 @@ from playlode.core.dependencies import get_current_time
 from playlode.core.jobs import process_due_items
 from playlode.core.transactions import run_transaction
 from playlode.leaderboards.models import ClosedWeek, WeeklyScore
+from playlode.leaderboards.ranks import rebuild_score_histogram
 from playlode.leaderboards.scores import is_week_closed, lock_week
-from playlode.leaderboards.service import rebuild_score_histogram
 from playlode.recurrence.service import create_due_occurrences
 
 

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
 from playlode.accounts.guards import UserRouter, get_current_user_id
-from playlode.arenas import service, team_queries, weeks
+from playlode.arenas import team_queries, teams, weeks
 from playlode.arenas.schemas import (
     CurrentArenaList,
     LeaderboardWeekList,
@@ -33,13 +33,13 @@ def list_teams(query: TeamListQuery) -> TeamPage:
 @router.post("/teams", HTTPStatus.CREATED)
 def create_team(header: IdempotencyHeader, body: TeamRequest) -> TeamListItem:
     user_id = get_current_user_id()
-    team_id = run_idempotently(user_id, header, body, lambda: service.create_team(user_id, body))
+    team_id = run_idempotently(user_id, header, body, lambda: teams.create_team(user_id, body))
     return team_queries.get_team(team_id)
 
 
 @router.post("/teams/<id>/join")
 def join_team(path: IdPath) -> TeamListItem:
-    service.join_team(get_current_user_id(), path.id)
+    teams.join_team(get_current_user_id(), path.id)
     return team_queries.get_team(path.id)
 
 

@@ -14,9 +14,9 @@ from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError, NotFoundError
 from playlode.earnings.schemas import XpGrant
+from playlode.leaderboards.ranks import freeze_player_ranks
 from playlode.leaderboards.rules import RANK_REWARDS
 from playlode.leaderboards.scores import is_week_closed, lock_week
-from playlode.leaderboards.service import freeze_player_ranks
 from playlode.ledger.models import LedgerSource
 from playlode.ledger.schemas import Balances
 from playlode.ledger.service import Posting, post_entry

@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
-from playlode.core.errors import NotFoundError
+from playlode.core.errors import RowNotFoundError
 from playlode.core.settings import Settings
 
 
@@ -63,7 +63,15 @@ def init_database(app: Flask, settings: Settings) -> None:
 def get_row(model: type[ModelT], row_id: UUID) -> ModelT:
     row = db.session.get(model, row_id)
     if row is None:
-        raise NotFoundError(f"{model.__name__} id={row_id} does not exist")
+        raise RowNotFoundError(model, row_id)
+    return row
+
+
+def get_own_row(model: type[ModelT], row_id: UUID, user_id: UUID) -> ModelT:
+    """For a model with a `user_id`. Another user's row raises the same error as a missing row."""
+    row = db.session.scalar(select(model).filter_by(id=row_id, user_id=user_id))
+    if row is None:
+        raise RowNotFoundError(model, row_id)
     return row
 
 
@@ -71,7 +79,7 @@ def lock_row(model: type[ModelT], row_id: UUID) -> ModelT:
     """Lock a row FOR NO KEY UPDATE and return its current values. Lock users first."""
     row = db.session.get(model, row_id, with_for_update={"key_share": True}, populate_existing=True)
     if row is None:
-        raise NotFoundError(f"{model.__name__} id={row_id} does not exist")
+        raise RowNotFoundError(model, row_id)
     return row
 
 

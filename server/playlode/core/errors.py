@@ -1,6 +1,7 @@
 from datetime import datetime
 from http import HTTPStatus
 from typing import ClassVar
+from uuid import UUID
 
 from playlode.core.error_codes import ErrorCode
 from playlode.core.schemas import ApiModel
@@ -50,6 +51,11 @@ class NotFoundError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(ErrorCode.NOT_FOUND, message)
+
+
+class RowNotFoundError(NotFoundError):
+    def __init__(self, model: type, row_id: UUID) -> None:
+        super().__init__(f"{model.__name__} id={row_id} does not exist")
 
 
 class ConflictError(ApiError):

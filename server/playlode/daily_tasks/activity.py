@@ -1,16 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import (
-    any_,
-    bindparam,
-    case,
-    cast,
-    func,
-    literal_column,
-    or_,
-    select,
-)
+from sqlalchemy import any_, bindparam, case, cast, func, literal_column, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from playlode.core.statements import execute_statement

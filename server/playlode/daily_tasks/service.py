@@ -7,7 +7,7 @@ from playlode.core.clock import get_day_start
 from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, NotFoundError, UnprocessableError
+from playlode.core.errors import ConflictError, RowNotFoundError, UnprocessableError
 from playlode.core.statements import execute_for_user
 from playlode.daily_tasks.activity import record_task_activity
 from playlode.daily_tasks.models import Task, TaskClaim, TaskKind
@@ -74,7 +74,7 @@ def claim_task(user_id: UUID, task_id: UUID) -> TaskGrant:
     now = get_current_time()
     task = find_published_task(user_id, task_id, now.date())
     if task is None:
-        raise NotFoundError(f"Task id={task_id} does not exist")
+        raise RowNotFoundError(Task, task_id)
     _require_claimable(task, now)
 
     db.session.add(TaskClaim(task_id=task.id, user_id=user_id, day=now.date()))

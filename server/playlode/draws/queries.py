@@ -7,7 +7,7 @@ from playlode.accounts.models import User
 from playlode.accounts.queries import PUBLIC_DISPLAY_NAME
 from playlode.core.database import db
 from playlode.core.dependencies import get_current_time
-from playlode.core.errors import NotFoundError
+from playlode.core.errors import RowNotFoundError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import (
     NOW,
@@ -98,7 +98,7 @@ def get_player_draw(user_id: UUID, draw_id: UUID) -> PlayerDraw:
     statement = _PLAYER_DRAW_SELECT.where(Draw.id == draw_id)
     row = execute_for_user(statement, user_id, get_current_time()).first()
     if row is None:
-        raise NotFoundError(f"Draw id={draw_id} does not exist")
+        raise RowNotFoundError(Draw, draw_id)
     return PlayerDraw.model_validate(row)
 
 

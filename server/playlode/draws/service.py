@@ -8,13 +8,12 @@ from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
-from playlode.core.periods import validate_period
 from playlode.core.sockets import SocketEvent, emit_to_all
 from playlode.draws.models import Draw, DrawState
 from playlode.draws.queries import get_public_draw
 from playlode.draws.rules import SEED_BYTE_COUNT
 from playlode.draws.schemas import DrawRequest
-from playlode.recurrence.rules import require_not_ended, require_unchanged
+from playlode.recurrence.rules import require_not_ended, require_unchanged, validate_window
 from playlode.recurrence.service import ContentType
 
 FIELDS_FROZEN_BY_ENTRIES = [
@@ -31,7 +30,7 @@ def create_draw(request: DrawRequest) -> Draw:
     now = get_current_time()
     draw = Draw(id=uuid4(), seed=secrets.token_bytes(SEED_BYTE_COUNT), **dict(request))
     draw.opens_at = request.opens_at or now
-    validate_period(draw.opens_at, draw.closes_at, now)
+    validate_window(draw.opens_at, draw.closes_at, now)
     db.session.add(draw)
     broadcast_draw(draw, now)
     return draw
@@ -43,7 +42,7 @@ def update_draw(draw_id: UUID, request: DrawRequest) -> None:
     require_not_ended(draw, now)
     opens_at = request.opens_at or draw.opens_at
     request = request.model_copy(update={"opens_at": opens_at})
-    validate_period(opens_at, request.closes_at, now)
+    validate_window(opens_at, request.closes_at, now)
     if draw.total_entry_count > 0:
         _require_entries_kept(draw, request)
     assign_columns(draw, request)

@@ -6,7 +6,6 @@ from playlode.core.database import assign_columns, db, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
-from playlode.core.periods import validate_period
 from playlode.core.sockets import SocketEvent, emit_to_all
 from playlode.drops.models import Drop, DropClaim
 from playlode.drops.queries import LISTING_LEAD_TIME
@@ -15,7 +14,7 @@ from playlode.earnings.service import Earner, grant_earned_xp, lock_earner
 from playlode.ledger.models import Currency, LedgerSource
 from playlode.ledger.schemas import Balances
 from playlode.ledger.service import Posting, post_entry
-from playlode.recurrence.rules import require_not_ended, require_unchanged
+from playlode.recurrence.rules import require_not_ended, require_unchanged, validate_window
 from playlode.recurrence.service import ContentType
 
 MIN_BROADCAST_INTERVAL = timedelta(milliseconds=500)
@@ -24,7 +23,7 @@ FIELDS_FROZEN_BY_CLAIMS = ["currency", "amount", "opens_at"]
 
 def create_drop(request: DropRequest) -> Drop:
     now = get_current_time()
-    validate_period(request.opens_at, request.closes_at, now)
+    validate_window(request.opens_at, request.closes_at, now)
     drop = Drop(id=uuid4(), remaining=request.quantity, **dict(request))
     db.session.add(drop)
     if _is_listed(drop, now):
@@ -36,7 +35,7 @@ def update_drop(drop_id: UUID, request: DropRequest) -> None:
     drop = lock_row(Drop, drop_id)
     now = get_current_time()
     require_not_ended(drop, now)
-    validate_period(request.opens_at, request.closes_at, now)
+    validate_window(request.opens_at, request.closes_at, now)
     claim_count = drop.quantity - drop.remaining
     if request.quantity < claim_count:
         raise ConflictError(

@@ -24,7 +24,7 @@ def list_games(user_id: UUID) -> GameList:
 
 
 def create_game(game_input: GameInput) -> Game:
-    game = Game(id=uuid4(), created_at=get_current_time(), **game_input.model_dump(by_alias=False))
+    game = Game(id=uuid4(), created_at=get_current_time(), **dict(game_input))
     db.session.add(game)
     return game
 

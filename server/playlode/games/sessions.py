@@ -2,11 +2,11 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from playlode.accounts.users import lock_user, require_active
 from playlode.core.clock import get_day_start
-from playlode.core.database import db, get_row
+from playlode.core.database import db, get_own_row, get_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError, NotFoundError
@@ -52,7 +52,7 @@ def start_session(user_id: UUID, game_id: UUID) -> UUID:
 
 
 def get_session_terms(user_id: UUID, session_id: UUID) -> GameSessionTerms:
-    session = _get_own_session(user_id, session_id)
+    session = get_own_row(GameSession, session_id, user_id)
     listing = _get_listing_on_session_day(session)
     return GameSessionTerms(
         game_session_id=session.id,
@@ -69,14 +69,14 @@ def get_session_terms(user_id: UUID, session_id: UUID) -> GameSessionTerms:
 def submit_session(user_id: UUID, submission: GameSessionSubmission) -> GameReceipt:
     """A repeated submission changes nothing and returns the stored receipt."""
     earner = lock_earner(user_id)
-    session = _get_own_session(user_id, submission.game_session_id)
+    session = get_own_row(GameSession, submission.game_session_id, user_id)
     if session.submitted_at is None:
         _apply_submission(earner, session, submission)
     return _build_receipt(session)
 
 
 def get_receipt(user_id: UUID, session_id: UUID) -> GameReceipt:
-    session = _get_own_session(user_id, session_id)
+    session = get_own_row(GameSession, session_id, user_id)
     if session.submitted_at is None:
         raise NotFoundError(f"game_session_id={session_id} has not been submitted")
     return _build_receipt(session)
@@ -139,13 +139,6 @@ def _build_receipt(session: GameSession) -> GameReceipt:
         is_personal_best=session.is_personal_best,
         tasks=[GameTaskProgress.model_validate(task) for task in tasks],
     )
-
-
-def _get_own_session(user_id: UUID, session_id: UUID) -> GameSession:
-    session = db.session.scalar(select(GameSession).filter_by(id=session_id, user_id=user_id))
-    if session is None:
-        raise NotFoundError(f"user_id={user_id} has no game_session_id={session_id}")
-    return session
 
 
 def _get_listing_on_session_day(session: GameSession) -> GameListing:

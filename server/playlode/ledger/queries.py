@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from playlode.core.database import db
-from playlode.core.errors import NotFoundError
+from playlode.core.errors import RowNotFoundError
 from playlode.core.pagination import fetch_page
 from playlode.ledger.models import AdjustmentReason, LedgerEntry
 from playlode.ledger.schemas import LedgerItem, LedgerPage, LedgerQuery
@@ -29,5 +29,5 @@ def get_entry(user_id: UUID, entry_id: UUID) -> LedgerItem:
         LEDGER_ITEM_SELECT.where(LedgerEntry.id == entry_id, LedgerEntry.user_id == user_id)
     ).first()
     if row is None:
-        raise NotFoundError(f"LedgerEntry id={entry_id} does not exist")
+        raise RowNotFoundError(LedgerEntry, entry_id)
     return LedgerItem.model_validate(row)

@@ -5,10 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select, update
 
-from playlode.accounts.models import Role, User, UserStatus
+from playlode.accounts.models import User
+from playlode.accounts.queries import IS_ACTIVE_OPERATOR
 from playlode.accounts.sockets import emit_to_users
-from playlode.core.database import db
-from playlode.core.errors import NotFoundError
+from playlode.core.database import db, get_own_row
 from playlode.core.sockets import SocketEvent
 from playlode.notifications.models import IS_OPERATOR_NOTIFICATION, Notification, NotificationKind
 from playlode.notifications.schemas import InboxItem
@@ -45,9 +45,7 @@ def notify_users(user_ids: Sequence[UUID], content: NotificationContent, now: da
 
 
 def notify_operators(content: NotificationContent, now: datetime) -> None:
-    operator_ids = db.session.scalars(
-        select(User.id).where(User.role == Role.OPERATOR, User.status == UserStatus.ACTIVE)
-    ).all()
+    operator_ids = db.session.scalars(select(User.id).where(IS_ACTIVE_OPERATOR)).all()
     notify_users(operator_ids, content, now)
 
 
@@ -74,10 +72,7 @@ def notify_operators_within_limit(
 
 
 def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:
-    notification = db.session.get(Notification, notification_id)
-    if notification is None or notification.user_id != user_id:
-        raise NotFoundError(f"Notification id={notification_id} does not exist")
-    notification.is_read = True
+    get_own_row(Notification, notification_id, user_id).is_read = True
 
 
 def mark_inbox_read(user_id: UUID) -> None:

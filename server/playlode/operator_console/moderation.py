@@ -7,7 +7,7 @@ from playlode.accounts.models import DeviceLink, Role, SignIn, StatusChange, Use
 from playlode.accounts.operators import require_not_last_operator
 from playlode.accounts.sign_ins import end_sign_ins
 from playlode.accounts.sockets import emit_to_user
-from playlode.arenas import service as arena_service
+from playlode.arenas import teams
 from playlode.arenas.models import Team
 from playlode.core.database import db, lock_row
 from playlode.core.dependencies import get_current_time
@@ -45,7 +45,7 @@ def rename_player(user_id: UUID, display_name: str) -> None:
 
 
 def rename_team(team_id: UUID, name: str) -> None:
-    arena_service.rename_team(lock_row(Team, team_id), name, named_by_id=None)
+    teams.rename_team(lock_row(Team, team_id), name, named_by_id=None)
 
 
 def unlink_device(user_id: UUID, device_id: str) -> None:

@@ -7,7 +7,7 @@ from playlode.accounts.models import DeviceLink, SignIn, StatusChange, User
 from playlode.accounts.queries import PUBLIC_DISPLAY_NAME
 from playlode.arenas.models import Arena, Team, TeamMember
 from playlode.core.database import db
-from playlode.core.errors import NotFoundError
+from playlode.core.errors import RowNotFoundError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import USER_ID, select_json_array
 from playlode.operator_console.player_schemas import (
@@ -69,7 +69,7 @@ _STATUS_CHANGE_SELECT = select(
 def get_player(user_id: UUID) -> PlayerDetail:
     row = db.session.execute(_DETAIL_SELECT, {"user_id": user_id}).first()
     if row is None:
-        raise NotFoundError(f"User id={user_id} does not exist")
+        raise RowNotFoundError(User, user_id)
     referrer_select = PLAYER_SUMMARY_SELECT.where(User.id == row.referred_by_id)
     return PlayerDetail(
         **row._asdict(),

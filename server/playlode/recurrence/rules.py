@@ -57,3 +57,13 @@ def require_unchanged(
         if new_value != current_value:
             message = f"{name}={current_value} can no longer change to {new_value}"
             raise ConflictError(code, message, field_name=to_camel(name))
+
+
+def validate_window(opens_at: datetime, closes_at: datetime, now: datetime) -> None:
+    """Refuse a window that is empty or has already ended."""
+    if closes_at <= max(opens_at, now):
+        raise UnprocessableError(
+            ErrorCode.VALIDATION_FAILED,
+            f"closes_at={closes_at} must be after opens_at={opens_at} and now={now}",
+            field_name="closesAt",
+        )

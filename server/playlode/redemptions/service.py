@@ -11,10 +11,10 @@ from sqlalchemy import select
 from playlode.accounts.models import User
 from playlode.accounts.users import lock_user, require_eligible_player
 from playlode.core.crypto import decrypt_text
-from playlode.core.database import db
+from playlode.core.database import db, get_own_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, NotFoundError, UnprocessableError
+from playlode.core.errors import ConflictError, UnprocessableError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.ledger.models import LedgerSource
 from playlode.ledger.service import Posting, post_entry
@@ -87,11 +87,11 @@ def list_redemptions(user_id: UUID, query: PageQuery) -> RedemptionPage:
 
 
 def get_redemption_summary(user_id: UUID, redemption_id: UUID) -> RedemptionSummary:
-    return RedemptionSummary.model_validate(_get_own_redemption(user_id, redemption_id))
+    return RedemptionSummary.model_validate(get_own_row(Redemption, redemption_id, user_id))
 
 
 def get_redemption_detail(user_id: UUID, redemption_id: UUID) -> RedemptionDetail:
-    redemption = _get_own_redemption(user_id, redemption_id)
+    redemption = get_own_row(Redemption, redemption_id, user_id)
     summary = RedemptionSummary.model_validate(redemption)
     return RedemptionDetail(**dict(summary), fulfilment_reference=decrypt_reference(redemption))
 
@@ -103,7 +103,7 @@ def decrypt_reference(redemption: Redemption) -> str | None:
 
 def cancel_redemption(user_id: UUID, redemption_id: UUID) -> RedemptionSummary:
     user = lock_user(user_id)
-    redemption = _get_own_redemption(user_id, redemption_id)
+    redemption = get_own_row(Redemption, redemption_id, user_id)
     require_state(redemption, RedemptionState.PENDING)
     refund_redemption(user, redemption, RedemptionState.CANCELLED, get_current_time())
     return RedemptionSummary.model_validate(redemption)
@@ -154,10 +154,3 @@ def refund_redemption(
 def _find_pending_redemption(user_id: UUID) -> Redemption | None:
     statement = select(Redemption).filter_by(user_id=user_id, state=RedemptionState.PENDING)
     return db.session.scalar(statement)
-
-
-def _get_own_redemption(user_id: UUID, redemption_id: UUID) -> Redemption:
-    redemption = db.session.scalar(select(Redemption).filter_by(id=redemption_id, user_id=user_id))
-    if redemption is None:
-        raise NotFoundError(f"Redemption id={redemption_id} does not exist")
-    return redemption

@@ -5,8 +5,8 @@ from sqlalchemy import bindparam, func, select
 from playlode.accounts.models import User
 from playlode.accounts.queries import PUBLIC_DISPLAY_NAME
 from playlode.arenas.models import Team
-from playlode.core.database import db
-from playlode.core.errors import NotFoundError
+from playlode.core.database import db, get_own_row
+from playlode.core.errors import RowNotFoundError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import select_json_object
 from playlode.ledger.models import LedgerEntry
@@ -92,16 +92,8 @@ _QUEUE_SUMMARY_SELECT = select(
 )
 
 
-class TicketNotFoundError(NotFoundError):
-    def __init__(self, ticket_id: UUID) -> None:
-        super().__init__(f"SupportTicket id={ticket_id} does not exist")
-
-
 def require_ticket_owner(user_id: UUID, ticket_id: UUID) -> None:
-    """Refuse another player's ticket exactly as a ticket that does not exist."""
-    ticket = db.session.get(SupportTicket, ticket_id)
-    if ticket is None or ticket.user_id != user_id:
-        raise TicketNotFoundError(ticket_id)
+    get_own_row(SupportTicket, ticket_id, user_id)
 
 
 def list_user_tickets(user_id: UUID, query: PageQuery) -> TicketPage:
@@ -139,5 +131,5 @@ def get_queue_summary() -> TicketQueueSummary:
 def get_ticket_review(ticket_id: UUID) -> TicketReview:
     row = db.session.execute(_REVIEW_SELECT, {"ticket_id": ticket_id}).first()
     if row is None:
-        raise TicketNotFoundError(ticket_id)
+        raise RowNotFoundError(SupportTicket, ticket_id)
     return TicketReview.model_validate(row)

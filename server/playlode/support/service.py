@@ -8,19 +8,19 @@ from sqlalchemy import select
 from playlode.accounts.models import Role, User
 from playlode.accounts.users import is_deleted, lock_user, require_not_deleted
 from playlode.arenas.models import Team
-from playlode.core.database import db, get_row, lock_row
+from playlode.core.database import db, get_own_row, get_row, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
-from playlode.core.errors import ConflictError, NotFoundError, UnprocessableError
+from playlode.core.errors import ConflictError, UnprocessableError
 from playlode.ledger.models import LedgerEntry
 from playlode.redemptions.models import Redemption
-from playlode.support.announcements import (
+from playlode.support.models import SupportTicket, TicketCategory, TicketMessage, TicketState
+from playlode.support.notifications import (
     emit_ticket_change,
     notify_operators_of_opening,
     notify_operators_of_reply,
     notify_owner,
 )
-from playlode.support.models import SupportTicket, TicketCategory, TicketMessage, TicketState
 from playlode.support.rules import MAX_UNCLOSED_TICKET_COUNT, REPORT_BODIES
 from playlode.support.schemas import NameReportRequest, TicketRequest
 
@@ -28,9 +28,9 @@ from playlode.support.schemas import NameReportRequest, TicketRequest
 def create_ticket(user_id: UUID, request: TicketRequest) -> UUID:
     require_not_deleted(lock_user(user_id))
     if request.ledger_entry_id is not None:
-        _require_own_record(user_id, LedgerEntry, request.ledger_entry_id)
+        get_own_row(LedgerEntry, request.ledger_entry_id, user_id)
     if request.redemption_id is not None:
-        _require_own_record(user_id, Redemption, request.redemption_id)
+        get_own_row(Redemption, request.redemption_id, user_id)
 
     ticket = SupportTicket(
         user_id=user_id,
@@ -165,13 +165,6 @@ def _require_below_limit(ticket: SupportTicket) -> None:
             ErrorCode.TICKET_LIMIT_REACHED,
             f"unclosed_count={unclosed_count} has reached limit={MAX_UNCLOSED_TICKET_COUNT}",
         )
-
-
-def _require_own_record(
-    user_id: UUID, model: type[LedgerEntry | Redemption], record_id: UUID
-) -> None:
-    if db.session.scalar(select(model.user_id).where(model.id == record_id)) != user_id:
-        raise NotFoundError(f"{model.__name__} id={record_id} does not exist")
 
 
 def _require_reachable(owner: User) -> None:
