@@ -9,7 +9,7 @@ from playlode.core.clock import SystemClock
 
 @dataclass
 class ManualClock:
-    """Stands still until its time is set. For tests and for the demo data's history."""
+    """Returns a fixed time until it is set. For tests and for the demo data's history."""
 
     time: datetime
 

@@ -24,7 +24,7 @@ class DevSettings(Settings):
 
     @model_validator(mode="after")
     def set_redis_namespace(self) -> Self:
-        """Keep apart the jobs and events of servers that share one Redis."""
+        """Isolate the jobs and events of servers that share one Redis."""
         self.redis_namespace = str(self.get_sqlalchemy_url().database)
         return self
 

@@ -1,4 +1,4 @@
-"""What must hold after every fault."""
+"""The invariants that are checked after every fault."""
 
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager, suppress

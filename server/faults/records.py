@@ -18,11 +18,11 @@ from playlode.ledger.models import Currency, LedgerSource
 from playlode.ledger.service import Posting
 from playlode.redemptions.catalogue import create_item
 from playlode.redemptions.models import RewardType
-from playlode.redemptions.rules import MINIMUM_XP_COST
+from playlode.redemptions.rules import MIN_XP_COST
 from playlode.redemptions.schemas import RewardInput
 
 DROP_XP = 25
-ITEM_XP_COST = MINIMUM_XP_COST
+ITEM_XP_COST = MIN_XP_COST
 DRAW_TICKET_COST = 3
 DRAW_PRIZE_XP = 2_500
 

@@ -24,7 +24,7 @@ from playlode.notifications.models import Notification, NotificationKind
 
 Scenario = Callable[[Deployment, Load], None]
 
-# Longer than the interval of the draw jobs, so that beat and the worker meet each outage.
+# Longer than the interval of the draw jobs, so that a job is scheduled during each outage.
 OUTAGE_SECONDS = 12
 ENTRANT_COUNT = 5
 
@@ -36,7 +36,7 @@ def kill_api_workers_before_commit(deployment: Deployment, load: Load) -> None:
 
 
 def kill_api_workers_after_commit(deployment: Deployment, load: Load) -> None:
-    """A request publishes its events between its commit and its response, so Redis can hold it."""
+    """A request publishes its events after its commit, so a paused Redis blocks it there."""
     redis_client = deployment.redis_client
     redis_client.client_pause(timeout=OUTAGE_SECONDS * 1000, all=False)
     wait_until(lambda: _has_blocked_publisher(deployment), "a blocked PUBLISH")
@@ -45,7 +45,7 @@ def kill_api_workers_after_commit(deployment: Deployment, load: Load) -> None:
 
 
 def kill_job_during_draw_close(deployment: Deployment, load: Load) -> None:
-    """The job dies after it has written the prize. The worker replaces its pool processes."""
+    """Kill the job after it has written the prize. The worker replaces its pool processes."""
     with _block_writes("notifications"):
         draw_id = create_closing_draw(ENTRANT_COUNT)
         _wait_for_blocked_write("notifications")
@@ -60,7 +60,7 @@ def kill_job_during_draw_close(deployment: Deployment, load: Load) -> None:
 
 
 def kill_worker_during_week_close(deployment: Deployment, load: Load) -> None:
-    """The whole worker dies after it has written the ranks, and its supervisor restarts it."""
+    """Kill the whole worker after it has written the ranks, then restart it."""
     week_start = get_week_start(get_current_time().date() - timedelta(weeks=3))
     with _block_writes("notifications"):
         create_weekly_scores(week_start, player_count=len(RANK_REWARDS) + 1)
@@ -123,7 +123,7 @@ SCENARIOS: list[Scenario] = [
 
 @contextmanager
 def _block_writes(table_name: str) -> Iterator[None]:
-    """Hold each transaction at its first write to the table, so that a kill lands inside it."""
+    """Block each transaction at its first write to the table, so that a kill interrupts it."""
     with db.engine.begin() as connection:
         connection.execute(text(f"LOCK TABLE {table_name} IN SHARE MODE"))
         yield

@@ -33,19 +33,19 @@ def simulate_arenas(simulation: Simulation) -> None:
         return
 
     login_ids = simulation.login_ids
-    free_ids = simulation.other_player_ids
-    simulation.random.shuffle(free_ids)
-    own_member_ids = [login_ids["player"], free_ids.pop(), free_ids.pop()]
+    unassigned_ids = simulation.other_player_ids
+    simulation.random.shuffle(unassigned_ids)
+    own_member_ids = [login_ids["player"], unassigned_ids.pop(), unassigned_ids.pop()]
     if arena.week_start < get_week_start(simulation.end_time.date()):
-        own_member_ids += [login_ids["saver"], free_ids.pop()]
+        own_member_ids += [login_ids["saver"], unassigned_ids.pop()]
         _claim_rewards(simulation)
-    _form_team(simulation, TeamRequest(arena_id=arena.id, name="Night Owls"), own_member_ids)
+    _create_team(simulation, TeamRequest(arena_id=arena.id, name="Night Owls"), own_member_ids)
     for name, member_count in OTHER_TEAM_MEMBER_COUNTS.items():
-        member_ids = [free_ids.pop() for _ in range(member_count)]
-        _form_team(simulation, TeamRequest(arena_id=arena.id, name=name), member_ids)
+        member_ids = [unassigned_ids.pop() for _ in range(member_count)]
+        _create_team(simulation, TeamRequest(arena_id=arena.id, name=name), member_ids)
 
 
-def _form_team(simulation: Simulation, request: TeamRequest, member_ids: list[UUID]) -> None:
+def _create_team(simulation: Simulation, request: TeamRequest, member_ids: list[UUID]) -> None:
     with simulation.run_action():
         team_id = create_team(member_ids[0], request)
     for user_id in member_ids[1:]:

@@ -9,7 +9,7 @@ from playlode.operator_console.content_seed import seed_content
 from playlode.recurrence.models import ScheduledContent
 
 MIN_REMAINING_TIME = timedelta(minutes=2)
-"""Each action takes a second, and the content must not close among them."""
+"""Each action takes a second, and the content must not close during a step."""
 
 ContentT = TypeVar("ContentT", bound=ScheduledContent)
 

@@ -18,29 +18,29 @@ def simulate_draws(simulation: Simulation) -> None:
         return
     match simulation.remaining_step_count:
         case 0:
-            _fill_draw(simulation, jackpot, other_player_count=24)
-            _fill_draw(simulation, daily_draw, other_player_count=8)
+            _add_draw_entries(simulation, jackpot, other_player_count=24)
+            _add_draw_entries(simulation, daily_draw, other_player_count=8)
         case 3:
-            _arrange_player_win(simulation, daily_draw)
+            _add_entries_with_player_as_winner(simulation, daily_draw)
         case 9:
-            _fill_draw(simulation, daily_draw, other_player_count=2)
+            _add_draw_entries(simulation, daily_draw, other_player_count=2)
             with simulation.run_action():
                 cancel_draw(daily_draw.id)
         case 22 | 40:
-            _fill_draw(simulation, jackpot, other_player_count=8)
+            _add_draw_entries(simulation, jackpot, other_player_count=8)
         case step_count if step_count % 3 == 0:
-            _fill_draw(simulation, daily_draw, other_player_count=4)
+            _add_draw_entries(simulation, daily_draw, other_player_count=4)
 
 
-def _fill_draw(simulation: Simulation, draw: Draw, other_player_count: int) -> None:
+def _add_draw_entries(simulation: Simulation, draw: Draw, other_player_count: int) -> None:
     for login_name in ("player", "saver"):
         _enter_if_affordable(simulation, simulation.login_ids[login_name], draw, 1)
     for user_id in simulation.random.sample(simulation.other_player_ids, other_player_count):
         _enter_if_affordable(simulation, user_id, draw, simulation.random.randint(1, 4))
 
 
-def _arrange_player_win(simulation: Simulation, draw: Draw) -> None:
-    """Read the secret seed, and order the entrants so that the `player` login gets the winner."""
+def _add_entries_with_player_as_winner(simulation: Simulation, draw: Draw) -> None:
+    """Read the secret seed, and order the entrants so that the `player` login wins."""
     total_entry_count = 8
     winning_number = select_winning_number(draw.seed, draw.id, total_entry_count, attempt=0)
     other_player_ids = iter(simulation.other_player_ids)

@@ -12,7 +12,7 @@ SESSION_DURATION = timedelta(minutes=5)
 
 
 def simulate_games(simulation: Simulation) -> None:
-    """The players' sessions run side by side, so one step takes `SESSION_DURATION`."""
+    """The players' sessions run concurrently, so one step takes `SESSION_DURATION`."""
     with simulation.run_action():
         game_ids = db.session.scalars(select(Game.id).order_by(Game.sequence_number)).all()
 

@@ -25,14 +25,14 @@ ADJUSTMENTS_BY_LOGIN = {
 def simulate_moderation(simulation: Simulation) -> None:
     match simulation.remaining_step_count:
         case 16:
-            _share_device(simulation)
+            _link_shared_device(simulation)
         case 9:
             _suspend_and_restore(simulation)
         case 4:
             _adjust_balances(simulation)
 
 
-def _share_device(simulation: Simulation) -> None:
+def _link_shared_device(simulation: Simulation) -> None:
     for user_id in [simulation.login_ids["suspended"], *simulation.other_player_ids[:2]]:
         with simulation.run_action():
             link_device(user_id, SHARED_DEVICE_ID, simulation.clock.get_time())

@@ -60,7 +60,7 @@ def simulate_redemptions(simulation: Simulation) -> None:
         if elapsed_step_count == 0:
             _create_request(simulation, request)
         elif elapsed_step_count == 1 and request.final_state is not RedemptionState.PENDING:
-            _decide_request(simulation, request)
+            _resolve_request(simulation, request)
         elif elapsed_step_count == 2 and request.final_state is RedemptionState.PAID:
             _pay_request(simulation, request)
 
@@ -89,7 +89,7 @@ def _create_request(simulation: Simulation, request: DemoRequest) -> None:
         create_redemption(user_id, body)
 
 
-def _decide_request(simulation: Simulation, request: DemoRequest) -> None:
+def _resolve_request(simulation: Simulation, request: DemoRequest) -> None:
     user_id = _get_requester_id(simulation, request)
     operator_id = simulation.login_ids[request.operator_login]
     with simulation.run_action():

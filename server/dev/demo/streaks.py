@@ -4,7 +4,7 @@ from playlode.streaks.service import claim_streak
 
 
 def simulate_streaks(simulation: Simulation) -> None:
-    """Today stays unclaimed, so that a test login is greeted by its streak."""
+    """Today stays unclaimed, so that a test login claims its streak on launch."""
     for user_id in [simulation.login_ids["player"], *simulation.sample_player_ids(0.35)]:
         with simulation.run_action():
             today = simulation.clock.get_time().date()

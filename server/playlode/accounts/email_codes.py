@@ -27,7 +27,7 @@ def issue_code(email: str, purpose: CodePurpose) -> str:
     if previous_code and (now - previous_code.created_at).total_seconds() < RESEND_INTERVAL_SECONDS:
         raise TooManyRequestsError(
             ErrorCode.CODE_RESEND_TOO_SOON,
-            f"a code was requested less than {RESEND_INTERVAL_SECONDS} seconds ago",
+            f"the previous code is newer than resend_interval_seconds={RESEND_INTERVAL_SECONDS}",
         )
     code = f"{secrets.randbelow(1_000_000):06d}"
     db.session.merge(
@@ -82,7 +82,7 @@ def verify_code(email: str, purpose: CodePurpose, code: str) -> str:
 
 
 def consume_verification(email_digest: str, purpose: CodePurpose, verification_token: str) -> bool:
-    """Use up a verification token; return whether it was valid for this address and purpose."""
+    """Delete a verification token; return whether it was valid for this address and purpose."""
     consumed_digest = db.session.scalar(
         delete(EmailVerification)
         .where(

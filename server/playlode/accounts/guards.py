@@ -1,4 +1,4 @@
-"""Authentication of requests. PostgreSQL is asked each time, so a change applies at once."""
+"""Authentication of requests. Each one queries PostgreSQL, so no sign-in or role is stale."""
 
 from dataclasses import dataclass
 from typing import ClassVar

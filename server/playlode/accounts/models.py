@@ -62,7 +62,7 @@ class User(Base):
 
     id: Mapped[UuidPrimaryKey]
     auth_subject: Mapped[str | None] = mapped_column(unique=True)
-    """The e-mail address in the form in which addresses are compared."""
+    """The comparison key of `email`: see `get_email_key`."""
     email: Mapped[str | None]
     password_hash: Mapped[str | None]
     display_name: Mapped[str | None]

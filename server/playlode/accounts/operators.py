@@ -10,8 +10,8 @@ from playlode.core.errors import ConflictError
 def require_not_last_operator(locked_user: User) -> None:
     """Call before `locked_user` is suspended, demoted or deleted.
 
-    The lock is held until the commit, so that of two operators who leave at the same time, the
-    second sees that the first has left.
+    The lock is held until the commit, so that the second of two concurrent removals reads the
+    result of the first.
     """
     if locked_user.role is not Role.OPERATOR or locked_user.status is not UserStatus.ACTIVE:
         return

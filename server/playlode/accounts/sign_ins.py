@@ -35,7 +35,7 @@ def rotate_tokens(refresh_token: str) -> TokenPair:
     """Exchange a refresh token for its successor.
 
     The previous token returns the same successor until that is used, so a lost response signs no
-    one out. An older token means that two parties hold the chain, which ends the sign-in.
+    one out. An older token is treated as a replay attack, which ends the sign-in.
     """
     claims = verify_token(refresh_token, "refresh")
     sign_in = db.session.get(SignIn, claims.sign_in_id, with_for_update=True)
@@ -55,6 +55,6 @@ def rotate_tokens(refresh_token: str) -> TokenPair:
 
 
 def end_sign_ins(*conditions: ColumnElement[bool]) -> None:
-    """End the matching sign-ins, and prompt their open apps to make the request that finds out."""
+    """Delete the matching sign-ins. `accountChanged` makes their apps refetch and get a 401."""
     for sign_in_id in db.session.scalars(delete(SignIn).where(*conditions).returning(SignIn.id)):
         emit_to_room(get_sign_in_room(sign_in_id), SocketEvent.ACCOUNT_CHANGED, Acknowledgement())

@@ -23,7 +23,7 @@ _OPERATOR_SIGN_IN_IDS_SELECT = select(SignIn.id).join(User).where(IS_ACTIVE_OPER
 
 
 def accept_connection(auth: object = None) -> None:
-    """Admit a socket whose handshake carries `{"token": <access token>}`."""
+    """Accept a socket whose handshake carries `{"token": <access token>}`."""
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
         with run_transaction():

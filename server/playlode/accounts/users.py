@@ -84,7 +84,7 @@ def require_active(user: User) -> None:
 
 
 def require_eligible_player(user: User) -> None:
-    """Refuse anyone who may not grab, enter, join or redeem."""
+    """Raise for a user who may not grab, enter, join or redeem."""
     require_active(user)
     if user.role is Role.OPERATOR:
         raise ForbiddenError(ErrorCode.OPERATOR_NOT_ELIGIBLE, f"user_id={user.id} is an operator")
@@ -96,7 +96,9 @@ def rename_user(user: User, display_name: str) -> None:
     flush_unique(
         "uq_users_display_name_key",
         ConflictError(
-            ErrorCode.DISPLAY_NAME_TAKEN, "displayName is in use", field_name="displayName"
+            ErrorCode.DISPLAY_NAME_TAKEN,
+            f"displayName={display_name} is in use",
+            field_name="displayName",
         ),
     )
 

@@ -40,7 +40,7 @@ class Team(Base):
     name: Mapped[str]
     name_key: Mapped[str]
     named_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
-    """The player who typed `name`, so that erasure can find it."""
+    """The player who entered `name`, so that erasure can find it."""
     member_count: Mapped[int] = mapped_column(default=0)
     seniority: Mapped[int]
     """-1 for an arena's first team, -2 for its second. Higher wins a tie, as with a score."""

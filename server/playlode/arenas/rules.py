@@ -16,7 +16,7 @@ def get_last_due_week(now: datetime) -> date:
     return get_week_start((now - CLOSE_DELAY).date()) - WEEK_DURATION
 
 
-def describe_achievement(player_rank: int | None, team_xp: int) -> str:
+def format_achievement(player_rank: int | None, team_xp: int) -> str:
     """Return what a reward is for, in the player's words: `rank 3 and top team`."""
     achievements = []
     if player_rank is not None:

@@ -36,7 +36,7 @@ def update_arena(arena_id: UUID, request: ArenaRequest) -> None:
     _validate_week(request.week_start, now)
     if arena.team_count > 0:
         require_unchanged(arena, request, ["week_start"], ErrorCode.CONTENT_IN_USE)
-        _require_teams_fit(arena, request.team_size)
+        _validate_team_size(arena, request.team_size)
     assign_columns(arena, request)
 
 
@@ -68,7 +68,7 @@ def _validate_week(week_start: date, now: datetime) -> None:
         )
 
 
-def _require_teams_fit(arena: Arena, team_size: int) -> None:
+def _validate_team_size(arena: Arena, team_size: int) -> None:
     largest_count = select(func.max(Team.member_count)).where(Team.arena_id == arena.id)
     member_count = db.session.scalars(largest_count).one()
     if team_size < member_count:

@@ -21,7 +21,7 @@ def refresh_team_standings(week_start: date) -> None:
             .subquery()
         )
         rank = func.row_number().over(order_by=(totals.c.score.desc(), Team.seniority.desc()))
-        current = (
+        new_standings = (
             select(totals, rank.label("rank"))
             .join(Team, Team.id == totals.c.team_id)
             .where(Team.arena_id == arena_id)
@@ -29,12 +29,12 @@ def refresh_team_standings(week_start: date) -> None:
         )
         db.session.connection().execute(
             update(TeamStanding)
-            .values(score=current.c.score, rank=current.c.rank)
+            .values(score=new_standings.c.score, rank=new_standings.c.rank)
             .where(
                 TeamStanding.arena_id == arena_id,
-                TeamStanding.team_id == current.c.team_id,
+                TeamStanding.team_id == new_standings.c.team_id,
                 tuple_(TeamStanding.score, TeamStanding.rank)
-                != tuple_(current.c.score, current.c.rank),
+                != tuple_(new_standings.c.score, new_standings.c.rank),
             ),
             {"week": week_start},
         )

@@ -28,7 +28,7 @@ MEMBER_XP = func.coalesce(ELIGIBLE_SCORES.c.xp_earned, 0)
 MEMBER_SCORES_SELECT = select().outerjoin_from(
     TeamMember, ELIGIBLE_SCORES, ELIGIBLE_SCORES.c.user_id == TeamMember.user_id
 )
-"""Members with what they add to their team; the caller adds the columns."""
+"""Members joined to their weekly scores. The caller adds the columns."""
 
 _TEAM_MEMBERS_SELECT = MEMBER_SCORES_SELECT.where(TeamMember.team_id == Team.id).correlate(Team)
 
@@ -118,7 +118,7 @@ def get_team(team_id: UUID) -> TeamListItem:
 
 
 def list_teams(query: TeamListQuery) -> TeamPage:
-    """The fullest teams come first, so that teams fill up before new ones are needed."""
+    """Sort by descending `member_count`, so that existing teams are completed first."""
     arena = get_row(Arena, query.arena_id)
     is_open = Team.member_count < arena.team_size
     statement = _LIST_ITEM_SELECT.where(

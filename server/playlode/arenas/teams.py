@@ -60,7 +60,11 @@ def rename_team(team: Team, name: str, *, named_by_id: UUID | None) -> None:
     team.named_by_id = named_by_id
     flush_unique(
         "uq_teams_arena_id_name_key",
-        ConflictError(ErrorCode.TEAM_NAME_TAKEN, "name is in use in this arena", field_name="name"),
+        ConflictError(
+            ErrorCode.TEAM_NAME_TAKEN,
+            f"name={name} is in use in arena_id={team.arena_id}",
+            field_name="name",
+        ),
     )
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from playlode.accounts.users import lock_user, require_active
 from playlode.arenas.models import WeeklyReward
 from playlode.arenas.queries import RECENT_WEEKS_SELECT, execute_for_current_week
-from playlode.arenas.rules import CLAIM_PERIOD, TOP_TEAM_REWARD_XP, describe_achievement
+from playlode.arenas.rules import CLAIM_PERIOD, TOP_TEAM_REWARD_XP, format_achievement
 from playlode.arenas.schemas import LeaderboardWeekList
 from playlode.arenas.standings import count_team_wins, refresh_team_standings
 from playlode.core.database import db
@@ -72,14 +72,14 @@ def claim_weekly_reward(user_id: UUID, week_start: date) -> XpGrant:
         amount=reward.total_xp,
         source=LedgerSource.ARENA,
         event_key=f"weeklyReward:{week_start}",
-        description=f"Weekly reward: {describe_achievement(reward.player_rank, reward.team_xp)}",
+        description=f"Weekly reward: {format_achievement(reward.player_rank, reward.team_xp)}",
     )
     post_entry(user, posting, now)
     return XpGrant(xp_granted=reward.total_xp, balances=Balances.model_validate(user))
 
 
 def _notify_winner(reward: WeeklyReward, now: datetime) -> None:
-    achievement = describe_achievement(reward.player_rank, reward.team_xp)
+    achievement = format_achievement(reward.player_rank, reward.team_xp)
     content = NotificationContent(
         kind=NotificationKind.WEEKLY_REWARD,
         title=f"You won a weekly reward of {reward.total_xp:,} XP",

@@ -8,7 +8,7 @@ from playlode.core.database import Base
 
 
 class AuditEntry(Base):
-    """One write by an operator. It holds ids and no text that anyone typed."""
+    """One write by an operator. It holds ids and no user input."""
 
     __tablename__ = "audit_entries"
 

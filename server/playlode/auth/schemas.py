@@ -4,7 +4,7 @@ from pydantic import Field
 
 from playlode.accounts.models import AvatarKey
 from playlode.accounts.schemas import Account, TokenPair
-from playlode.core.fields import EmailAddress, Nickname, TypedCode
+from playlode.core.fields import CodeInput, EmailAddress, Nickname
 from playlode.core.schemas import ApiModel, RequestModel
 
 Password = Annotated[str, Field(min_length=8, max_length=128)]
@@ -18,7 +18,7 @@ class CodeRequest(RequestModel):
 
 
 class CodeSubmission(CodeRequest):
-    code: TypedCode
+    code: CodeInput
 
 
 class CodeVerification(ApiModel):
@@ -29,7 +29,7 @@ class Registration(RequestModel):
     verification_token: VerificationToken
     display_name: Nickname
     avatar_key: AvatarKey = AvatarKey.AVATAR_01
-    referral_code: TypedCode | None = None
+    referral_code: CodeInput | None = None
     terms_accepted: Literal[True]
     """Consent to the terms, with the declaration of being 18 or older."""
 
@@ -61,7 +61,7 @@ class DisplayNameAvailability(ApiModel):
 
 
 class ReferralCodeCheck(RequestModel):
-    referral_code: TypedCode
+    referral_code: CodeInput
     device_id: DeviceId
 
 

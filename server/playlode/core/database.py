@@ -90,6 +90,6 @@ def assign_columns(row: Base, request: BaseModel) -> None:
 
 
 def acquire_advisory_lock(lock_name: str, *, is_shared: bool = False) -> None:
-    """Serialize transactions on something that has no row to lock, until the transaction ends."""
+    """Serialize transactions on a resource that has no row to lock, until the transaction ends."""
     lock_function = func.pg_advisory_xact_lock_shared if is_shared else func.pg_advisory_xact_lock
     db.session.execute(select(lock_function(func.hashtextextended(lock_name, 0))))

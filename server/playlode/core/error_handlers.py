@@ -1,4 +1,4 @@
-"""Turns every failure into the one error body."""
+"""Converts every exception to a response with an `ErrorBody`."""
 
 import logging
 from http import HTTPStatus

@@ -16,10 +16,10 @@ class ErrorBody(ApiModel):
 
 
 class ApiError(Exception):
-    """A refusal. `field_name` is the camelCase request field that caused it, if one did.
+    """A 4xx response. `field_name` is the camelCase request field that caused it, if any.
 
-    The transaction is rolled back unless `commits_transaction` is set, which is for refusals that
-    must leave a record, such as a failed password attempt.
+    The transaction is rolled back unless `commits_transaction` is set, which is for errors that
+    must be persisted, such as a failed password attempt.
     """
 
     status: ClassVar[HTTPStatus]

@@ -1,4 +1,4 @@
-"""Field types for what people type. Each accepts the usual variations and yields one form."""
+"""Field types that validate user input and normalize it."""
 
 import re
 from datetime import UTC, date, datetime
@@ -23,7 +23,7 @@ def normalize_email(address: str) -> str:
 
 
 def get_email_key(normalized_address: str) -> str:
-    """Return the form in which two addresses are compared."""
+    """Return the case-insensitive comparison key of an address."""
     return normalized_address.lower()
 
 
@@ -44,14 +44,14 @@ def validate_nickname(name: str) -> str:
         )
     # The profile classifies this invisible character as a symbol.
     if "\N{BRAILLE PATTERN BLANK}" in enforced_name:
-        raise ValueError("name contains an invisible character")
+        raise ValueError("name must not contain U+2800")
     if _is_staff_name(enforced_name):
-        raise ValueError("name is reserved for staff")
+        raise ValueError("name contains a reserved word")
     return " ".join(name.split())
 
 
 def get_nickname_key(name: str) -> str:
-    """Return the form in which two names are compared."""
+    """Return the comparison key of a name, which ignores case and character width."""
     return str(_NICKNAME_KEY_PROFILE.enforce(name))
 
 
@@ -76,7 +76,7 @@ def _convert_to_utc(value: datetime) -> datetime:
 
 EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 Nickname = Annotated[str, Field(max_length=80), AfterValidator(validate_nickname)]
-TypedCode = Annotated[str, Field(max_length=32), AfterValidator(normalize_code)]
+CodeInput = Annotated[str, Field(max_length=32), AfterValidator(normalize_code)]
 Reason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=3, max_length=500)]
 BoundedDate = Annotated[date, AfterValidator(_validate_year)]
 UtcDatetime = Annotated[

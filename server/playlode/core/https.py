@@ -30,7 +30,7 @@ def enforce_https(app: Flask, trusted_proxy_count: int) -> None:
 
 
 def _refuse_cleartext(wsgi_app: WSGIApplication) -> WSGIApplication:
-    """Refuse instead of redirecting, which would let a client keep sending tokens in the clear."""
+    """Refuse instead of redirecting, which would let a client keep sending tokens over HTTP."""
     body = ErrorBody(code=ErrorCode.BAD_REQUEST, message="scheme=http, expected https")
     refusal = build_error_response(body, HTTPStatus.FORBIDDEN)
 

@@ -27,7 +27,7 @@ class IdempotencyHeader(ParameterModel):
 
 
 class OptionalIdempotencyHeader(IdempotencyHeader):
-    """A request without the header is never a repeat."""
+    """A request without the header gets a random key, so it is never a replay."""
 
     idempotency_key: str = Field(
         alias="Idempotency-Key", min_length=1, max_length=128, default_factory=token_hex

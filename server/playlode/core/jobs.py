@@ -23,7 +23,7 @@ def process_due_items(due_keys: Select[KeyT], process_item: Callable[[KeyT], obj
     """Call `process_item` for each selected key, each in its own transaction.
 
     `process_item` locks its rows and checks that the item is still due. One failing item does not
-    hold up the others; the failures are raised together at the end.
+    block the others; the exceptions are raised in one ExceptionGroup at the end.
     """
     with run_transaction():
         keys = db.session.scalars(due_keys).all()

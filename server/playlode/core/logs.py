@@ -24,9 +24,9 @@ class JsonFormatter(logging.Formatter):
         if has_request_context():
             entry["requestId"] = g.get("request_id")
         if record.exc_info and record.exc_info[1]:
-            # The arguments of the message, like the exception's text, can quote a user's input.
+            # The arguments of the message, like the exception's text, can contain user input.
             entry["message"] = str(record.msg)
-            entry["exception"] = _describe_exception(record.exc_info[1])
+            entry["exception"] = _serialize_exception(record.exc_info[1])
         else:
             entry["message"] = record.getMessage()
         return json.dumps(entry)
@@ -67,7 +67,7 @@ def _log_response(response: Response) -> Response:
     return response
 
 
-def _describe_exception(error: BaseException) -> dict[str, object]:
+def _serialize_exception(error: BaseException) -> dict[str, object]:
     causes = error.exceptions if isinstance(error, BaseExceptionGroup) else [error.__cause__]
     return {
         "type": f"{type(error).__module__}.{type(error).__qualname__}",
@@ -76,5 +76,5 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
             f"{frame.filename}:{frame.lineno} {frame.name}"
             for frame in traceback.extract_tb(error.__traceback__)
         ],
-        "causes": [_describe_exception(cause) for cause in causes if cause is not None],
+        "causes": [_serialize_exception(cause) for cause in causes if cause is not None],
     }

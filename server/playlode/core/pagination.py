@@ -77,5 +77,5 @@ def _decode_cursor(serializer: URLSafeSerializer, cursor: str) -> list[str]:
         return list(serializer.loads(cursor))
     except BadData:
         raise UnprocessableError(
-            ErrorCode.VALIDATION_FAILED, "cursor was not issued for this list", field_name="cursor"
+            ErrorCode.VALIDATION_FAILED, "cursor signature is invalid", field_name="cursor"
         ) from None

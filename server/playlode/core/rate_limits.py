@@ -6,7 +6,7 @@ from playlode.core.dependencies import get_settings
 from playlode.core.settings import Settings
 from playlode.core.sockets import REDIS_TIMEOUTS
 
-# When Redis fails, only the first request to notice falls back to memory. Without swallow_errors,
+# When Redis fails, only the first failing request falls back to memory. Without swallow_errors,
 # the other requests that were waiting for Redis would answer 500.
 limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 _limited_blueprint_names: set[str] = set()
@@ -31,6 +31,6 @@ def limit_by_address(blueprint: Blueprint) -> None:
 
 
 @limiter.request_filter
-def _is_unlimited_request() -> bool:
-    """Spares the other routes the limiter's search for limits that apply to them."""
+def _is_exempt_request() -> bool:
+    """Skip the limiter's per-request lookup on the routes that have no limit."""
     return request.blueprint not in _limited_blueprint_names

@@ -1,4 +1,4 @@
-"""Parts for selects that are built once, at import, and that Home combines into one statement."""
+"""Utilities for the selects that are built once, at import, and combined for Home."""
 
 from collections.abc import Mapping
 from datetime import date, datetime

@@ -41,7 +41,7 @@ def enable_autocommit() -> None:
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
-    """Defer a side effect until the commit. Its failure is logged and fails nothing else."""
+    """Defer a side effect until the commit. Its exception is logged and not propagated."""
     db.session.info.setdefault(_CALLBACKS_KEY, []).append(callback)
 
 

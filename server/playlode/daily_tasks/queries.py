@@ -15,7 +15,7 @@ _PROGRESS = func.least(
     Task.target,
 )
 _IS_CLAIMED = TaskClaim.task_id.is_not(None)
-_WAS_COMPLETED_IN_TIME = and_(
+_WAS_COMPLETED_BEFORE_CANCELLATION = and_(
     Task.target == _PROGRESS, Task.id != all_(TaskActivity.missed_task_ids)
 )
 _EXPIRES_AT = func.timezone("UTC", cast(Task.date + GRACE_DAY_COUNT + 1, DateTime))
@@ -36,7 +36,7 @@ _DAILY_TASK_SELECT = (
         ),
     )
     .outerjoin(TaskClaim, and_(TaskClaim.task_id == Task.id, TaskClaim.user_id == USER_ID))
-    .where(or_(~Task.is_cancelled, _WAS_COMPLETED_IN_TIME))
+    .where(or_(~Task.is_cancelled, _WAS_COMPLETED_BEFORE_CANCELLATION))
     .order_by(Task.date.desc(), Task.sequence_number)
 )
 

@@ -35,12 +35,12 @@ def update_task(task_id: UUID, request: TaskRequest) -> None:
     require_not_ended(task, now)
     _validate_date(request.date, now.date())
     if task.opens_at <= now:
-        _require_completions_kept(task, request)
+        _validate_live_task_edit(task, request)
     assign_columns(task, request)
 
 
 def cancel_task(task_id: UUID) -> None:
-    """Withdraw a task from every user who has not completed it."""
+    """Hide a task from every user who has not completed it."""
     task = lock_row(Task, task_id)
     require_not_ended(task, get_current_time())
     task.is_cancelled = True
@@ -52,10 +52,10 @@ TASK_CONTENT = ContentType(Task, TaskRequest, create_task, update_task, cancel_t
 def list_tasks(user_id: UUID) -> DailyTaskList:
     now = get_current_time()
     rows = execute_for_user(LISTED_TASKS_SELECT, user_id, now)
-    return describe_tasks([DailyTask.model_validate(row) for row in rows], now.date())
+    return build_task_list([DailyTask.model_validate(row) for row in rows], now.date())
 
 
-def describe_tasks(tasks: list[DailyTask], today: date) -> DailyTaskList:
+def build_task_list(tasks: list[DailyTask], today: date) -> DailyTaskList:
     return DailyTaskList(
         items=tasks,
         today=today,
@@ -101,18 +101,18 @@ def _validate_date(task_date: date, today: date) -> None:
         )
 
 
-def _require_completions_kept(task: Task, request: TaskRequest) -> None:
-    """Refuse an edit after which a user who has completed `task` would get less."""
-    is_worse_by_field = {
+def _validate_live_task_edit(task: Task, request: TaskRequest) -> None:
+    """Refuse an edit that would undo a completion of `task` or reduce its reward."""
+    is_downgrade_by_field = {
         "kind": request.kind != task.kind,
         "date": request.date != task.date,
         "target": request.target > task.target,
         "xpReward": request.xp_reward < task.xp_reward,
         "ticketReward": request.ticket_reward < task.ticket_reward,
     }
-    for field_name, is_worse in is_worse_by_field.items():
-        if is_worse:
-            message = f"task_id={task.id} is live, so {field_name} cannot become less favourable"
+    for field_name, is_downgrade in is_downgrade_by_field.items():
+        if is_downgrade:
+            message = f"task_id={task.id} is live, so {field_name} cannot be downgraded"
             raise ConflictError(ErrorCode.CONTENT_IN_USE, message, field_name=field_name)
 
 

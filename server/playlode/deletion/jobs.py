@@ -17,7 +17,7 @@ from playlode.redemptions.models import PinnedGoal, Redemption
 from playlode.redemptions.service import reject_open_redemptions
 from playlode.support.models import SupportTicket
 
-_DELETED_MODELS = (
+_MODELS_TO_DELETE = (
     AdjustmentReason,
     DeviceLink,
     IdempotencyRecord,
@@ -42,7 +42,7 @@ def _erase_account(user_id: UUID) -> None:
         .filter_by(user_id=user_id)
         .values(destination=None, reason=None, encrypted_reference=None)
     )
-    for model in _DELETED_MODELS:
+    for model in _MODELS_TO_DELETE:
         db.session.execute(delete(model).filter_by(user_id=user_id))
     _anonymize_team_names(user_id)
     _anonymize_user(user)

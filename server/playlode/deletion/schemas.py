@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Literal
 
-from playlode.core.fields import EmailAddress, TypedCode
+from playlode.core.fields import CodeInput, EmailAddress
 from playlode.core.schemas import ApiModel, RequestModel
 
 
@@ -18,4 +18,4 @@ class EmailForm(RequestModel):
 
 
 class ConfirmationForm(EmailForm, DeletionRequest):
-    code: TypedCode
+    code: CodeInput

@@ -50,5 +50,5 @@ def request_deletion_with_code(email: str, code: str) -> ScheduledErasure:
     verify_code(email, CodePurpose.DELETION, code)
     user = find_user_by_email(email)
     if user is None:
-        raise UnprocessableError(ErrorCode.CODE_INCORRECT, "code was never mailed")
+        raise UnprocessableError(ErrorCode.CODE_INCORRECT, "email has no account")
     return request_deletion(user.id)

@@ -19,7 +19,7 @@ from playlode.core.statements import (
 from playlode.draws.models import Draw, DrawEntry, DrawNumberRange, DrawState
 from playlode.draws.schemas import PlayerDraw, PlayerDrawList, PlayerDrawPage, PublicDraw
 
-# The state is derived from the clock, so that it is right before the closing job has run.
+# The state is derived from the clock, so that it is correct before the closing job has run.
 _CURRENT_STATE = case(
     (and_(Draw.state == DrawState.OPEN, Draw.closes_at <= NOW), DrawState.CLOSED.value),
     else_=Draw.state,
@@ -70,7 +70,7 @@ _CURRENT_DRAWS_SELECT = _PLAYER_DRAW_SELECT.where(
 ).order_by(Draw.closes_at, Draw.id)
 
 _PAST_DRAWS_SELECT = _PLAYER_DRAW_SELECT.where(
-    # The second condition leaves out a draw that was cancelled before any player saw it.
+    # The second condition excludes a draw that was cancelled before it opened.
     Draw.ended_at.is_not(None),
     Draw.opens_at <= Draw.ended_at,
 )

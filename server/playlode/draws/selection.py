@@ -45,7 +45,7 @@ def find_winning_entry(draw: Draw) -> WinningEntry | None:
     """Return the first attempt whose number belongs to an eligible player, if any is eligible."""
     attempts = range(1)
     while _has_eligible_entry(draw.id):
-        winning_entry = _try_attempts(draw, attempts)
+        winning_entry = _find_first_eligible_attempt(draw, attempts)
         if winning_entry is not None:
             return winning_entry
         # Doubling keeps the statement count low when most entries belong to suspended accounts.
@@ -53,7 +53,7 @@ def find_winning_entry(draw: Draw) -> WinningEntry | None:
     return None
 
 
-def _try_attempts(draw: Draw, attempts: range) -> WinningEntry | None:
+def _find_first_eligible_attempt(draw: Draw, attempts: range) -> WinningEntry | None:
     numbers = [
         select_winning_number(draw.seed, draw.id, draw.total_entry_count, attempt)
         for attempt in attempts

@@ -44,7 +44,7 @@ def update_draw(draw_id: UUID, request: DrawRequest) -> None:
     request = request.model_copy(update={"opens_at": opens_at})
     validate_window(opens_at, request.closes_at, now)
     if draw.total_entry_count > 0:
-        _require_entries_kept(draw, request)
+        _validate_entered_draw_edit(draw, request)
     assign_columns(draw, request)
     broadcast_draw(draw, now)
 
@@ -80,7 +80,7 @@ def broadcast_draw(draw: Draw, now: datetime) -> None:
         emit_to_all(SocketEvent.DRAW_CHANGED, get_public_draw(draw.id, now))
 
 
-def _require_entries_kept(draw: Draw, request: DrawRequest) -> None:
+def _validate_entered_draw_edit(draw: Draw, request: DrawRequest) -> None:
     """Refuse every edit except a higher entry limit."""
     require_unchanged(draw, request, FIELDS_FROZEN_BY_ENTRIES, ErrorCode.DRAW_HAS_ENTRIES)
     if request.max_entries_per_user < draw.max_entries_per_user:

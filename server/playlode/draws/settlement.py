@@ -1,4 +1,4 @@
-"""What follows a closed or cancelled draw. Each function can be repeated without effect."""
+"""Prizes, notifications and refunds of closed or cancelled draws. Each function is idempotent."""
 
 from datetime import datetime
 from uuid import UUID
@@ -42,7 +42,7 @@ def publish_result(draw_id: UUID) -> None:
 
 
 def notify_entrant_batch(draw_id: UUID) -> None:
-    """Tell the next `NOTIFICATION_BATCH_SIZE` entrants that they have not won."""
+    """Notify the next `NOTIFICATION_BATCH_SIZE` entrants that they have not won."""
     draw = get_row(Draw, draw_id)
     entries = db.session.execute(
         select(DrawEntry.id, DrawEntry.user_id)

@@ -54,7 +54,7 @@ def update_drop(drop_id: UUID, request: DropRequest) -> None:
 
 
 def cancel_drop(drop_id: UUID) -> None:
-    """Withdraw a drop. Users who have grabbed it keep the reward."""
+    """End a drop early. Users who have grabbed it keep the reward."""
     drop = lock_row(Drop, drop_id)
     now = get_current_time()
     require_not_ended(drop, now)
@@ -114,8 +114,9 @@ def _require_grabbable(drop: Drop, user_id: UUID, now: datetime) -> None:
 
 def _broadcast_throttled(locked_drop: Drop, now: datetime) -> None:
     """Send the new count, or leave it to `broadcast_pending_drops`. A count of 0 is always sent."""
-    last_time = locked_drop.broadcast_at
-    if locked_drop.remaining == 0 or last_time is None or now - last_time >= MIN_BROADCAST_INTERVAL:
+    previous_broadcast_at = locked_drop.broadcast_at
+    is_due = previous_broadcast_at is None or now - previous_broadcast_at >= MIN_BROADCAST_INTERVAL
+    if is_due or locked_drop.remaining == 0:
         locked_drop.broadcast_at = now
         broadcast_drop(locked_drop)
     else:

@@ -1,4 +1,4 @@
-"""The one way to grant earned XP."""
+"""The only writer of earned XP."""
 
 from dataclasses import dataclass
 from datetime import date, datetime

@@ -13,17 +13,17 @@ from playlode.core.statements import (
     select_json_object,
 )
 from playlode.daily_tasks.queries import LISTED_TASKS_SELECT
-from playlode.daily_tasks.service import describe_tasks
+from playlode.daily_tasks.service import build_task_list
 from playlode.draws.queries import ENTERED_DRAWS_SELECT
 from playlode.drops.queries import LISTED_DROPS_SELECT
 from playlode.home.schemas import Home
 from playlode.mining.queries import UNCLAIMED_RUN_SELECT
-from playlode.mining.service import describe_mining
+from playlode.mining.service import build_mining_summary
 from playlode.notifications.queries import INBOX_SUMMARY_SELECT
-from playlode.redemptions.progress import describe_goal
+from playlode.redemptions.progress import build_goal
 from playlode.redemptions.queries import GOAL_SELECT
 from playlode.referrals.service import REFERRAL_TERMS
-from playlode.streaks.service import describe_streak
+from playlode.streaks.service import build_streak_summary
 
 # One statement, because round trips dominate the cost of the most frequent request.
 _HOME_SELECT = select(
@@ -46,13 +46,13 @@ def get_home(user_id: UUID) -> Home:
     return Home(
         server_time=now,
         user=user,
-        goal=describe_goal(row.goal, user.created_at.date(), now.date()),
+        goal=build_goal(row.goal, user.created_at.date(), now.date()),
         weekly_rewards=row.weekly_rewards,
         inbox=row.inbox,
-        streak=describe_streak(user.streak_day, user.last_streak_date, now.date()),
-        mining=describe_mining(row.mining_run),
+        streak=build_streak_summary(user.streak_day, user.last_streak_date, now.date()),
+        mining=build_mining_summary(row.mining_run),
         drops=row.drops,
         entered_draws=row.entered_draws,
-        tasks=describe_tasks(row.tasks, now.date()),
+        tasks=build_task_list(row.tasks, now.date()),
         referral_terms=REFERRAL_TERMS,
     )

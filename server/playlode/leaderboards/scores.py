@@ -32,7 +32,7 @@ def add_weekly_score(user_id: UUID, week_start: date, xp_amount: int, now: datet
 
 
 def lock_week(week_start: date, *, is_shared: bool) -> None:
-    """Late scores hold this lock shared and the close exclusively, so none lands in between."""
+    """A late score takes the shared lock and the close the exclusive one, so they serialize."""
     acquire_advisory_lock(f"week:{week_start}", is_shared=is_shared)
 
 

@@ -64,7 +64,7 @@ class LedgerEntry(Base):
 
 
 class AdjustmentReason(Base):
-    """What an operator typed for an adjustment. It is personal, so it is not in the entry."""
+    """The operator's reason for an adjustment. It is personal data, so it is not in the entry."""
 
     __tablename__ = "adjustment_reasons"
 

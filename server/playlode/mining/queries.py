@@ -3,7 +3,7 @@ from sqlalchemy import case, select
 from playlode.core.statements import NOW, USER_ID
 from playlode.mining.models import MiningSession, MiningState
 
-# The state is derived from the clock, so that it is right before the completion job has run.
+# The state is derived from the clock, so that it is correct before the completion job has run.
 UNCLAIMED_RUN_SELECT = select(
     MiningSession.id,
     MiningSession.started_at,

@@ -68,7 +68,7 @@ def claim_mining(user_id: UUID) -> XpGrant:
     return grant_earned_xp(earner, posting, now)
 
 
-def describe_mining(run: MiningRun | None) -> Mining:
+def build_mining_summary(run: MiningRun | None) -> Mining:
     duration_seconds = int(RUN_DURATION.total_seconds())
     return Mining(rate_per_hour=RATE_PER_HOUR, duration_seconds=duration_seconds, run=run)
 

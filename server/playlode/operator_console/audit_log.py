@@ -1,4 +1,4 @@
-"""The audit log in words. Entries hold ids, so every name is the current one."""
+"""Formats the audit log. Entries store ids, which are resolved to their current names."""
 
 from uuid import UUID
 

@@ -12,4 +12,4 @@ def run_content_seed() -> None:
     """Add the default games, repeating content and catalogue. Safe to run again."""
     with run_transaction():
         seed_content()
-    click.echo("The default games, tasks, drops, draws, arena and catalogue are in place.")
+    click.echo("Seeded the default games, tasks, drops, draws, arena and catalogue.")

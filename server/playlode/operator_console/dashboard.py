@@ -8,8 +8,8 @@ from playlode.core.statements import TODAY
 from playlode.operator_console.models import HourlyTotal, TotalsRefresh
 from playlode.operator_console.schemas import Dashboard
 from playlode.redemptions.models import CatalogueItem
-from playlode.redemptions.operator_queries import get_totals
-from playlode.support.queries import get_queue_summary
+from playlode.redemptions.operator_queries import get_redemption_totals
+from playlode.support.queries import get_ticket_queue_summary
 
 CHART_DAY_COUNT = 14
 
@@ -47,8 +47,8 @@ _COSTS_SELECT = (
 def get_dashboard() -> Dashboard:
     outstanding_xp = db.session.scalars(_OUTSTANDING_XP_SELECT).one()
     return Dashboard(
-        redemption_queue=get_totals(),
-        ticket_queue=get_queue_summary(),
+        redemption_queue=get_redemption_totals(),
+        ticket_queue=get_ticket_queue_summary(),
         refreshed_at=db.session.scalar(select(TotalsRefresh.refreshed_at)),
         days=db.session.execute(_DAILY_TOTALS_SELECT, {"today": get_current_time().date()}).all(),
         outstanding_xp=outstanding_xp,

@@ -1,4 +1,4 @@
-"""What an operator can change about a player or a team."""
+"""Administrative changes to users and teams."""
 
 from uuid import UUID, uuid4
 
@@ -41,7 +41,7 @@ def rename_player(user_id: UUID, display_name: str) -> None:
     user = users.lock_user_for_rename(user_id)
     _require_status(user, UserStatus.ACTIVE, UserStatus.SUSPENDED)
     users.rename_user(user, display_name)
-    _announce_account_change(user_id)
+    _emit_account_change(user_id)
 
 
 def rename_team(team_id: UUID, name: str) -> None:
@@ -84,14 +84,14 @@ def grant_operator_role(user_id: UUID) -> None:
     user = users.lock_user(user_id)
     _require_status(user, UserStatus.ACTIVE)
     user.role = Role.OPERATOR
-    _announce_account_change(user_id)
+    _emit_account_change(user_id)
 
 
 def revoke_operator_role(user_id: UUID) -> None:
     user = users.lock_user(user_id)
     require_not_last_operator(user)
     user.role = Role.PLAYER
-    _announce_account_change(user_id)
+    _emit_account_change(user_id)
 
 
 def _require_status(user: User, *expected_statuses: UserStatus) -> None:
@@ -112,8 +112,8 @@ def _record_status_change(operator_id: UUID, locked_user: User, reason: str) -> 
             created_at=get_current_time(),
         )
     )
-    _announce_account_change(locked_user.id)
+    _emit_account_change(locked_user.id)
 
 
-def _announce_account_change(user_id: UUID) -> None:
+def _emit_account_change(user_id: UUID) -> None:
     emit_to_user(user_id, SocketEvent.ACCOUNT_CHANGED, Acknowledgement())

@@ -17,7 +17,7 @@ from playlode.operator_console.player_schemas import (
     PlayerTeamPage,
     StatusChangePage,
 )
-from playlode.referrals.queries import get_summary
+from playlode.referrals.queries import get_referral_summary
 
 DISPLAY_NAME = func.coalesce(User.display_name, PUBLIC_DISPLAY_NAME)
 """The name that operators see: unlike the public one, it stays until erasure."""
@@ -74,7 +74,7 @@ def get_player(user_id: UUID) -> PlayerDetail:
     return PlayerDetail(
         **row._asdict(),
         referrer=db.session.execute(referrer_select).first(),
-        referrals=get_summary(user_id),
+        referrals=get_referral_summary(user_id),
         max_adjustment_amount=MAX_ADJUSTMENT_AMOUNT,
     )
 

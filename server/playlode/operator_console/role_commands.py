@@ -10,7 +10,7 @@ from playlode.core.fields import normalize_email
 from playlode.core.transactions import run_transaction
 from playlode.operator_console.moderation import grant_operator_role, revoke_operator_role
 
-operator_commands = AppGroup("operators", help="Choose who can open the console.")
+operator_commands = AppGroup("operators", help="Grant and revoke the operator role.")
 
 
 @operator_commands.command("grant")

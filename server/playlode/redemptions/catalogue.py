@@ -9,7 +9,7 @@ from playlode.core.errors import ConflictError
 from playlode.core.pagination import PageQuery, fetch_page
 from playlode.redemptions.models import CatalogueItem
 from playlode.redemptions.queries import CATALOGUE_SELECT, PENDING_REDEMPTION_SELECT
-from playlode.redemptions.rules import MINIMUM_XP_COST
+from playlode.redemptions.rules import MIN_XP_COST
 from playlode.redemptions.schemas import Catalogue, Reward, RewardInput, RewardPage
 
 
@@ -17,7 +17,7 @@ def get_catalogue(user_id: UUID) -> Catalogue:
     pending_row = db.session.execute(PENDING_REDEMPTION_SELECT, {"user_id": user_id}).first()
     return Catalogue(
         items=db.session.execute(CATALOGUE_SELECT).all(),
-        minimum_xp_cost=MINIMUM_XP_COST,
+        minimum_xp_cost=MIN_XP_COST,
         pending_redemption=pending_row,
     )
 

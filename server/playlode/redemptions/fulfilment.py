@@ -1,4 +1,4 @@
-"""What operators do to a redemption."""
+"""The state transitions that operators apply to a redemption."""
 
 from uuid import UUID
 

@@ -73,7 +73,7 @@ class Redemption(RewardTermsMixin, Base):
     destination_key: Mapped[str | None] = mapped_column(
         Text(collation="C"), Computed("lower(destination)", persisted=True), index=True
     )
-    """The form in which destinations are compared. The collation lets the index match prefixes."""
+    """The comparison key of `destination`. The collation lets the index match prefixes."""
     state: Mapped[RedemptionState]
     reason: Mapped[str | None]
     encrypted_reference: Mapped[str | None]

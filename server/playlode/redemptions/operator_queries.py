@@ -18,7 +18,7 @@ from playlode.redemptions.operator_schemas import (
     RedemptionReview,
     RedemptionTotals,
 )
-from playlode.redemptions.queries import IS_XP_INCOME, SUMMARY_SELECT
+from playlode.redemptions.queries import IS_XP_INCOME, REDEMPTION_SUMMARY_SELECT
 from playlode.redemptions.risk import RISK_COLUMNS, list_risk_flags
 from playlode.redemptions.service import decrypt_reference
 
@@ -39,7 +39,7 @@ _EARLIER_PAID_COUNT_SELECT = select(func.count()).where(
 )
 
 _QUEUE_SELECT: AnySelect = (
-    SUMMARY_SELECT.add_columns(
+    REDEMPTION_SUMMARY_SELECT.add_columns(
         Bundle("player", *(getattr(User, name) for name in RedemptionPlayer.model_fields)),
         Redemption.operator_id,
         _Operator.display_name.label("operator_name"),
@@ -83,7 +83,7 @@ def list_queue(query: RedemptionQueueQuery) -> RedemptionQueuePage:
     return RedemptionQueuePage(items=items, next_cursor=page.next_cursor)
 
 
-def get_totals() -> RedemptionTotals:
+def get_redemption_totals() -> RedemptionTotals:
     rows = db.session.execute(_TOTALS_SELECT).all()
     return RedemptionTotals(
         open_count=sum(row.open_count for row in rows),

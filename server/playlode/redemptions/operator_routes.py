@@ -47,7 +47,7 @@ def list_redemption_queue(query: RedemptionQueueQuery) -> RedemptionQueuePage:
 
 @router.get("/operator/redemptions/totals")
 def get_redemption_totals() -> RedemptionTotals:
-    return operator_queries.get_totals()
+    return operator_queries.get_redemption_totals()
 
 
 @router.get("/operator/redemptions/<id>")

@@ -22,7 +22,7 @@ def pin_goal(user_id: UUID, item_id: UUID) -> Reward:
     return Reward.model_validate(item)
 
 
-def describe_goal(
+def build_goal(
     goal_row: dict[str, Any] | None, registration_date: date, today: date
 ) -> Goal | None:
     """`goal_row` is the result of `GOAL_SELECT`, which is None when the catalogue is empty."""

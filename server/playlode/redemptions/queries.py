@@ -8,9 +8,11 @@ from playlode.redemptions.models import CatalogueItem, PinnedGoal, Redemption, R
 from playlode.redemptions.rules import HISTORY_DAY_COUNT
 from playlode.redemptions.schemas import RedemptionSummary, Reward
 
-SUMMARY_SELECT = select(*(getattr(Redemption, name) for name in RedemptionSummary.model_fields))
+REDEMPTION_SUMMARY_SELECT = select(
+    *(getattr(Redemption, name) for name in RedemptionSummary.model_fields)
+)
 
-PENDING_REDEMPTION_SELECT = SUMMARY_SELECT.where(
+PENDING_REDEMPTION_SELECT = REDEMPTION_SUMMARY_SELECT.where(
     Redemption.user_id == USER_ID, Redemption.state == RedemptionState.PENDING
 )
 

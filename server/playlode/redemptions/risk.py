@@ -1,4 +1,4 @@
-"""Signs of abuse on a redemption. They inform the operator and never block."""
+"""The risk flags of a redemption. They are advisory and block no action."""
 
 from datetime import timedelta
 from math import ceil

@@ -6,7 +6,7 @@ import phonenumbers
 from playlode.core.fields import normalize_email
 from playlode.redemptions.models import RewardType
 
-MINIMUM_XP_COST = 5_000
+MIN_XP_COST = 5_000
 HISTORY_DAY_COUNT = 7
 PAYMENT_HANDLE_MIN_LENGTH = 3
 PAYMENT_HANDLE_MAX_LENGTH = 64

@@ -7,11 +7,11 @@ from pydantic import Field, StringConstraints
 from playlode.core.pagination import Page
 from playlode.core.schemas import ApiModel, RequestModel
 from playlode.redemptions.models import RedemptionState, RewardType
-from playlode.redemptions.rules import MINIMUM_XP_COST
+from playlode.redemptions.rules import MIN_XP_COST
 
-MAXIMUM_XP_COST = 9_999_999
+MAX_XP_COST = 9_999_999
 
-TypedDestination = Annotated[str, Field(max_length=320)]
+DestinationInput = Annotated[str, Field(max_length=320)]
 
 
 class RewardTerms(ApiModel):
@@ -40,7 +40,7 @@ class RewardInput(RequestModel):
     value_cents: int = Field(ge=1, le=999_999_999)
     currency: str = Field(pattern=r"^[A-Z]{3}$")
     """An ISO 4217 code."""
-    xp_cost: int = Field(ge=MINIMUM_XP_COST, le=MAXIMUM_XP_COST)
+    xp_cost: int = Field(ge=MIN_XP_COST, le=MAX_XP_COST)
     active: bool = True
 
 
@@ -67,13 +67,13 @@ class RedemptionPage(Page[RedemptionSummary]):
 
 class RedemptionRequest(RequestModel):
     item_id: UUID
-    destination: TypedDestination
-    expected_xp_cost: int = Field(ge=0, le=MAXIMUM_XP_COST)
+    destination: DestinationInput
+    expected_xp_cost: int = Field(ge=0, le=MAX_XP_COST)
 
 
 class DestinationCheckRequest(RequestModel):
     type: RewardType
-    destination: TypedDestination
+    destination: DestinationInput
 
 
 class DestinationCheck(ApiModel):

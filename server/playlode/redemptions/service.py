@@ -21,7 +21,7 @@ from playlode.ledger.service import Posting, post_entry
 from playlode.redemptions.catalogue import get_active_item
 from playlode.redemptions.messages import notify_operators_of_request
 from playlode.redemptions.models import Redemption, RedemptionState, RewardType
-from playlode.redemptions.queries import SUMMARY_SELECT
+from playlode.redemptions.queries import REDEMPTION_SUMMARY_SELECT
 from playlode.redemptions.rules import DESTINATION_NORMALIZERS
 from playlode.redemptions.schemas import (
     RedemptionDetail,
@@ -82,7 +82,7 @@ def create_redemption(user_id: UUID, request: RedemptionRequest) -> UUID:
 
 
 def list_redemptions(user_id: UUID, query: PageQuery) -> RedemptionPage:
-    statement = SUMMARY_SELECT.where(Redemption.user_id == user_id)
+    statement = REDEMPTION_SUMMARY_SELECT.where(Redemption.user_id == user_id)
     return RedemptionPage.model_validate(fetch_page(statement, [Redemption.sequence_number], query))
 
 

@@ -28,7 +28,7 @@ _FRIEND_SELECT = select(
 ).join_from(Referral, User, User.id == Referral.referee_id)
 
 
-def get_summary(user_id: UUID) -> ReferralSummary:
+def get_referral_summary(user_id: UUID) -> ReferralSummary:
     row = db.session.execute(_SUMMARY_SELECT, {"user_id": user_id}).one()
     return ReferralSummary.model_validate(row)
 

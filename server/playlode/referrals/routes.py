@@ -8,7 +8,7 @@ router = UserRouter("referrals")
 
 @router.get("/referrals")
 def get_referral_summary() -> ReferralSummary:
-    return queries.get_summary(get_current_user_id())
+    return queries.get_referral_summary(get_current_user_id())
 
 
 @router.get("/referrals/friends")

@@ -7,7 +7,7 @@ from playlode.daily_tasks.rules import GRACE_DAY_COUNT
 from playlode.games.rules import MAX_COUNTED_SECONDS, MIN_PAID_SECONDS
 from playlode.leaderboards.rules import RANK_REWARDS
 from playlode.mining.rules import RATE_PER_HOUR, RUN_DURATION, calculate_run_xp
-from playlode.redemptions.rules import MINIMUM_XP_COST
+from playlode.redemptions.rules import MIN_XP_COST
 from playlode.referrals.rules import BONUS_THRESHOLD_XP, BONUS_XP, PERK_PERCENT
 from playlode.service_info.schemas import EarningRules, ServiceInfo
 from playlode.streaks.rules import BONUS_STEP_XP, MAX_BONUS_XP
@@ -27,7 +27,7 @@ _EARNING_RULES = EarningRules(
     referral_threshold_xp=BONUS_THRESHOLD_XP,
     referral_bonus_xp=BONUS_XP,
     referral_perk_percent=PERK_PERCENT,
-    redemption_minimum_xp=MINIMUM_XP_COST,
+    redemption_minimum_xp=MIN_XP_COST,
 )
 
 

@@ -38,7 +38,7 @@ def claim_streak(user_id: UUID) -> StreakClaim:
 
 
 @lru_cache(maxsize=1024)
-def describe_streak(streak_day: int, last_streak_date: date | None, today: date) -> Streak:
+def build_streak_summary(streak_day: int, last_streak_date: date | None, today: date) -> Streak:
     """Cached, because many players are on the same day of a streak."""
     day = get_unbroken_streak_day(streak_day, last_streak_date, today)
     is_claimed_today = last_streak_date == today

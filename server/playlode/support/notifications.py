@@ -1,4 +1,4 @@
-"""Socket events and notifications about a ticket. A notification never quotes the thread."""
+"""Socket events and notifications about a ticket. A notification contains no message text."""
 
 from sqlalchemy import select
 

@@ -29,7 +29,7 @@ def list_ticket_queue(query: TicketQueueQuery) -> TicketQueuePage:
 
 @router.get("/operator/tickets/summary")
 def get_ticket_queue_summary() -> TicketQueueSummary:
-    return queries.get_queue_summary()
+    return queries.get_ticket_queue_summary()
 
 
 @router.get("/operator/tickets/<id>")

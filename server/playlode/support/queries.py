@@ -11,8 +11,8 @@ from playlode.core.pagination import PageQuery, fetch_page
 from playlode.core.statements import select_json_object
 from playlode.ledger.models import LedgerEntry
 from playlode.ledger.queries import LEDGER_ITEM_SELECT
-from playlode.redemptions import queries as redemption_queries
 from playlode.redemptions.models import Redemption
+from playlode.redemptions.queries import REDEMPTION_SUMMARY_SELECT
 from playlode.support.models import SupportTicket, TicketMessage, TicketState
 from playlode.support.rules import MAX_WAITING_COUNT
 from playlode.support.schemas import (
@@ -40,7 +40,7 @@ _LEDGER_ENTRY = select_json_object(
 ).label("ledger_entry")
 
 _REDEMPTION = select_json_object(
-    redemption_queries.SUMMARY_SELECT.where(Redemption.id == SupportTicket.redemption_id).correlate(
+    REDEMPTION_SUMMARY_SELECT.where(Redemption.id == SupportTicket.redemption_id).correlate(
         SupportTicket
     )
 ).label("redemption")
@@ -124,7 +124,7 @@ def list_queue(query: TicketQueueQuery) -> TicketQueuePage:
     return TicketQueuePage.model_validate(page)
 
 
-def get_queue_summary() -> TicketQueueSummary:
+def get_ticket_queue_summary() -> TicketQueueSummary:
     return TicketQueueSummary.model_validate(db.session.execute(_QUEUE_SUMMARY_SELECT).one())
 
 

@@ -1,7 +1,7 @@
 from enum import StrEnum
 
 MAX_UNCLOSED_TICKET_COUNT = 5
-"""Per player. Name reports are counted apart, so that reporting never blocks a request for help."""
+"""Per player. Name reports are counted separately, so that they never block a support ticket."""
 
 MAX_WAITING_COUNT = 1000
 """The queue summary stops counting here, which bounds its cost."""
@@ -20,4 +20,4 @@ REPORT_BODIES = {
     ReportReason.PERSONAL_DATA: "This name gives away someone's personal details.",
     ReportReason.ADVERTISING: "This name is spam or advertising.",
 }
-"""A report takes no typed text, which could copy the name to where erasure cannot find it."""
+"""A report takes no free text, which could copy the name to where erasure cannot find it."""

@@ -83,7 +83,7 @@ def reply_as_player(ticket_id: UUID, body: str) -> UUID:
 
 def reply_as_operator(ticket_id: UUID, body: str) -> UUID:
     owner, ticket = _lock_ticket(ticket_id)
-    _require_reachable(owner)
+    _require_owner_not_deleted(owner)
     message_id = _add_message(ticket, Role.OPERATOR, body, get_current_time())
     notify_owner(ticket, "Support replied", "Open your ticket to read the answer.")
     return message_id
@@ -103,11 +103,11 @@ def close_ticket(ticket_id: UUID, actor_role: Role) -> None:
 def reopen_ticket(ticket_id: UUID, actor_role: Role) -> None:
     """Do nothing unless the ticket is closed."""
     owner, ticket = _lock_ticket(ticket_id)
-    _require_reachable(owner)
+    _require_owner_not_deleted(owner)
     if ticket.state is not TicketState.CLOSED:
         return
     if actor_role is Role.PLAYER:
-        _require_below_limit(ticket)
+        _require_below_ticket_limit(ticket)
     _set_state(ticket, TicketState.OPEN, get_current_time())
     emit_ticket_change(ticket)
     if actor_role is Role.PLAYER:
@@ -120,7 +120,7 @@ def _lock_ticket(ticket_id: UUID) -> tuple[User, SupportTicket]:
 
 
 def _start_thread(ticket: SupportTicket, body: str) -> None:
-    _require_below_limit(ticket)
+    _require_below_ticket_limit(ticket)
     now = get_current_time()
     ticket.created_at = now
     _set_state(ticket, TicketState.OPEN, now)
@@ -155,7 +155,7 @@ def _list_unclosed_tickets(user_id: UUID) -> list[SupportTicket]:
     return list(db.session.scalars(statement))
 
 
-def _require_below_limit(ticket: SupportTicket) -> None:
+def _require_below_ticket_limit(ticket: SupportTicket) -> None:
     unclosed_count = sum(
         other_ticket.is_name_report == ticket.is_name_report
         for other_ticket in _list_unclosed_tickets(ticket.user_id)
@@ -167,7 +167,7 @@ def _require_below_limit(ticket: SupportTicket) -> None:
         )
 
 
-def _require_reachable(owner: User) -> None:
+def _require_owner_not_deleted(owner: User) -> None:
     """A deleted owner cannot read the thread, and text added after erasure would remain."""
     if is_deleted(owner):
         raise ConflictError(

@@ -52,7 +52,7 @@ def test_lockout_ends_after_15_minutes(clock):
     assert player.create_session().status_code == 200
 
 
-def fill_device(device_id):
+def link_three_accounts(device_id):
     players = [create_player() for _ in range(3)]
     for player in players:
         player.create_session(deviceId=device_id)
@@ -60,7 +60,7 @@ def fill_device(device_id):
 
 
 def test_fourth_account_on_a_device_is_refused():
-    fill_device("shared")
+    link_three_accounts("shared")
 
     response = create_player().create_session(deviceId="shared")
 
@@ -68,7 +68,7 @@ def test_fourth_account_on_a_device_is_refused():
 
 
 def test_linked_account_signs_in_on_a_full_device():
-    assert fill_device("shared")[0].create_session(deviceId="shared").status_code == 200
+    assert link_three_accounts("shared")[0].create_session(deviceId="shared").status_code == 200
 
 
 def test_suspended_player_signs_in_and_receives_the_reason():

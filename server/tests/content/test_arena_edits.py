@@ -5,14 +5,14 @@ from tests.helpers.content import cancel_content, edit_content
 from tests.helpers.factories import create_player
 
 
-def create_arena_with_pair():
+def create_arena_with_team():
     """Return the ids of an arena for teams of 3, and of its team of 2."""
     arena_id = create_arena(team_size=3)
     return arena_id, create_team(arena_id, [create_player(), create_player()])
 
 
 def test_team_size_below_a_team_is_refused(operator):
-    arena_id, _ = create_arena_with_pair()
+    arena_id, _ = create_arena_with_team()
 
     response = edit_content(operator, "arenas", arena_id, teamSize=1)
 
@@ -20,13 +20,13 @@ def test_team_size_below_a_team_is_refused(operator):
 
 
 def test_team_size_can_equal_the_largest_team(operator):
-    arena_id, _ = create_arena_with_pair()
+    arena_id, _ = create_arena_with_team()
 
     assert edit_content(operator, "arenas", arena_id, teamSize=2).json["teamSize"] == 2
 
 
 def test_of_a_join_and_a_smaller_team_size_one_succeeds(operator):
-    arena_id, team_id = create_arena_with_pair()
+    arena_id, team_id = create_arena_with_team()
     player = create_player()
 
     responses = run_in_parallel(
@@ -40,7 +40,7 @@ def test_of_a_join_and_a_smaller_team_size_one_succeeds(operator):
 
 
 def test_arena_with_a_team_cannot_move_to_another_week(operator):
-    arena_id, _ = create_arena_with_pair()
+    arena_id, _ = create_arena_with_team()
 
     response = edit_content(operator, "arenas", arena_id, weekStart=NEXT_WEEK_START)
 
@@ -48,7 +48,7 @@ def test_arena_with_a_team_cannot_move_to_another_week(operator):
 
 
 def test_arena_with_a_team_cannot_be_cancelled(operator):
-    arena_id, _ = create_arena_with_pair()
+    arena_id, _ = create_arena_with_team()
 
     assert get_refusal(cancel_content(operator, "arenas", arena_id)) == (409, "content_in_use")
 

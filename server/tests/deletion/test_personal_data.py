@@ -30,7 +30,7 @@ from tests.helpers.registration import request_code
 from tests.helpers.tasks import claim_task, create_task
 from tests.helpers.tickets import create_ticket
 
-TYPED_VALUES = {
+USER_INPUTS = {
     "team_name": "Okafor Family",
     "gift_card_address": "Amara.Okafor@example.com",
     "phone_number": "+447400123456",
@@ -74,7 +74,7 @@ NON_PERSONAL_TABLE_NAMES = {
 
 
 @dataclass
-class UsedAccount:
+class PopulatedAccount:
     player: UserClient
     personal_values: list[str]
 
@@ -84,41 +84,41 @@ def use_earning_features(player, clock):
     player.post("/mining/start")
     claim_task(player, create_task(kind="mineOnce"))
     grab_drop(player, create_drop())
-    enter_draw(player, create_draw(), idempotency_key=TYPED_VALUES["idempotency_key"])
+    enter_draw(player, create_draw(), idempotency_key=USER_INPUTS["idempotency_key"])
     play_game(player, create_game(), clock, seconds=300)
-    create_team(create_arena(), [player], TYPED_VALUES["team_name"])
+    create_team(create_arena(), [player], USER_INPUTS["team_name"])
     close_week(clock)
     claim_reward(player)
     player.post("/mining/claim")
 
 
 def use_redemptions(player, operator):
-    paid_id = create_redemption(player, TYPED_VALUES["gift_card_address"])
+    paid_id = create_redemption(player, USER_INPUTS["gift_card_address"])
     approve_redemption(operator, paid_id)
     pay_redemption(operator, paid_id)
-    rejected_id = create_redemption(player, TYPED_VALUES["phone_number"], type="topUp")
-    reject_redemption(operator, rejected_id, TYPED_VALUES["rejection_reason"])
+    rejected_id = create_redemption(player, USER_INPUTS["phone_number"], type="topUp")
+    reject_redemption(operator, rejected_id, USER_INPUTS["rejection_reason"])
 
 
 def use_support(player, operator):
     ticket = create_ticket(
-        player, subject=TYPED_VALUES["ticket_subject"], body=TYPED_VALUES["ticket_body"]
+        player, subject=USER_INPUTS["ticket_subject"], body=USER_INPUTS["ticket_body"]
     )
-    ticket.send_reply(operator, TYPED_VALUES["ticket_reply"])
+    ticket.send_reply(operator, USER_INPUTS["ticket_reply"])
     friend = create_player(referrer=player)
     report = friend.post("/name-reports", {"userId": str(player.id), "reason": "offensive"})
     assert report.status_code == 201
 
 
 def apply_moderation(player, operator):
-    adjust_balance(operator, player, 50, reason=TYPED_VALUES["adjustment_reason"])
-    suspend_player(operator, player, TYPED_VALUES["past_suspension_reason"])
-    restore_player(operator, player, TYPED_VALUES["restoration_reason"])
+    adjust_balance(operator, player, 50, reason=USER_INPUTS["adjustment_reason"])
+    suspend_player(operator, player, USER_INPUTS["past_suspension_reason"])
+    restore_player(operator, player, USER_INPUTS["restoration_reason"])
     suspend_player(operator, player)
 
 
 @pytest.fixture
-def used_account(clock):
+def populated_account(clock):
     player = create_player(referrer=create_player(), xp_balance=10_000, ticket_balance=3)
     operator = create_operator()
     use_earning_features(player, clock)
@@ -139,7 +139,7 @@ def used_account(clock):
             user.suspension_reason,
             session.scalar(select(func.max(Redemption.encrypted_reference))),
         ]
-    return UsedAccount(player, [player.device_id, *stored_values, *TYPED_VALUES.values()])
+    return PopulatedAccount(player, [player.device_id, *stored_values, *USER_INPUTS.values()])
 
 
 def list_text_columns():
@@ -173,32 +173,35 @@ def get_ledger_totals():
         return set(session.execute(totals.group_by(LedgerEntry.currency)))
 
 
-def test_used_account_has_earned_from_every_feature(used_account):
-    entries = used_account.player.get("/ledger").json["items"]
+def test_populated_account_has_earned_from_every_feature(populated_account):
+    entries = populated_account.player.get("/ledger").json["items"]
 
     assert {entry["source"] for entry in entries} == set(LedgerSource) - {"referralPerk"}
 
 
-def test_search_finds_every_personal_value_before_erasure(used_account):
-    assert list(find_stored_values(used_account.personal_values)) == used_account.personal_values
+def test_search_finds_every_personal_value_before_erasure(populated_account):
+    assert (
+        list(find_stored_values(populated_account.personal_values))
+        == populated_account.personal_values
+    )
 
 
-def test_erasure_leaves_no_personal_value_in_any_column(used_account, clock):
-    erase_account(used_account.player, clock)
+def test_erasure_leaves_no_personal_value_in_any_column(populated_account, clock):
+    erase_account(populated_account.player, clock)
 
-    assert find_stored_values(used_account.personal_values) == {}
+    assert find_stored_values(populated_account.personal_values) == {}
 
 
-def test_erasure_keeps_the_ledger_totals(used_account, clock):
+def test_erasure_keeps_the_ledger_totals(populated_account, clock):
     expected_totals = get_ledger_totals()
 
-    erase_account(used_account.player, clock)
+    erase_account(populated_account.player, clock)
 
     assert get_ledger_totals() == expected_totals
 
 
 def test_every_table_with_text_is_classified():
-    """Fails for a new table. If its text is personal, erase it and use it in `used_account`."""
+    """Fails for a new table. Erase its personal text, and add that to `populated_account`."""
     table_names = {column.table.name for column in list_text_columns()}
 
     assert table_names == ERASED_TABLE_NAMES | NON_PERSONAL_TABLE_NAMES

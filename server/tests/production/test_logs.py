@@ -5,7 +5,7 @@ from tests.production.clients import PLAYER_IDENTITY, exceed_rate_limit
 
 
 def list_log_entries(api):
-    """Leave out gunicorn's own lines, which are text."""
+    """Exclude gunicorn's own lines, which are not JSON."""
     lines = api.process.log_path.read_text().splitlines()
     return [json.loads(line) for line in lines if not line.startswith("[")]
 

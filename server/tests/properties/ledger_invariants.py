@@ -1,4 +1,4 @@
-"""What holds for every account after any sequence of actions."""
+"""The invariants of every account, after any sequence of actions."""
 
 from dataclasses import dataclass
 from itertools import accumulate

@@ -85,7 +85,7 @@ def insert_real_values(data, case, real_values):
 def check_response(app, user, case):
     token = user.refresh_token if case.path == "/auth/refresh" else user.access_token
     limiter.reset()
-    # The end of the request then rolls back, so every example meets the same records.
+    # The end of the request then rolls back, so every example reads the same records.
     with patch.object(Session, "commit", Session.flush):
         response = case.call(app=app, headers={"Authorization": f"Bearer {token}"})
     case.validate_response(response, checks=CHECKS)
