@@ -30,7 +30,7 @@ def test_one_claim_collects_the_player_and_team_rewards(winner):
     assert claim_reward(winner).json["xpGranted"] == 600
 
 
-def test_ledger_entry_says_what_was_won(winner):
+def test_ledger_entry_describes_the_reward(winner):
     claim_reward(winner)
 
     entry = winner.get("/ledger").json["items"][0]
@@ -81,13 +81,13 @@ def test_suspended_winner_is_refused(winner):
     assert get_refusal(claim_reward(winner)) == (403, "account_suspended")
 
 
-def test_claimed_reward_leaves_home(winner):
+def test_home_omits_a_claimed_reward(winner):
     claim_reward(winner)
 
     assert winner.get("/home").json["weeklyRewards"] == []
 
 
-def test_expired_reward_leaves_home(winner, clock):
+def test_home_omits_an_expired_reward(winner, clock):
     clock.advance_time(days=14)
 
     assert winner.get("/home").json["weeklyRewards"] == []

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import select
 
 from playlode.notifications.models import Notification
@@ -39,21 +40,37 @@ def test_top_10_win_500_300_200_and_then_100(clock):
     assert list(map(list_rewards, players)) == [[500], [300], [200], *[[100]] * 7, []]
 
 
-def test_list_own_rank_and_payout_agree_on_a_tie_between_ranks_10_and_11(clock):
+@pytest.fixture
+def tied_players(clock):
+    """The players at ranks 10 and 11, who have the same score."""
     insert_weekly_scores([90] * 9)
     earlier_player = create_scored_player(50)
     clock.advance_time(seconds=1)
-    players = [earlier_player, create_scored_player(50)]
-    live_items = get_leaderboard(earlier_player)["items"]
+    return [earlier_player, create_scored_player(50)]
+
+
+def test_close_keeps_the_order_of_tied_players(tied_players, clock):
+    live_items = get_leaderboard(tied_players[0])["items"]
 
     close_week(clock)
 
-    assert get_leaderboard(earlier_player)["items"] == live_items
-    assert [get_leaderboard(player)["ownEntry"] for player in players] == live_items[9:]
-    assert list(map(list_rewards, players)) == [[100], []]
+    assert get_leaderboard(tied_players[0])["items"] == live_items
 
 
-def test_suspended_player_passes_the_reward_to_the_next(clock):
+def test_own_entries_of_tied_players_match_the_list(tied_players, clock):
+    close_week(clock)
+
+    own_entries = [get_leaderboard(player)["ownEntry"] for player in tied_players]
+    assert own_entries == get_leaderboard(tied_players[0])["items"][9:]
+
+
+def test_tie_for_rank_10_pays_only_the_earlier_player(tied_players, clock):
+    close_week(clock)
+
+    assert list(map(list_rewards, tied_players)) == [[100], []]
+
+
+def test_payout_skips_a_suspended_player(clock):
     players = [create_scored_player(20), create_scored_player(10)]
     suspend_user(players[0])
 
@@ -154,7 +171,16 @@ def test_parallel_closes_reward_once(clock):
 
     run_in_parallel([run_jobs] * 4)
 
-    assert (list_rewards(player), len(list_notifications())) == ([600], 1)
+    assert list_rewards(player) == [600]
+
+
+def test_parallel_closes_notify_once(clock):
+    create_team(create_arena(), [create_scored_player(10)])
+    clock.time = CLOSE_TIME
+
+    run_in_parallel([run_jobs] * 4)
+
+    assert len(list_notifications()) == 1
 
 
 def test_late_job_closes_every_overdue_week(clock):

@@ -71,7 +71,7 @@ def test_linked_account_signs_in_on_a_full_device():
     assert link_three_accounts("shared")[0].create_session(deviceId="shared").status_code == 200
 
 
-def test_suspended_player_signs_in_and_receives_the_reason():
+def test_sign_in_of_a_suspended_player_returns_the_reason():
     player = create_player()
     suspend_user(player)
 

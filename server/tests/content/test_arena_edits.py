@@ -25,7 +25,7 @@ def test_team_size_can_equal_the_largest_team(operator):
     assert edit_content(operator, "arenas", arena_id, teamSize=2).json["teamSize"] == 2
 
 
-def test_of_a_join_and_a_smaller_team_size_one_succeeds(operator):
+def test_join_conflicts_with_a_parallel_team_size_reduction(operator):
     arena_id, team_id = create_arena_with_team()
     player = create_player()
 

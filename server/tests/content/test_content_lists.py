@@ -8,11 +8,12 @@ from tests.helpers.content import (
     list_content,
     start_series,
 )
+from tests.helpers.games import GAME_BODY
 from tests.helpers.redemptions import GIFT_CARD_FIELDS
 from tests.helpers.statements import count_statements
 
 BODIES = SCHEDULED_BODIES | {
-    "games": {"title": "Gem Merge", "url": "https://games.example/gems", "xpPerMinute": 5},
+    "games": GAME_BODY,
     "catalogue": GIFT_CARD_FIELDS,
 }
 
@@ -46,14 +47,24 @@ def test_creations_without_an_idempotency_key_each_add_a_record(app, operator):
     assert len(list_content(operator, "tasks")) == 2
 
 
+def create_deactivated_record(operator, segment):
+    record = operator.post(f"/operator/{segment}", BODIES[segment]).json | {"active": False}
+    operator.put(f"/operator/{segment}/{record['id']}", record)
+    return record
+
+
 @pytest.mark.parametrize("segment", ["games", "catalogue"])
-def test_deactivated_record_is_listed_for_operators_only(operator, segment):
-    record = operator.post(f"/operator/{segment}", BODIES[segment]).json
+def test_deactivated_record_is_listed_for_operators(operator, segment):
+    record = create_deactivated_record(operator, segment)
 
-    operator.put(f"/operator/{segment}/{record['id']}", record | {"active": False})
+    assert list_content(operator, segment) == [record]
 
-    assert list_content(operator, segment) == [record | {"active": False}]
-    assert operator.get(f"/{segment}").json["items"] == []
+
+@pytest.mark.parametrize("segment", ["games", "catalogue"])
+def test_deactivated_record_is_not_listed_for_players(operator, player, segment):
+    create_deactivated_record(operator, segment)
+
+    assert player.get(f"/{segment}").json["items"] == []
 
 
 def test_past_view_lists_ended_and_cancelled_content_latest_first(operator, clock):

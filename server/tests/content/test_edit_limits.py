@@ -2,7 +2,7 @@ import pytest
 
 from tests.helpers.clients import get_field_refusal, get_refusal
 from tests.helpers.content import SCHEDULED_BODIES, cancel_content, create_content, edit_content
-from tests.helpers.games import create_game
+from tests.helpers.games import GAME_BODY, create_game
 from tests.helpers.redemptions import GIFT_CARD_FIELDS, create_catalogue_item
 
 
@@ -32,7 +32,7 @@ def test_item_cannot_be_edited_to_under_5000_xp(operator):
 
 
 def test_game_cannot_be_edited_to_an_http_address(operator):
-    body = {"title": "Gem Merge", "url": "http://games.example/gems", "xpPerMinute": 5}
+    body = GAME_BODY | {"url": "http://games.example/gems"}
 
     response = operator.put(f"/operator/games/{create_game()}", body)
 

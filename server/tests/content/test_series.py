@@ -132,7 +132,7 @@ def test_series_edit_cancels_an_occurrence_whose_new_hours_have_passed(operator)
     assert list_values(operator, "drops", "opensAt")[0] == "2027-01-07T09:00:00Z"
 
 
-def test_edit_of_one_occurrence_leaves_the_others(operator):
+def test_edit_of_one_occurrence_changes_no_other(operator):
     start_series(operator, "drops", "weekly")
 
     edit_content(operator, "drops", list_values(operator, "drops", "id")[0], amount=7)
@@ -179,7 +179,7 @@ def test_series_of_another_content_type_is_not_found(operator):
     assert get_refusal(edit_series(operator, "drops", series_id)) == (404, "not_found")
 
 
-def test_content_that_outlasts_its_period_cannot_repeat(operator):
+def test_content_longer_than_its_period_cannot_repeat(operator):
     response = create_content(operator, "drops", repeat="daily", closesAt=format_time(hours=25))
 
     assert get_field_refusal(response) == ("validation_failed", "repeat")

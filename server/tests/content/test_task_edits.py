@@ -31,7 +31,7 @@ def test_task_cannot_be_moved_to_the_past(operator):
         ("ticketReward", 0),
     ],
 )
-def test_live_task_cannot_become_less_favourable(operator, field_name, value):
+def test_live_task_cannot_be_downgraded(operator, field_name, value):
     task = create_task(ticketReward=1)
 
     response = edit_content(operator, "tasks", task.id, **{"ticketReward": 1, field_name: value})
@@ -64,7 +64,7 @@ def test_player_who_completed_a_task_before_its_cancellation_keeps_the_reward(
     assert claim_task(player, task).json["xpGranted"] == 20
 
 
-def test_cancelled_task_cannot_be_started_and_completed(operator):
+def test_task_cancelled_before_any_progress_cannot_be_completed(operator):
     player, task = create_player(), create_task()
     cancel_content(operator, "tasks", task.id)
 
@@ -74,7 +74,7 @@ def test_cancelled_task_cannot_be_started_and_completed(operator):
     assert get_refusal(claim_task(player, task)) == (404, "not_found")
 
 
-def test_cancelled_task_cannot_be_finished(operator):
+def test_task_cancelled_after_partial_progress_cannot_be_completed(operator):
     player, task = create_player(), create_task(kind="playMinutes", target=10)
     record_activity(player, TaskKind.PLAY_MINUTES, 599)
     cancel_content(operator, "tasks", task.id)

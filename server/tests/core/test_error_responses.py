@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from playlode.home import service
@@ -28,13 +30,15 @@ def test_unpaired_surrogate_is_refused():
     assert list(response.json["fieldErrors"]) == ["deviceId"]
 
 
-def test_unexpected_exception_reveals_no_detail(monkeypatch):
-    def raise_error(user_id):
-        raise RuntimeError("internal detail")
+@pytest.fixture
+def exception_response(player, monkeypatch):
+    monkeypatch.setattr(service, "get_home", Mock(side_effect=RuntimeError("internal detail")))
+    return player.get("/home")
 
-    monkeypatch.setattr(service, "get_home", raise_error)
 
-    response = create_player().get("/home")
+def test_unexpected_exception_gets_the_error_body(exception_response):
+    assert get_refusal(exception_response) == (500, "internal_error")
 
-    assert get_refusal(response) == (500, "internal_error")
-    assert "internal detail" not in response.text
+
+def test_unexpected_exception_reveals_no_detail(exception_response):
+    assert "internal detail" not in exception_response.text

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from unittest.mock import Mock
 
 from sqlalchemy import func, select
 
@@ -22,13 +23,10 @@ def test_rollback_discards_after_commit_callbacks():
     assert calls == []
 
 
-def test_failed_socket_event_does_not_fail_the_request(monkeypatch):
-    def raise_error(*arguments, **keywords):
-        raise ConnectionError
+def test_failed_socket_event_does_not_fail_the_request(player, monkeypatch):
+    monkeypatch.setattr(socketio, "emit", Mock(side_effect=ConnectionError))
 
-    monkeypatch.setattr(socketio, "emit", raise_error)
-
-    assert create_player().post("/streak/claim").status_code == 200
+    assert player.post("/streak/claim").status_code == 200
 
 
 def test_autocommit_opens_no_enclosing_transaction():

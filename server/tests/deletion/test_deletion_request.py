@@ -101,18 +101,23 @@ def test_deleted_player_leaves_the_leaderboard():
     assert get_leaderboard(create_player())["items"] == []
 
 
-def test_address_cannot_register_with_a_referral_code_before_erasure():
-    referrer = create_player()
+def register_deleted_friend_again(referrer):
     friend = create_player(referrer=referrer)
     earn_xp(friend, 100)
     delete_account(friend)
-
-    response = submit_registration(
+    return submit_registration(
         "any-token", friend.email, friend.password, referralCode=referrer.referral_code
     )
 
-    assert get_refusal(response) == (403, "account_pending_deletion")
-    assert referrer.get_xp_balance() == 200
+
+def test_address_cannot_register_again_before_erasure(player):
+    assert get_refusal(register_deleted_friend_again(player)) == (403, "account_pending_deletion")
+
+
+def test_registering_again_before_erasure_pays_no_second_referral_bonus(player):
+    register_deleted_friend_again(player)
+
+    assert player.get_xp_balance() == 200
 
 
 def test_address_gets_no_registration_code_before_erasure(mailer):

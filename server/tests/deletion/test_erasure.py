@@ -29,13 +29,16 @@ def test_erased_account_is_unknown_at_sign_in(clock):
     assert get_refusal(player.create_session()) == (401, "credentials_invalid")
 
 
-def test_erased_address_and_name_can_register_again(clock, mailer):
-    player = create_player()
+def test_erased_address_can_register_again(player, clock, mailer):
     erase_account(player, clock)
 
-    response = register_account(mailer, player.email, displayName=player.display_name)
+    assert register_account(mailer, player.email).json["user"]["id"] != str(player.id)
 
-    assert response.json["user"]["id"] != str(player.id)
+
+def test_erased_display_name_can_be_registered_again(player, clock, mailer):
+    erase_account(player, clock)
+
+    assert register_account(mailer, displayName=player.display_name).status_code == 200
 
 
 def test_erasure_rejects_an_approved_redemption(clock):

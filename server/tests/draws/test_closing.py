@@ -55,14 +55,19 @@ def test_published_seed_matches_the_hash_shown_while_open(draw, entrant, clock):
     assert hashlib.sha256(bytes.fromhex(get_draw(entrant, draw)["seed"])).hexdigest() == seed_hash
 
 
-def test_owner_of_the_first_drawn_number_wins(draw, entrants, clock):
-    expected_number = select_winning_number(draw.seed, draw.id, 3, 0)
+def test_winning_number_follows_the_published_formula(draw, entrants, clock):
+    expected_number = select_winning_number(draw.seed, draw.id, total_entry_count=3, attempt=0)
 
     close_draws(clock)
 
+    assert get_draw(entrants[0], draw)["winningNumber"] == expected_number
+
+
+def test_owner_of_the_winning_number_wins(draw, entrants, clock):
+    close_draws(clock)
+
     result = get_draw(entrants[0], draw)
-    assert result["winningNumber"] == expected_number
-    assert result["winner"]["displayName"] == entrants[expected_number - 1].display_name
+    assert result["winner"]["displayName"] == entrants[result["winningNumber"] - 1].display_name
 
 
 def test_winner_is_credited_both_prizes_without_a_claim(clock):
@@ -157,14 +162,18 @@ def test_parallel_job_runs_notify_each_entrant_once(draw, entrants, clock):
     ]
 
 
-def test_next_run_notifies_the_next_batch(draw, entrants, clock, monkeypatch):
+@pytest.mark.parametrize(("run_count", "expected_count"), [(1, 2), (2, 3)])
+def test_each_run_notifies_the_next_batch(
+    draw, entrants, clock, monkeypatch, run_count, expected_count
+):
+    """`expected_count` includes the winner, who is in no batch."""
     monkeypatch.setattr(settlement, "NOTIFICATION_BATCH_SIZE", 1)
-    close_draws(clock)
-    first_run_count = len(list_notification_titles(draw))
+    clock.advance_time(hours=1)
 
-    run_jobs()
+    for _ in range(run_count):
+        run_jobs()
 
-    assert (first_run_count, len(list_notification_titles(draw))) == (2, 3)
+    assert len(list_notification_titles(draw)) == expected_count
 
 
 def test_run_after_eight_days_without_a_worker_pays_the_prize(entrant, clock):

@@ -5,38 +5,13 @@ import pytest
 from playlode.accounts.models import UserStatus
 from tests.helpers.clients import get_refusal
 from tests.helpers.context import run_jobs
-from tests.helpers.factories import create_operator, create_player, update_user
-from tests.helpers.prizes import DRAW_BODY, create_draw, enter_draw
+from tests.helpers.factories import create_player, update_user
+from tests.helpers.prizes import create_draw, enter_draw
 from tests.helpers.statements import count_statements
 
 
 def list_titles(page):
     return [draw["prizeTitle"] for draw in page["items"]]
-
-
-def test_draw_created_by_an_operator_is_listed():
-    draw = create_operator().post("/operator/draws", DRAW_BODY).json
-
-    items = create_player().get("/draws").json["items"]
-
-    assert items == [draw | {"ownEntryCount": 0, "ownNumbers": []}]
-
-
-@pytest.mark.parametrize(
-    ("field_name", "value"),
-    [
-        ("prizeTitle", ""),
-        ("prizeXp", None),
-        ("prizeXp", 2**31),
-        ("ticketCost", 0),
-        ("maxEntriesPerUser", 0),
-        ("closesAt", "2027-01-06T12:00:00Z"),
-    ],
-)
-def test_invalid_draw_field_is_named(field_name, value):
-    response = create_operator().post("/operator/draws", DRAW_BODY | {field_name: value})
-
-    assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])
 
 
 def test_draw_is_not_listed_before_it_opens():

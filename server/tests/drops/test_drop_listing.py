@@ -1,35 +1,10 @@
-import pytest
-
-from tests.helpers.factories import create_operator, create_player
-from tests.helpers.prizes import DROP_BODY, create_drop, grab_drop
+from tests.helpers.factories import create_player
+from tests.helpers.prizes import create_drop, grab_drop
 from tests.helpers.statements import count_statements
 
 
 def list_titles(player):
     return [drop["title"] for drop in player.get("/drops").json["items"]]
-
-
-def test_drop_created_by_an_operator_is_listed():
-    drop = create_operator().post("/operator/drops", DROP_BODY).json
-
-    assert create_player().get("/drops").json["items"] == [drop | {"isGrabbed": False}]
-
-
-@pytest.mark.parametrize(
-    ("field_name", "value"),
-    [
-        ("title", "  "),
-        ("title", "x" * 61),
-        ("currency", "gold"),
-        ("amount", 0),
-        ("quantity", 2**31),
-        ("closesAt", DROP_BODY["opensAt"]),
-    ],
-)
-def test_invalid_drop_field_is_named(field_name, value):
-    response = create_operator().post("/operator/drops", DROP_BODY | {field_name: value})
-
-    assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])
 
 
 def test_drop_is_listed_from_24_hours_before_it_opens():

@@ -90,10 +90,15 @@ def test_parallel_grabs_of_one_player_pay_once():
 
 
 def test_200_parallel_grabs_of_a_drop_of_50_yield_50_grants():
-    drop = create_drop(quantity=50)
-
-    outcomes = grab_in_parallel([create_player() for _ in range(200)], drop)
+    outcomes = grab_in_parallel([create_player() for _ in range(200)], create_drop(quantity=50))
 
     assert outcomes == {(200, None): 50, (409, "drop_exhausted"): 150}
+
+
+def test_parallel_grabs_post_one_ledger_entry_per_unit():
+    drop = create_drop(quantity=5)
+
+    grab_in_parallel([create_player() for _ in range(20)], drop)
+
     with open_transaction() as session:
-        assert session.scalar(select(func.count()).where(LedgerEntry.ref_id == drop.id)) == 50
+        assert session.scalar(select(func.count()).where(LedgerEntry.ref_id == drop.id)) == 5

@@ -43,11 +43,20 @@ def test_score_goes_to_the_week_of_the_score_date():
     assert list_scores() == [(PREVIOUS_WEEK, 10)]
 
 
-def test_closed_week_pays_xp_without_score():
-    player = create_player()
+@pytest.fixture
+def closed_week():
     with open_transaction() as session:
         session.add(ClosedWeek(week_start=PREVIOUS_WEEK, closed_at=START_TIME))
+    return PREVIOUS_WEEK
 
-    earn_xp(player, 10, score_date=PREVIOUS_WEEK)
 
-    assert (player.get_xp_balance(), list_scores()) == (10, [])
+def test_xp_of_a_closed_week_is_paid(player, closed_week):
+    earn_xp(player, 10, score_date=closed_week)
+
+    assert player.get_xp_balance() == 10
+
+
+def test_xp_of_a_closed_week_adds_no_score(player, closed_week):
+    earn_xp(player, 10, score_date=closed_week)
+
+    assert list_scores() == []

@@ -66,7 +66,7 @@ def test_session_keeps_the_terms_of_its_start(player, game_id, clock):
     assert submit_session(player, session_id, 240).json["xpGranted"] == 20
 
 
-def test_cap_lowered_below_the_day_total_takes_nothing_back(player, game_id, clock):
+def test_cap_lowered_below_the_day_total_deducts_nothing(player, game_id, clock):
     play_game(player, game_id, clock, seconds=480)
     update_game(game_id, daily_xp_cap=10)
 

@@ -23,7 +23,7 @@ def test_paused_time_is_not_counted(player, game_id, clock):
 
 
 def test_session_over_an_hour_counts_as_60_minutes(player, clock):
-    game_id = create_game(daily_xp_cap=1000)
+    game_id = create_game(dailyXpCap=1000)
 
     assert play_game(player, game_id, clock, seconds=5400)["xpGranted"] == 300
 

@@ -5,12 +5,13 @@ from playlode.games.models import Game
 from playlode.games.schemas import GameInput
 from tests.helpers.context import open_transaction
 
+GAME_BODY = {"title": "Gem Merge", "url": "https://games.example/gems", "xpPerMinute": 5}
 
-def create_game(**overrides):
-    """Return the id of a new game that pays 5 XP a minute, up to 50 XP a day."""
-    fields = {"title": "Gem Merge", "url": "https://games.example/gems", "xp_per_minute": 5}
+
+def create_game(**fields):
+    """Return the id of a game that pays up to 50 XP a day. `fields` override `GAME_BODY`."""
     with open_transaction():
-        return service.create_game(GameInput(**fields | overrides)).id
+        return service.create_game(GameInput.model_validate(GAME_BODY | fields)).id
 
 
 def update_game(game_id, **column_values):

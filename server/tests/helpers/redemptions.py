@@ -1,4 +1,5 @@
 from playlode.redemptions.catalogue import create_item
+from playlode.redemptions.models import CatalogueItem
 from playlode.redemptions.schemas import RewardInput
 from tests.helpers.context import open_transaction
 
@@ -44,3 +45,8 @@ def reject_redemption(operator, redemption_id, reason="The address bounced."):
 def pay_redemption(operator, redemption_id, reference=GIFT_CODE):
     body = {"fulfilmentReference": reference}
     return operator.post(f"/operator/redemptions/{redemption_id}/pay", body)
+
+
+def set_xp_cost(item, xp_cost):
+    with open_transaction() as session:
+        session.get(CatalogueItem, item.id).xp_cost = xp_cost

@@ -21,18 +21,25 @@ def test_debit_above_the_balance_is_refused():
         post_xp(create_player(xp_balance=100), -101)
 
 
-def test_50_parallel_credits_and_debits_keep_the_balance_equal_to_the_ledger_sum():
-    player = create_player()
+def post_in_parallel(player, amounts):
+    """Return the amounts that the ledger then holds."""
 
     def attempt_posting(amount):
         with suppress(InsufficientBalanceError):
             post_xp(player, amount)
 
-    run_in_parallel([partial(attempt_posting, amount) for amount in [10, -15] * 25])
+    run_in_parallel([partial(attempt_posting, amount) for amount in amounts])
+    return [item["amount"] for item in player.get("/ledger?limit=100").json["items"]]
 
-    amounts = [item["amount"] for item in player.get("/ledger?limit=100").json["items"]]
-    assert amounts.count(10) == 25
-    assert player.get_xp_balance() == sum(amounts) >= 0
+
+def test_50_parallel_postings_lose_no_credit(player):
+    assert post_in_parallel(player, [10, -15] * 25).count(10) == 25
+
+
+def test_50_parallel_postings_keep_the_balance_equal_to_the_ledger_sum(player):
+    posted_amounts = post_in_parallel(player, [10, -15] * 25)
+
+    assert player.get_xp_balance() == sum(posted_amounts) >= 0
 
 
 def test_database_refuses_a_repeated_event_key():

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.helpers.factories import create_player, update_user
 
 
@@ -7,12 +9,17 @@ def test_command_succeeds_when_balances_match(app):
     assert app.test_cli_runner().invoke(args="ledger verify").exit_code == 0
 
 
-def test_command_fails_and_names_a_user_whose_balance_differs(app):
-    player = create_player()
+@pytest.fixture
+def mismatched_player(player):
     update_user(player, xp_balance=5)
-
-    result = app.test_cli_runner().invoke(args="ledger verify")
-
+    yield player
     update_user(player, xp_balance=0)
-    assert result.exit_code == 1
-    assert str(player.id) in result.output
+
+
+@pytest.mark.usefixtures("mismatched_player")
+def test_command_fails_when_a_balance_differs(app):
+    assert app.test_cli_runner().invoke(args="ledger verify").exit_code == 1
+
+
+def test_command_names_the_user_whose_balance_differs(app, mismatched_player):
+    assert str(mismatched_player.id) in app.test_cli_runner().invoke(args="ledger verify").output

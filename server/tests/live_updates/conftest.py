@@ -28,7 +28,7 @@ def api_url(runner):
         yield api.url
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def worker(runner):
     with runner.run_process("worker", f"celery --app {ENTRY_MODULE}:celery_app worker --pool solo"):
         yield

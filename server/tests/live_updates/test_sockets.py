@@ -70,16 +70,29 @@ def test_signed_out_socket_gets_no_more_private_events(connect_socket):
     assert receive_events(client) == [["accountChanged", {}]]
 
 
-@pytest.mark.usefixtures("worker")
-def test_celery_worker_closes_a_draw_and_its_events_reach_the_winner(app, connect_socket):
+@pytest.fixture
+def winner():
     player = create_player(ticket_balance=3)
     enter_draw(player, create_draw(prizeXp=2500))
-    client = connect_socket(player.access_token)
+    return player
+
+
+@pytest.fixture
+def worker_payloads(app, worker, connect_socket, winner):
+    """By event name, the last payload that `winner` receives when a Celery worker closes a draw."""
+    client = connect_socket(winner.access_token)
     receive_events(client)
-
     create_celery_app(app).send_task("close_due_draws")
+    return dict(client.receive(EVENT_TIMEOUT_SECONDS) for _ in range(4))
 
-    payloads = dict(client.receive(EVENT_TIMEOUT_SECONDS) for _ in range(4))
-    assert payloads["drawChanged"]["winnerId"] == str(player.id)
-    assert payloads["balanceChanged"]["xpBalance"] == 2500
-    assert payloads["notificationCreated"]["title"] == "You won Weekend jackpot!"
+
+def test_worker_broadcasts_the_result(winner, worker_payloads):
+    assert worker_payloads["drawChanged"]["winnerId"] == str(winner.id)
+
+
+def test_worker_sends_the_winner_the_new_balance(worker_payloads):
+    assert worker_payloads["balanceChanged"]["xpBalance"] == 2500
+
+
+def test_worker_sends_the_winner_the_notification(worker_payloads):
+    assert worker_payloads["notificationCreated"]["title"] == "You won Weekend jackpot!"

@@ -25,14 +25,16 @@ def get_refreshed_dashboard(operator):
     return get_dashboard(operator)
 
 
-def test_queue_sizes_do_not_wait_for_the_job(operator, player):
+def test_redemption_count_does_not_wait_for_the_job(operator, player):
     create_redemption(player)
+
+    assert get_dashboard(operator)["redemptionQueue"]["openCount"] == 1
+
+
+def test_ticket_count_does_not_wait_for_the_job(operator, player):
     create_ticket(player)
 
-    dashboard = get_dashboard(operator)
-
-    assert dashboard["redemptionQueue"]["openCount"] == 1
-    assert dashboard["ticketQueue"]["waitingCount"] == 1
+    assert get_dashboard(operator)["ticketQueue"]["waitingCount"] == 1
 
 
 def test_refresh_time_is_that_of_the_last_scheduled_run(operator, clock):

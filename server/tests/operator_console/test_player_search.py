@@ -45,11 +45,16 @@ def test_empty_search_lists_the_newest_account_first(operator, clock):
     assert search_names(operator, "") == ["Newcomer", "Keeper"]
 
 
-def test_truncated_result_keeps_the_exact_name(operator, player, monkeypatch):
+@pytest.fixture
+def truncated_result(operator, player, monkeypatch):
     monkeypatch.setattr(player_search, "MAX_RESULT_COUNT", 1)
     create_player(display_name="Nova")
+    return search_players(operator, "nova")
 
-    result = search_players(operator, "nova")
 
-    assert [item["displayName"] for item in result["items"]] == ["Nova"]
-    assert result["isTruncated"]
+def test_truncated_result_keeps_the_exact_name(truncated_result):
+    assert [item["displayName"] for item in truncated_result["items"]] == ["Nova"]
+
+
+def test_truncated_result_is_flagged(truncated_result):
+    assert truncated_result["isTruncated"]

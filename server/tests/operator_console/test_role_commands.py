@@ -8,7 +8,7 @@ def run_command(app):
     return lambda *arguments: app.test_cli_runner().invoke(args=["operators", *arguments])
 
 
-def test_grant_opens_the_console_to_the_current_sign_in(run_command, player):
+def test_grant_authorizes_the_current_sign_in(run_command, player):
     run_command("grant", player.email.upper())
 
     assert player.get("/operator/dashboard").status_code == 200
@@ -37,7 +37,7 @@ def test_grant_refuses_a_suspended_account(run_command, player):
     assert "status=suspended" in run_command("grant", player.email).output
 
 
-def test_revoke_closes_the_console(run_command, operator):
+def test_revoke_denies_access_to_operator_routes(run_command, operator):
     create_operator()
 
     run_command("revoke", operator.email)

@@ -45,7 +45,7 @@ def test_content_security_policy_denies_by_default(guest, path):
     assert guest.get(path).headers["Content-Security-Policy"].startswith("default-src 'none'")
 
 
-def test_rate_limit_ignores_the_address_that_a_client_claims(guest):
+def test_rate_limit_ignores_a_client_supplied_forwarded_address(guest):
     statuses = exceed_rate_limit(guest, "/auth/display-name/check")
 
     assert statuses == [422] * 30 + [429]

@@ -25,10 +25,15 @@ def test_figures_exclude_other_players(clock):
     }
 
 
-def test_source_totals_are_summed_and_listed_largest_first():
-    player = create_player()
+def test_source_total_sums_its_entries(player):
     earn_xp(player, 30, LedgerSource.GAME)
     earn_xp(player, 20, LedgerSource.GAME)
+
+    assert get_figures(player)["sourceTotals"] == [{"source": "game", "xpAmount": 50}]
+
+
+def test_source_totals_are_listed_largest_first(player):
+    earn_xp(player, 50, LedgerSource.GAME)
     earn_xp(player, 80, LedgerSource.MINING)
 
     assert get_figures(player)["sourceTotals"] == [

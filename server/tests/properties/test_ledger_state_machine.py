@@ -52,7 +52,7 @@ class LedgerMachine(RuleBasedStateMachine):
         self.players = {"referrer": referrer, "friend": friend}
         self.snapshots = self.take_snapshots()
         self.operator = create_operator()
-        self.game_id = games.create_game(daily_xp_cap=200)
+        self.game_id = games.create_game(dailyXpCap=200)
         self.item = redemptions.create_catalogue_item()
 
     def teardown(self):

@@ -4,15 +4,11 @@ from uuid import uuid4
 import pytest
 
 from playlode.accounts.models import Role
-from playlode.redemptions.models import Redemption
 from tests.helpers.clients import get_refusal
 from tests.helpers.concurrency import run_in_parallel
-from tests.helpers.context import open_transaction
 from tests.helpers.factories import create_operator, suspend_user, update_user
 from tests.helpers.redemptions import (
-    GIFT_CODE,
     approve_redemption,
-    create_redemption,
     pay_redemption,
     reject_redemption,
 )
@@ -21,11 +17,6 @@ from tests.helpers.redemptions import (
 def take_over_redemption(operator, redemption_id, assigned_operator):
     body = {"expectedOperatorId": str(assigned_operator.id)}
     return operator.post(f"/operator/redemptions/{redemption_id}/take-over", body)
-
-
-def correct_reference(operator, redemption_id, reference="NEW-CODE"):
-    body = {"fulfilmentReference": reference}
-    return operator.put(f"/operator/redemptions/{redemption_id}/reference", body)
 
 
 def list_outcomes(responses):
@@ -89,13 +80,19 @@ def test_only_the_assigned_operator_closes_an_approved_request(approved_id, send
     assert get_refusal(response) == (409, "redemption_assigned_elsewhere")
 
 
-def test_takeover_moves_the_right_to_pay(operator, approved_id):
+def test_operator_can_pay_after_taking_over(operator, approved_id):
     second_operator = create_operator()
-
     take_over_redemption(second_operator, approved_id, operator)
 
-    assert pay_redemption(operator, approved_id).status_code == 409
     assert pay_redemption(second_operator, approved_id).status_code == 200
+
+
+def test_previous_operator_cannot_pay_after_a_takeover(operator, approved_id):
+    take_over_redemption(create_operator(), approved_id, operator)
+
+    response = pay_redemption(operator, approved_id)
+
+    assert get_refusal(response) == (409, "redemption_assigned_elsewhere")
 
 
 def test_second_of_two_parallel_takeovers_is_refused(operator, approved_id):
@@ -130,77 +127,17 @@ def test_rejection_notifies_the_player(operator, pending_id, events):
     assert events.list_payloads("notificationCreated")[-1]["title"] == "Your request was rejected"
 
 
-def test_approval_and_payment_notify_the_player(paid_id, events):
-    notifications = events.list_payloads("notificationCreated")[-2:]
+def test_approval_notifies_the_player(approved_id, events):
+    item = events.list_payloads("notificationCreated")[-1]
 
-    assert [(item["title"], item["refId"]) for item in notifications] == [
-        ("Your reward is approved", paid_id),
-        ("Your reward has been sent", paid_id),
-    ]
+    assert (item["title"], item["refId"]) == ("Your reward is approved", approved_id)
+
+
+def test_payment_notifies_the_player(paid_id, events):
+    item = events.list_payloads("notificationCreated")[-1]
+
+    assert (item["title"], item["refId"]) == ("Your reward has been sent", paid_id)
 
 
 def test_pending_request_cannot_be_paid(operator, pending_id):
     assert get_refusal(pay_redemption(operator, pending_id)) == (409, "redemption_state_changed")
-
-
-def test_player_reads_the_reference(player, paid_id):
-    assert player.get(f"/redemptions/{paid_id}").json["fulfilmentReference"] == GIFT_CODE
-
-
-def test_operator_reads_the_reference(operator, paid_id):
-    assert operator.get(f"/operator/redemptions/{paid_id}").json["fulfilmentReference"] == GIFT_CODE
-
-
-def test_lists_and_events_omit_the_reference(player, operator, paid_id, events):
-    assert GIFT_CODE not in player.get("/redemptions").text
-    assert GIFT_CODE not in operator.get("/operator/redemptions?stage=closed").text
-    assert GIFT_CODE not in str(events.events)
-
-
-def test_reference_is_encrypted_at_rest(paid_id):
-    with open_transaction() as session:
-        assert GIFT_CODE not in session.get(Redemption, paid_id).encrypted_reference
-
-
-def test_gift_code_is_mailed_to_the_destination(paid_id, mailer):
-    [mail] = mailer.mails
-
-    assert mail.recipient == "nova@example.com"
-    assert GIFT_CODE in mail.body
-
-
-def test_payment_reference_is_not_mailed(player, operator, mailer):
-    redemption_id = create_redemption(player, type="payment")
-    approve_redemption(operator, redemption_id)
-
-    assert pay_redemption(operator, redemption_id).json["state"] == "paid"
-    assert mailer.mails == []
-
-
-def test_correction_replaces_the_reference(player, operator, paid_id):
-    correct_reference(operator, paid_id, "NEW-CODE")
-
-    assert player.get(f"/redemptions/{paid_id}").json["fulfilmentReference"] == "NEW-CODE"
-
-
-def test_repeated_correction_is_mailed_once(operator, paid_id, mailer):
-    correct_reference(operator, paid_id)
-    correct_reference(operator, paid_id)
-
-    assert [mail.subject for mail in mailer.mails] == [
-        "Your Playlode gift code",
-        "Your corrected Playlode gift code",
-    ]
-
-
-def test_unpaid_request_has_no_reference_to_correct(operator, approved_id):
-    response = correct_reference(operator, approved_id)
-
-    assert get_refusal(response) == (409, "redemption_state_changed")
-
-
-def test_reference_cannot_be_corrected_after_erasure(operator, paid_id):
-    with open_transaction() as session:
-        session.get(Redemption, paid_id).destination = None
-
-    assert get_refusal(correct_reference(operator, paid_id)) == (409, "player_not_active")

@@ -149,12 +149,21 @@ def test_perk_is_paid_only_to_the_direct_referrer(referrer, referee):
 
 
 @pytest.mark.parametrize("status", INACTIVE_STATUSES)
-def test_only_the_referee_gets_the_bonus_if_the_referrer_is_inactive(referrer, referee, status):
+def test_referee_of_an_inactive_referrer_gets_the_bonus(referrer, referee, status):
     update_user(referrer, status=status)
 
     earn_xp(referee, 100)
 
-    assert (list_bonuses(referee), list_bonuses(referrer)) == ([200], [])
+    assert list_bonuses(referee) == [200]
+
+
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+def test_inactive_referrer_gets_no_bonus(referrer, referee, status):
+    update_user(referrer, status=status)
+
+    earn_xp(referee, 100)
+
+    assert list_bonuses(referrer) == []
 
 
 @pytest.mark.parametrize("status", INACTIVE_STATUSES)
@@ -167,14 +176,25 @@ def test_inactive_referrer_gets_no_perk(referrer, referee, status):
     assert list_perks(referrer) == []
 
 
-def test_restored_referrer_gets_perks_but_not_the_missed_bonus(referrer, referee):
+@pytest.fixture
+def restored_referrer(referrer, referee):
+    """Was suspended when `referee` reached the bonus threshold."""
     suspend_user(referrer)
     earn_xp(referee, 100)
     update_user(referrer, status=UserStatus.ACTIVE)
+    return referrer
 
+
+def test_restored_referrer_gets_perks(restored_referrer, referee):
     earn_xp(referee, 40)
 
-    assert referrer.get_xp_balance() == 2
+    assert list_perks(restored_referrer) == [2]
+
+
+def test_restored_referrer_does_not_get_the_missed_bonus(restored_referrer, referee):
+    earn_xp(referee, 40)
+
+    assert list_bonuses(restored_referrer) == []
 
 
 def test_parallel_perks_from_several_referees_are_all_paid(referrer):

@@ -50,13 +50,21 @@ def test_parallel_claims_pay_once():
     assert sorted(response.status_code for response in responses) == [200] + [409] * 7
 
 
-def test_claim_across_a_dst_change_in_one_utc_day_leaves_the_streak_intact(clock):
-    player = create_player()
+def claim_twice_across_a_dst_change(player, clock):
+    """Both claims are in one UTC day. Return the second response."""
     clock.time = datetime(2027, 3, 13, 23, tzinfo=LOS_ANGELES).astimezone(UTC)
     claim_streak(player)
     clock.time = datetime(2027, 3, 14, 9, tzinfo=LOS_ANGELES).astimezone(UTC)
+    return player.post("/streak/claim")
 
-    assert player.post("/streak/claim").status_code == 409
+
+def test_second_claim_across_a_dst_change_is_refused(player, clock):
+    assert get_refusal(claim_twice_across_a_dst_change(player, clock)) == (409, "already_claimed")
+
+
+def test_second_claim_across_a_dst_change_keeps_the_streak_day(player, clock):
+    claim_twice_across_a_dst_change(player, clock)
+
     assert player.get("/me").json["streakDay"] == 1
 
 

@@ -50,7 +50,7 @@ def test_report_shows_the_team_name(player, reported_player):
     assert report_name(player, teamId=team_id).json["reportedTeam"]["name"] == "Rude Team"
 
 
-def test_name_leaves_the_report_with_its_account(report, reported_player, actor):
+def test_report_hides_the_name_of_a_deleted_player(report, reported_player, actor):
     update_user(reported_player, status=UserStatus.DELETION_PENDING)
 
     assert "RudeName" not in str(report.get_detail(actor))
