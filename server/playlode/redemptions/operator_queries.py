@@ -6,6 +6,7 @@ from sqlalchemy.orm import Bundle, aliased
 
 from playlode.accounts.models import User
 from playlode.core.database import db, get_row
+from playlode.core.fields import get_nickname_key
 from playlode.core.pagination import fetch_page
 from playlode.core.statements import USER_ID, AnySelect
 from playlode.ledger.models import LedgerEntry
@@ -104,14 +105,18 @@ def get_review(redemption_id: UUID) -> RedemptionReview:
 
 def _build_search_condition(search: str) -> ColumnElement[bool]:
     """A union, because PostgreSQL would use neither index for an OR across two tables."""
-    prefix = search.lower()
+    ids_by_destination = select(Redemption.id).where(
+        Redemption.destination_key.startswith(search.lower(), autoescape=True)
+    )
+    try:
+        name_prefix = get_nickname_key(search)
+    except ValueError:
+        # Text that is not a valid name cannot match one.
+        return Redemption.id.in_(ids_by_destination)
     ids_by_name = (
         select(Redemption.id)
         .join(User, User.id == Redemption.user_id)
-        .where(User.display_name_key.startswith(prefix, autoescape=True))
-    )
-    ids_by_destination = select(Redemption.id).where(
-        Redemption.destination_key.startswith(prefix, autoescape=True)
+        .where(User.display_name_key.startswith(name_prefix, autoescape=True))
     )
     return Redemption.id.in_(union(ids_by_name, ids_by_destination))
 
