@@ -58,7 +58,7 @@ class TeamMember(Base):
 class TeamStanding(Base):
     """A team's score and rank at the last refresh; the close makes them final.
 
-    They are kept apart from Team so that a refresh never locks a row that a join needs.
+    A separate table from Team, so that a refresh never locks a row that a join needs.
     """
 
     __tablename__ = "team_standings"
