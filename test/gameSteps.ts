@@ -2,15 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGame, createGameHandlers } from '../dev/memoryApi/games';
 import { advanceWithActivity } from '../dev/standIns/gameActivity';
-import {
-  applyChange,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-  type TestPhone,
-} from './testPhone';
+import { applyChange, launchApp, pressControl } from './appSteps';
+import { createSignedInPhone, type TestPhone } from './testPhone';
 
-export async function createPhoneWithGames(games = [buildGame()]) {
+export async function createGamePhone(games = [buildGame()]) {
   const phone = await createSignedInPhone();
   Object.assign(phone.api.handlers, createGameHandlers(games));
   return phone;

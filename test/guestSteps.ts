@@ -6,7 +6,8 @@ import type {
   ReferralOffer,
   Session,
 } from '../src/store/api/generatedApi';
-import { advanceTimers, createTestPhone, fillField, launchApp, pressControl } from './testPhone';
+import { fillCheckedField, fillField, launchApp, pressControl } from './appSteps';
+import { createTestPhone } from './testPhone';
 
 export const EMAIL = 'nova@example.com';
 export const PASSWORD = 'correct horse';
@@ -35,12 +36,6 @@ export async function launchAsGuest() {
   recordIntroSeen(phone.services.keyValueStore);
   await launchApp(phone);
   return phone;
-}
-
-/** Fills a field and waits for its debounced check. */
-export async function fillCheckedField(label: string, text: string) {
-  await fillField(label, text);
-  await advanceTimers(900);
 }
 
 export async function submitLogin() {

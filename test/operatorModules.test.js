@@ -2,23 +2,34 @@
 import '@testing-library/react-native';
 import fs from 'node:fs';
 
+import { createSignedInPhone } from './testPhone';
+
 const OPERATOR_SCREEN_PATHS = fs
   .readFileSync('src/navigation/OperatorNavigator.tsx', 'utf8')
   .match(/screens\/[\w/]+/g);
 
-test('no operator screen is evaluated before the console is opened', async () => {
-  const evaluatedPaths = [];
+const evaluatedPaths = new Set();
+
+beforeAll(() => {
   for (const path of OPERATOR_SCREEN_PATHS) {
     jest.doMock(`../src/${path}`, () => {
-      evaluatedPaths.push(path);
+      evaluatedPaths.add(path);
       return jest.requireActual(`../src/${path}`);
     });
   }
-  const { createSignedInPhone, launchApp } = await import('./testPhone');
+});
+
+// A module is evaluated once per test file, so this test has to run first.
+test("a player's launch evaluates no operator screen", async () => {
+  const { launchApp } = await import('./appSteps');
 
   await launchApp(await createSignedInPhone());
-  expect(evaluatedPaths).toEqual([]);
 
+  expect(evaluatedPaths).toEqual(new Set());
+});
+
+test("the console's navigator evaluates every operator screen", async () => {
   await import('../src/navigation/OperatorNavigator');
-  expect(new Set(evaluatedPaths)).toEqual(new Set(OPERATOR_SCREEN_PATHS));
+
+  expect(evaluatedPaths).toEqual(new Set(OPERATOR_SCREEN_PATHS));
 });

@@ -6,7 +6,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { name as appName } from '../app.json';
 import { createMemoryApi } from '../dev/memoryApi/createMemoryApi';
 import { clock } from '../src/services/phone/clock';
-import { advanceTimers, fillField, pressControl } from './testPhone';
+import { advanceTimers, fillField, pressControl } from './appSteps';
 
 // Metro compiles the stylesheet for a phone; here, test/setup.js has injected the same styles.
 jest.mock('../global.css', () => ({}));

@@ -1,7 +1,6 @@
 /** Jest has Node's complete web classes; a phone has React Native's partial ones. */
 import { api } from '../src/store/api/cacheTags';
-import { createStore } from '../src/store/createStore';
-import { restoreSession } from '../src/store/session';
+import { completeRequests, restoreStore } from './storeSteps';
 import { createSignedInPhone } from './testPhone';
 
 beforeAll(() => {
@@ -15,12 +14,10 @@ beforeAll(() => {
 });
 
 async function sendQuery(query, handleRequest) {
-  const { services } = await createSignedInPhone();
-  const store = createStore({ ...services, fetch: handleRequest });
-  await store.dispatch(restoreSession());
-  const result = store.dispatch(query);
-  await jest.advanceTimersByTimeAsync(20_000);
-  return result;
+  const phone = await createSignedInPhone();
+  phone.services.fetch = handleRequest;
+  const store = await restoreStore(phone);
+  return completeRequests(store.dispatch(query), 20_000);
 }
 
 async function echoRequest(request) {

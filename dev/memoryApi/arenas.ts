@@ -1,35 +1,17 @@
 import type {
   CurrentArena,
-  LeaderboardWeek,
   OwnTeam,
-  PlayerLeaderboard,
-  RankedPlayer,
   RankedTeam,
   TeamListItem,
-  WeeklyRewardSummary,
+  TeamPage,
 } from '../../src/store/api/generatedApi';
-
-export const CURRENT_WEEK: LeaderboardWeek = {
-  weekStart: '2027-01-04',
-  endsAt: '2027-01-11T00:00:00Z',
-  state: 'open',
-  arenas: [],
-  reward: null,
-};
-
-export const PREVIOUS_WEEK: LeaderboardWeek = {
-  weekStart: '2026-12-28',
-  endsAt: '2027-01-04T00:00:00Z',
-  state: 'rewarded',
-  arenas: [],
-  reward: null,
-};
+import type { RouteHandlers } from './routes';
 
 export const ARENA: CurrentArena = {
   id: 'arena-1',
   name: 'Crystal Cup',
-  weekStart: CURRENT_WEEK.weekStart,
-  endsAt: CURRENT_WEEK.endsAt,
+  weekStart: '2027-01-04',
+  endsAt: '2027-01-11T00:00:00Z',
   teamSize: 5,
   teamCount: 14,
   rewardXp: 100,
@@ -58,33 +40,22 @@ export const OWN_TEAM: OwnTeam = {
   ],
 };
 
-export const WEEKLY_REWARD: WeeklyRewardSummary = {
-  weekStart: PREVIOUS_WEEK.weekStart,
-  playerRank: 2,
-  playerXp: 300,
-  teamXp: 100,
-  totalXp: 400,
-  expiresAt: '2027-01-18T12:00:00Z',
-  state: 'claimable',
-};
+/** Creating or joining any team puts the player in `OWN_TEAM`. */
+export function createArenaHandlers(initialArenas: CurrentArena[]): RouteHandlers {
+  let arenas = initialArenas;
 
-/** Twelve players, 100 XP apart. The signed-in player holds `ownRank`, or is unranked. */
-export function buildPlayerLeaderboard(ownRank?: number): PlayerLeaderboard {
-  const items = Array.from({ length: 12 }, (_, index): RankedPlayer => {
-    const rank = index + 1;
-    return {
-      rank,
-      userId: rank === ownRank ? 'player-1' : `rival-${rank}`,
-      displayName: `Rival_${rank}`,
-      avatarKey: 'avatar-03',
-      xpEarned: 2000 - 100 * rank,
-    };
-  });
+  function enterTeam(): OwnTeam {
+    arenas = arenas.map(arena => ({ ...arena, ownTeam: OWN_TEAM }));
+    return OWN_TEAM;
+  }
+
   return {
-    weekStart: CURRENT_WEEK.weekStart,
-    items,
-    ownEntry: items.find(({ rank }) => rank === ownRank) ?? null,
-    playerCount: items.length,
-    rankRewards: [500, 300, 200, 100, 100, 100, 100, 100, 100, 100],
+    'GET /arenas': () => ({ items: arenas }),
+    'GET /teams': ({ query }): TeamPage => {
+      const memberCount = query.get('availability') === 'full' ? ARENA.teamSize : 1;
+      return { items: [{ ...RIVAL_TEAM, memberCount }], nextCursor: null };
+    },
+    'POST /teams': enterTeam,
+    'POST /teams/:id/join': enterTeam,
   };
 }

@@ -6,7 +6,7 @@ import { buildHome } from './home';
 import { createMiningHandlers } from './mining';
 import { createNotificationHandlers } from './notifications';
 import { PROFILE_HANDLERS } from './profile';
-import { createRefusal, type MemoryRequest, type RouteHandlers } from './routes';
+import { createErrorResponse, type MemoryRequest, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState } from './state';
 import { createStreakHandlers } from './streak';
 import { createTaskHandlers } from './tasks';
@@ -16,6 +16,7 @@ interface MemoryApi extends MemoryState {
   /** A test adds or replaces a route by assigning to it. */
   handlers: RouteHandlers;
   requests: MemoryRequest[];
+  clearRequests(): void;
   listRequests(route: string): MemoryRequest[];
   listIdempotencyKeys(route: string): (string | null)[];
 }
@@ -55,7 +56,7 @@ export function createMemoryApi(clock: Clock): MemoryApi {
         return result instanceof Response ? result : Response.json(result);
       }
     }
-    return createRefusal(404, 'not_found');
+    return createErrorResponse(404, 'not_found');
   }
 
   function listRequests(route: string): MemoryRequest[] {
@@ -67,6 +68,7 @@ export function createMemoryApi(clock: Clock): MemoryApi {
     fetch: handleRequest,
     handlers,
     requests,
+    clearRequests: () => requests.splice(0),
     listRequests,
     listIdempotencyKeys: route =>
       listRequests(route).map(({ headers }) => headers.get('Idempotency-Key')),

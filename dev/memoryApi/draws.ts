@@ -6,7 +6,7 @@ import type {
   PlayerDrawList,
   PlayerDrawPage,
 } from '../../src/store/api/generatedApi';
-import { createRefusal, type RouteHandlers } from './routes';
+import { createErrorResponse, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState, postEntry } from './state';
 
 /** The example in docs/rules/draws.md: attempt 0 yields 177, and attempt 1 yields 80. */
@@ -67,13 +67,13 @@ function enterDraw(
 ): DrawEntryReceipt | Response {
   const cost = entryCount * draw.ticketCost;
   if (draw.state !== 'open' || getTimestamp(state.clock) >= draw.closesAt) {
-    return createRefusal(422, 'draw_closed');
+    return createErrorResponse(422, 'draw_closed');
   }
   if (draw.ownEntryCount + entryCount > draw.maxEntriesPerUser) {
-    return createRefusal(422, 'entry_limit_exceeded');
+    return createErrorResponse(422, 'entry_limit_exceeded');
   }
   if (cost > state.home.user.ticketBalance) {
-    return createRefusal(422, 'insufficient_tickets');
+    return createErrorResponse(422, 'insufficient_tickets');
   }
   const newNumbers = {
     firstNumber: draw.totalEntryCount + 1,
@@ -95,12 +95,12 @@ export function createDrawHandlers(state: MemoryState): RouteHandlers {
       items: state.draws.filter(({ endedAt }) => endedAt !== null),
       nextCursor: null,
     }),
-    'GET /draws/:id': ({ id }) => findDraw(id) ?? createRefusal(404, 'not_found'),
+    'GET /draws/:id': ({ id }) => findDraw(id) ?? createErrorResponse(404, 'not_found'),
     'POST /draws/:id/enter': ({ id, body }) => {
       const draw = findDraw(id);
       return draw
         ? enterDraw(state, draw, Number(body.entryCount))
-        : createRefusal(404, 'not_found');
+        : createErrorResponse(404, 'not_found');
     },
   };
 }

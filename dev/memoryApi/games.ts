@@ -2,34 +2,33 @@ import type {
   GameList,
   GameListing,
   GameReceipt,
+  GameRecord,
   GameSessionSubmission,
   GameSessionTerms,
 } from '../../src/store/api/generatedApi';
 import type { RouteHandlers } from './routes';
 
-const SESSION_TERMS = {
-  gameSessionId: 'session-1',
-  gameTitle: 'Gem Merge',
+export const GAME: GameRecord = {
+  id: 'gem-merge',
+  title: 'Gem Merge',
+  url: '/games/gem-merge/index.html',
+  coverUrl: null,
   xpPerMinute: 5,
   dailyXpCap: 50,
+  active: true,
+};
+
+const SESSION_TERMS = {
+  gameSessionId: 'session-1',
+  gameTitle: GAME.title,
+  xpPerMinute: GAME.xpPerMinute,
+  dailyXpCap: GAME.dailyXpCap,
   minPaidSeconds: 60,
   maxCountedSeconds: 3600,
 };
 
 export function buildGame(overrides: Partial<GameListing> = {}): GameListing {
-  return {
-    id: 'gem-merge',
-    title: 'Gem Merge',
-    url: '/games/gem-merge/index.html',
-    coverUrl: null,
-    xpPerMinute: 5,
-    dailyXpCap: 50,
-    active: true,
-    xpEarnedToday: 0,
-    bestScore: 0,
-    lastPlayedAt: null,
-    ...overrides,
-  };
+  return { ...GAME, xpEarnedToday: 0, bestScore: 0, lastPlayedAt: null, ...overrides };
 }
 
 export function buildGameList(items: GameListing[]): GameList {
@@ -37,14 +36,14 @@ export function buildGameList(items: GameListing[]): GameList {
 }
 
 export function buildTerms(overrides: Partial<GameSessionTerms> = {}): GameSessionTerms {
-  return { ...SESSION_TERMS, gameUrl: buildGame().url, xpEarnedToday: 0, ...overrides };
+  return { ...SESSION_TERMS, gameUrl: GAME.url, xpEarnedToday: 0, ...overrides };
 }
 
 /** The receipt of two minutes of play. */
 export function buildReceipt(overrides: Partial<GameReceipt> = {}): GameReceipt {
   return {
     ...SESSION_TERMS,
-    gameId: buildGame().id,
+    gameId: GAME.id,
     startedAt: '2027-01-06T12:00:00Z',
     playedSeconds: 120,
     countedSeconds: 120,

@@ -1,7 +1,7 @@
 import { secondsInHour } from 'date-fns/constants';
 
 import type { MiningRun, XpGrant } from '../../src/store/api/generatedApi';
-import { createRefusal, type RouteHandlers } from './routes';
+import { createErrorResponse, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState, postEntry } from './state';
 
 export function createMiningHandlers(state: MemoryState): RouteHandlers {
@@ -9,7 +9,7 @@ export function createMiningHandlers(state: MemoryState): RouteHandlers {
   return {
     'POST /mining/start': (): MiningRun | Response => {
       if (mining.run !== null) {
-        return createRefusal(409, 'mining_in_progress');
+        return createErrorResponse(409, 'mining_in_progress');
       }
       mining.run = {
         id: 'mining-run',
@@ -23,10 +23,10 @@ export function createMiningHandlers(state: MemoryState): RouteHandlers {
 
     'POST /mining/claim': (): XpGrant | Response => {
       if (mining.run === null) {
-        return createRefusal(409, 'already_claimed');
+        return createErrorResponse(409, 'already_claimed');
       }
       if (getTimestamp(state.clock) < mining.run.endsAt) {
-        return createRefusal(409, 'mining_not_finished');
+        return createErrorResponse(409, 'mining_not_finished');
       }
       mining.run = null;
       return postEntry(

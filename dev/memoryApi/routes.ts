@@ -14,6 +14,19 @@ type RouteHandler = (request: MemoryRequest) => unknown;
 
 export type RouteHandlers = Record<string, RouteHandler>;
 
-export function createRefusal(status: number, code: ErrorCode): Response {
-  return Response.json({ code, message: code } satisfies ErrorBody, { status });
+export function createErrorResponse(
+  status: number,
+  code: ErrorCode,
+  details: Partial<ErrorBody> = {},
+): Response {
+  return Response.json({ code, message: code, ...details } satisfies ErrorBody, { status });
+}
+
+/** A response that never arrives. */
+export function createPendingResponse(): Promise<never> {
+  return new Promise(() => {});
+}
+
+export function delayResponse<Body>(body: Body, delayMs: number): Promise<Body> {
+  return new Promise(resolve => setTimeout(() => resolve(body), delayMs));
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Clock } from '../../src/services/types';
 import type { Streak, StreakClaim } from '../../src/store/api/generatedApi';
-import { createRefusal, type RouteHandlers } from './routes';
+import { createErrorResponse, type RouteHandlers } from './routes';
 import { type MemoryState, postEntry } from './state';
 
 function calculateBonus(day: number): number {
@@ -30,7 +30,7 @@ export function createStreakHandlers(state: MemoryState): RouteHandlers {
       const { day, nextClaimOpensAt, nextClaimClosesAt } = state.home.streak;
       const nowMs = state.clock.getEpochMs();
       if (nowMs < Date.parse(nextClaimOpensAt)) {
-        return createRefusal(409, 'already_claimed');
+        return createErrorResponse(409, 'already_claimed');
       }
       const streakDay = nowMs < Date.parse(nextClaimClosesAt) ? day + 1 : 1;
       state.home.streak = buildStreak(state.clock, streakDay, true);

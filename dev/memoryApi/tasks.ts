@@ -2,7 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 
 import type { Clock } from '../../src/services/types';
 import type { DailyTask, DailyTaskList, TaskGrant } from '../../src/store/api/generatedApi';
-import { createRefusal, type RouteHandlers } from './routes';
+import { createErrorResponse, type RouteHandlers } from './routes';
 import { getTimestamp, type MemoryState, postEntry } from './state';
 
 export function buildTaskList(clock: Clock, items: DailyTask[] = []): DailyTaskList {
@@ -36,10 +36,10 @@ export function createTaskHandlers(state: MemoryState): RouteHandlers {
     'POST /tasks/:id/claim': ({ id }): TaskGrant | Response => {
       const task = state.home.tasks.items.find(item => item.id === id);
       if (task === undefined) {
-        return createRefusal(404, 'not_found');
+        return createErrorResponse(404, 'not_found');
       }
       if (task.claimed) {
-        return createRefusal(409, 'already_claimed');
+        return createErrorResponse(409, 'already_claimed');
       }
       task.claimed = true;
       if (task.ticketReward > 0) {

@@ -1,5 +1,5 @@
 import { buildReceipt } from '../../dev/memoryApi/games';
-import { createPhoneWithGames, listSubmissions } from '../../test/gameSteps';
+import { createGamePhone, listSubmissions } from '../../test/gameSteps';
 import { createStore } from './createStore';
 import { enqueueSession, getRetryDelayMs, sendWaitingSessions } from './gameSessionQueue';
 import { endSession, startSession } from './slices/sessionSlice';
@@ -17,7 +17,7 @@ let phone;
 let store;
 
 beforeEach(async () => {
-  phone = await createPhoneWithGames();
+  phone = await createGamePhone();
   store = createStore(phone.services);
   store.dispatch(startSession('player-1'));
 });

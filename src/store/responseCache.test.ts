@@ -1,23 +1,19 @@
-import { createSignedInPhone } from '../../test/testPhone';
+import { completeRequests, restoreStore } from '../../test/storeSteps';
+import { createSignedInPhone, readStoredText } from '../../test/testPhone';
 import { api } from './api/cacheTags';
 import { MAX_REFETCHED_PAGE_COUNT } from './api/pagination';
-import { createStore } from './createStore';
 import { MAX_RESPONSE_COUNT } from './responseCache';
-import { restoreSession } from './session';
+
+// Injects the ledgerPages endpoint.
+import './api/ledgerPages';
 
 const { getHome, getTicket, ledgerPages } = api.endpoints;
 
 let phone;
 let store;
 
-async function restartStore() {
-  store = createStore(phone.services);
-  await store.dispatch(restoreSession());
-}
-
 async function sendQuery(query) {
-  store.dispatch(query);
-  await jest.advanceTimersByTimeAsync(100);
+  await completeRequests(store.dispatch(query));
 }
 
 async function loadLedgerPages(pageCount: number) {
@@ -32,20 +28,26 @@ async function loadLedgerPages(pageCount: number) {
 
 beforeEach(async () => {
   phone = await createSignedInPhone();
-  await restartStore();
+  store = await restoreStore(phone);
+});
+
+test('a response is written to disk', async () => {
+  await sendQuery(getHome.initiate());
+
+  expect(readStoredText(phone)).toContain(phone.api.home.user.email);
 });
 
 test('only the first page of a list is restored', async () => {
   await loadLedgerPages(3);
 
-  await restartStore();
+  store = await restoreStore(phone);
 
   expect(ledgerPages.select({})(store.getState()).data.pages).toHaveLength(1);
 });
 
 test('the refetch of a long list requests a bounded number of pages', async () => {
   await loadLedgerPages(20);
-  phone.api.requests.length = 0;
+  phone.api.clearRequests();
 
   await sendQuery(api.util.invalidateTags(['ledger']));
 
@@ -58,7 +60,7 @@ test('a launch removes the oldest response beyond the limit', async () => {
     await sendQuery(getTicket.initiate({ id: `ticket-${index}` }));
   }
 
-  await restartStore();
+  store = await restoreStore(phone);
 
   const keys = phone.services.keyValueStore.getAllKeys().filter(key => key.includes('getTicket'));
   expect(keys).toHaveLength(MAX_RESPONSE_COUNT);
@@ -69,7 +71,7 @@ test('an updated app does not restore the responses of the earlier version', asy
   await sendQuery(getHome.initiate());
   phone.services.device.getAppVersion = () => '2.0.0';
 
-  await restartStore();
+  store = await restoreStore(phone);
 
   expect(getHome.select()(store.getState()).data).toBeUndefined();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { sendNotification } from '../../../test/notifications';
-import { createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import { launchApp, pressControl } from '../../../test/appSteps';
+import { sendNotification } from '../../../test/notificationSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 let phone;
 

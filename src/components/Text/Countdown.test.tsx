@@ -1,9 +1,5 @@
-import {
-  advanceTimers,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-} from '../../../test/testPhone';
+import { advanceTimers, launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 import { Typography } from './Typography';
 
 // Every part of a screen renders text, so the calls of Typography show which parts rendered.

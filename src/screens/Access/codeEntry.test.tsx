@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { advanceClock, pressControl } from '../../../test/appSteps';
 import { enterCode, launchAsGuest, submitRegistration } from '../../../test/guestSteps';
-import { advanceClock, pressControl } from '../../../test/testPhone';
 
 const CODES_ROUTE = 'POST /auth/codes';
 const VERIFY_ROUTE = 'POST /auth/codes/verify';
@@ -21,7 +21,7 @@ test.each([
   ['code_expired', /That code has expired/],
 ] as const)('%s is shown beside the field', async (errorCode, expectedMessage) => {
   const phone = await launchAsGuest();
-  phone.api.handlers[VERIFY_ROUTE] = () => createRefusal(422, errorCode);
+  phone.api.handlers[VERIFY_ROUTE] = () => createErrorResponse(422, errorCode);
   await submitRegistration();
 
   await enterCode();
@@ -31,7 +31,7 @@ test.each([
 
 test('a 5xx keeps the code', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[VERIFY_ROUTE] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers[VERIFY_ROUTE] = () => createErrorResponse(500, 'internal_error');
   await submitRegistration();
 
   await enterCode('123456');
@@ -60,7 +60,7 @@ test('a resend restarts the timer', async () => {
 
 test('a first request that comes too soon still opens code entry', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[CODES_ROUTE] = () => createRefusal(429, 'code_resend_too_soon');
+  phone.api.handlers[CODES_ROUTE] = () => createErrorResponse(429, 'code_resend_too_soon');
 
   await submitRegistration();
 

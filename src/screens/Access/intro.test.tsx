@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestPhone, launchApp, pressControl, relaunchApp } from '../../../test/testPhone';
+import { launchApp, pressControl, relaunchApp } from '../../../test/appSteps';
+import { createTestPhone } from '../../../test/testPhone';
 
 test('the three slides lead to Welcome', async () => {
   await launchApp(createTestPhone());

@@ -1,22 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { EMAIL, enterCode, launchAsGuest, PASSWORD, submitLogin } from '../../../test/guestSteps';
-import { createSignedInPhone, fillField, launchApp, pressControl } from '../../../test/testPhone';
-import type { ErrorBody } from '../../store/api/generatedApi';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { launchApp, pressControl } from '../../../test/appSteps';
+import { EMAIL, launchAsGuest, PASSWORD, submitLogin } from '../../../test/guestSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 const SESSION_ROUTE = 'POST /auth/session';
-const PASSWORD_ROUTE = 'POST /auth/password';
-
-async function submitPasswordReset() {
-  await pressControl('Sign in');
-  await fillField('E-mail', EMAIL);
-  await pressControl('Forgot password?');
-  await pressControl('Send my code');
-  await enterCode();
-  await fillField('New password', PASSWORD);
-  await pressControl('Save and sign in');
-}
 
 test('signing in opens Home', async () => {
   await launchAsGuest();
@@ -28,7 +17,7 @@ test('signing in opens Home', async () => {
 
 test('a wrong password is shown in the form', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[SESSION_ROUTE] = () => createRefusal(401, 'credentials_invalid');
+  phone.api.handlers[SESSION_ROUTE] = () => createErrorResponse(401, 'credentials_invalid');
 
   await submitLogin();
 
@@ -37,7 +26,7 @@ test('a wrong password is shown in the form', async () => {
 
 test('after a 5xx, "Try again" sends the same input', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[SESSION_ROUTE] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers[SESSION_ROUTE] = () => createErrorResponse(500, 'internal_error');
   await submitLogin();
 
   await pressControl('Try again');
@@ -50,12 +39,8 @@ test('after a 5xx, "Try again" sends the same input', async () => {
 
 test('pending deletion returns to Welcome with the erasure date', async () => {
   const phone = await launchAsGuest();
-  const body: ErrorBody = {
-    code: 'account_pending_deletion',
-    message: '',
-    erasesAt: '2027-02-03T12:00:00Z',
-  };
-  phone.api.handlers[SESSION_ROUTE] = () => Response.json(body, { status: 403 });
+  phone.api.handlers[SESSION_ROUTE] = () =>
+    createErrorResponse(403, 'account_pending_deletion', { erasesAt: '2027-02-03T12:00:00Z' });
 
   await submitLogin();
 
@@ -64,7 +49,7 @@ test('pending deletion returns to Welcome with the erasure date', async () => {
 
 test('the device limit returns to Welcome with the support address', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[SESSION_ROUTE] = () => createRefusal(403, 'device_limit_reached');
+  phone.api.handlers[SESSION_ROUTE] = () => createErrorResponse(403, 'device_limit_reached');
 
   await submitLogin();
 
@@ -73,33 +58,21 @@ test('the device limit returns to Welcome with the support address', async () =>
 
 test('a rejected refresh token returns to Welcome with a message', async () => {
   const phone = await createSignedInPhone();
-  phone.api.handlers['GET /home'] = () => createRefusal(401, 'token_invalid');
-  phone.api.handlers['POST /auth/refresh'] = () => createRefusal(401, 'token_invalid');
+  phone.api.handlers['GET /home'] = () => createErrorResponse(401, 'token_invalid');
+  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
 
   await launchApp(phone);
 
   expect(screen.getByText('You were signed out. Please sign in again.')).toBeOnTheScreen();
 });
 
-test('a password reset opens Home', async () => {
-  await launchAsGuest();
+test('an action that finds the sign-in revoked shows no server failure', async () => {
+  const phone = await createSignedInPhone();
+  await launchApp(phone);
+  phone.api.handlers['POST /mining/start'] = () => createErrorResponse(401, 'token_invalid');
+  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
 
-  await submitPasswordReset();
+  await pressControl('Start mining');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-});
-
-test('an expired verification is renewed without retyping the new password', async () => {
-  const phone = await launchAsGuest();
-  phone.api.handlers[PASSWORD_ROUTE] = () => createRefusal(422, 'verification_expired');
-  await submitPasswordReset();
-
-  await pressControl('Get a new code');
-  await enterCode('654321');
-  await pressControl('Save and sign in');
-
-  expect(phone.api.listRequests(PASSWORD_ROUTE)[1].body).toMatchObject({
-    password: PASSWORD,
-    verificationToken: 'token-654321',
-  });
+  expect(screen.getByRole('alert')).toHaveTextContent(/^You were signed out/);
 });

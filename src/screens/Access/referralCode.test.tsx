@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import {
-  fillAllRegistrationSteps,
-  fillCheckedField,
-  launchAsGuest,
-} from '../../../test/guestSteps';
-import { pressControl } from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillCheckedField, pressControl } from '../../../test/appSteps';
+import { fillAllRegistrationSteps, launchAsGuest } from '../../../test/guestSteps';
 
 const CODE_LABEL = 'Referral code (optional)';
 const CHECK_ROUTE = 'POST /auth/referral-code/check';
@@ -22,7 +18,7 @@ test('a valid code shows its bonus', async () => {
 
 test('an unknown code is refused beside its field', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[CHECK_ROUTE] = () => createRefusal(422, 'referral_code_unknown');
+  phone.api.handlers[CHECK_ROUTE] = () => createErrorResponse(422, 'referral_code_unknown');
 
   await fillCheckedField(CODE_LABEL, 'K7M2QX9A');
 
@@ -39,7 +35,7 @@ test('an incomplete code disables sign-up', async () => {
 
 test('a check that gets a 5xx leaves sign-up enabled', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[CHECK_ROUTE] = () => createRefusal(503, 'service_unavailable');
+  phone.api.handlers[CHECK_ROUTE] = () => createErrorResponse(503, 'service_unavailable');
 
   await fillCheckedField(CODE_LABEL, 'K7M2QX9A');
 
@@ -62,8 +58,8 @@ test('a code that is refused in the last step can be cleared there', async () =>
   const phone = await launchAsGuest();
   await fillCheckedField(CODE_LABEL, 'K7M2QX9A');
   await fillAllRegistrationSteps();
-  phone.api.handlers[CHECK_ROUTE] = () => createRefusal(422, 'referral_code_unknown');
-  phone.api.handlers[SESSION_ROUTE] = () => createRefusal(422, 'referral_code_unknown');
+  phone.api.handlers[CHECK_ROUTE] = () => createErrorResponse(422, 'referral_code_unknown');
+  phone.api.handlers[SESSION_ROUTE] = () => createErrorResponse(422, 'referral_code_unknown');
   await pressControl('Start earning');
 
   await pressControl('Clear the code');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { pressControl } from '../../../test/appSteps';
 import {
   EMAIL,
   enterCode,
@@ -10,7 +11,6 @@ import {
   PASSWORD,
   submitRegistration,
 } from '../../../test/guestSteps';
-import { pressControl } from '../../../test/testPhone';
 
 const SESSION_ROUTE = 'POST /auth/session';
 const NAME_CHECK_ROUTE = 'POST /auth/display-name/check';
@@ -47,7 +47,7 @@ test('registration needs consent', async () => {
 
 test('an address that the server refuses is shown beside its field', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers['POST /auth/codes'] = () => createRefusal(422, 'validation_failed');
+  phone.api.handlers['POST /auth/codes'] = () => createErrorResponse(422, 'validation_failed');
 
   await submitRegistration();
 
@@ -69,7 +69,7 @@ test.each([
 test.each([
   ['free', () => ({ isAvailable: true }), 'Available'],
   ['taken', () => ({ isAvailable: false }), 'That name is taken.'],
-  ['reserved', () => createRefusal(422, 'validation_failed'), /That name isn't allowed/],
+  ['reserved', () => createErrorResponse(422, 'validation_failed'), /That name isn't allowed/],
 ])('a %s name is reported while typing', async (_state, handleCheck, expectedText) => {
   const phone = await launchAsGuest();
   phone.api.handlers[NAME_CHECK_ROUTE] = handleCheck;
@@ -81,7 +81,7 @@ test.each([
 
 test('an expired verification is renewed without losing input', async () => {
   const phone = await launchAsGuest();
-  phone.api.handlers[SESSION_ROUTE] = () => createRefusal(422, 'verification_expired');
+  phone.api.handlers[SESSION_ROUTE] = () => createErrorResponse(422, 'verification_expired');
   await fillAllRegistrationSteps();
   await pressControl('Start earning');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createConsolePhone, openConsole } from '../../../test/consolePhone';
-import { pressControl } from '../../../test/testPhone';
+import { pressControl } from '../../../test/appSteps';
+import { createConsolePhone, openConsole } from '../../../test/consoleSteps';
 import type { AuditItem, AuditPage } from '../../store/api/generatedApi';
 
 const SUSPENSION: AuditItem = {
@@ -37,11 +37,18 @@ test('an entry about content opens its list', async () => {
   expect(screen.getByRole('heading', { name: 'Drops' })).toBeOnTheScreen();
 });
 
-test('an entry whose target was deleted is listed but opens nothing', async () => {
-  await openAuditLog([{ ...SUSPENSION, description: 'closed a ticket from', target: null }]);
+describe('an entry whose target was deleted', () => {
+  beforeEach(async () => {
+    await openAuditLog([{ ...SUSPENSION, description: 'closed a ticket from', target: null }]);
+  });
 
-  expect(screen.getByText('Keeper closed a ticket from (since deleted)')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Keeper/ })).not.toBeOnTheScreen();
+  test('says so', () => {
+    expect(screen.getByText('Keeper closed a ticket from (since deleted)')).toBeOnTheScreen();
+  });
+
+  test('opens nothing', () => {
+    expect(screen.queryByRole('button', { name: /^Keeper/ })).not.toBeOnTheScreen();
+  });
 });
 
 test('an empty log says what it will list', async () => {

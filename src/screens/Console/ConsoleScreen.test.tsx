@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import { getTimestamp } from '../../../dev/memoryApi/state';
-import { createConsolePhone, openConsole } from '../../../test/consolePhone';
-import { advanceTimers, pressControl } from '../../../test/testPhone';
+import { advanceTimers, pressControl } from '../../../test/appSteps';
+import { createConsolePhone, openConsole } from '../../../test/consoleSteps';
 import type { Dashboard } from '../../store/api/generatedApi';
 
 async function openDashboard(overrides: Partial<Dashboard> = {}, ageSeconds = 0) {
@@ -37,7 +37,7 @@ test('a queue tile has its size and its longest wait', async () => {
   });
 });
 
-test('an empty queue is all clear', async () => {
+test('an empty queue reads "All clear"', async () => {
   await openDashboard();
 
   expect(screen.getByRole('button', { name: 'Tickets' })).toHaveTextContent(/All clear/);
@@ -55,13 +55,19 @@ test('an empty catalogue gives no price', async () => {
   expect(screen.getByText(/^Add a reward/)).toBeOnTheScreen();
 });
 
-test('the charts step back to an earlier day', async () => {
-  await openDashboard();
+describe('after a step to the previous day', () => {
+  beforeEach(async () => {
+    await openDashboard();
+    await pressControl('Previous day');
+  });
 
-  await pressControl('Previous day');
+  test('its date is shown', () => {
+    expect(screen.getByText('Tuesday 5 Jan')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Tuesday 5 Jan')).toBeOnTheScreen();
-  expect(screen.getByLabelText('XP issued: 9,000. Daily average: 6,000')).toBeOnTheScreen();
+  test('its figures are shown', () => {
+    expect(screen.getByLabelText('XP issued: 9,000. Daily average: 6,000')).toBeOnTheScreen();
+  });
 });
 
 test.each([
@@ -90,7 +96,7 @@ test('the totals are refetched after a minute', async () => {
 
 test('the links work when the dashboard fails to load', async () => {
   const phone = await createConsolePhone();
-  phone.api.handlers['GET /operator/dashboard'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['GET /operator/dashboard'] = () => createErrorResponse(500, 'internal_error');
   await openConsole(phone);
 
   await pressControl('Players');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { DAILY_DROP, openContentList, pickDate } from '../../../test/contentPhone';
-import { fillField, pressControl } from '../../../test/testPhone';
-import type { ErrorBody } from '../../store/api/generatedApi';
+import { DAILY_DROP } from '../../../dev/memoryApi/drops';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillField, pressControl } from '../../../test/appSteps';
+import { openContentList, pickDate } from '../../../test/contentSteps';
 
 async function openDropAction(actionLabel: string) {
   const phone = await openContentList('Drops', [DAILY_DROP]);
@@ -82,8 +82,8 @@ test('any day that is picked for an arena selects its week', async () => {
 
 test('a field that the server refuses shows the reason', async () => {
   const phone = await openDropAction('Edit this drop');
-  const refusal: ErrorBody = { code: 'content_in_use', message: '', fieldErrors: { amount: '' } };
-  phone.api.handlers['PUT /operator/drops/:id'] = () => Response.json(refusal, { status: 409 });
+  phone.api.handlers['PUT /operator/drops/:id'] = () =>
+    createErrorResponse(409, 'content_in_use', { fieldErrors: { amount: '' } });
 
   await pressControl('Save changes');
 
@@ -92,13 +92,8 @@ test('a field that the server refuses shows the reason', async () => {
 
 test('a series whose occurrences would overlap shows the reason', async () => {
   const phone = await openDropAction('Edit the series');
-  const refusal: ErrorBody = {
-    code: 'validation_failed',
-    message: '',
-    fieldErrors: { repeat: '' },
-  };
   phone.api.handlers['PUT /operator/drops/series/:id'] = () =>
-    Response.json(refusal, { status: 422 });
+    createErrorResponse(422, 'validation_failed', { fieldErrors: { repeat: '' } });
 
   await pressControl('Save changes');
 
@@ -107,7 +102,7 @@ test('a series whose occurrences would overlap shows the reason', async () => {
 
 test('"Try again" after a 5xx repeats the request with the same idempotency key', async () => {
   const phone = await openNamedForm('Tasks');
-  phone.api.handlers['POST /operator/tasks'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['POST /operator/tasks'] = () => createErrorResponse(500, 'internal_error');
   await pressControl('Add task');
 
   await pressControl('Try again');

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { DAILY_DROP, GAME, openContentList } from '../../../test/contentPhone';
-import { pressControl } from '../../../test/testPhone';
+import { DAILY_DROP } from '../../../dev/memoryApi/drops';
+import { GAME } from '../../../dev/memoryApi/games';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { pressControl } from '../../../test/appSteps';
+import { openContentList } from '../../../test/contentSteps';
 
 test('a drop shows how many players have grabbed it', async () => {
   await openContentList('Drops', [DAILY_DROP]);
@@ -34,7 +36,8 @@ test('a cancelled drop leaves the schedule', async () => {
 
 test('a refused cancellation shows its reason', async () => {
   const phone = await openContentList('Drops', [DAILY_DROP]);
-  phone.api.handlers['POST /operator/drops/:id/cancel'] = () => createRefusal(409, 'content_ended');
+  phone.api.handlers['POST /operator/drops/:id/cancel'] = () =>
+    createErrorResponse(409, 'content_ended');
   await pressControl('Evening drop');
   await pressControl('Cancel this drop');
 

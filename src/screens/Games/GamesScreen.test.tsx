@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGame, buildGameList } from '../../../dev/memoryApi/games';
-import { createPhoneWithGames, openGamesTab } from '../../../test/gameSteps';
-import { advanceClock } from '../../../test/testPhone';
+import { advanceClock } from '../../../test/appSteps';
+import { createGamePhone, openGamesTab } from '../../../test/gameSteps';
 
 const SKY_STACK = buildGame({
   id: 'sky',
@@ -11,7 +11,7 @@ const SKY_STACK = buildGame({
 });
 
 test("a card shows today's XP against the cap", async () => {
-  await openGamesTab(await createPhoneWithGames([buildGame({ xpEarnedToday: 35 })]));
+  await openGamesTab(await createGamePhone([buildGame({ xpEarnedToday: 35 })]));
 
   expect(screen.getByRole('button', { name: 'Play Gem Merge' })).toHaveTextContent(
     /35 of 50 XP today/,
@@ -19,13 +19,13 @@ test("a card shows today's XP against the cap", async () => {
 });
 
 test('a card says when its cap is reached', async () => {
-  await openGamesTab(await createPhoneWithGames([buildGame({ xpEarnedToday: 50 }), SKY_STACK]));
+  await openGamesTab(await createGamePhone([buildGame({ xpEarnedToday: 50 }), SKY_STACK]));
 
   expect(screen.getByText('Daily cap reached')).toBeOnTheScreen();
 });
 
 test('the game played last is featured', async () => {
-  await openGamesTab(await createPhoneWithGames([buildGame(), SKY_STACK]));
+  await openGamesTab(await createGamePhone([buildGame(), SKY_STACK]));
 
   expect(screen.getByRole('button', { name: 'Play Sky Stack now' })).toBeOnTheScreen();
 });
@@ -33,13 +33,13 @@ test('the game played last is featured', async () => {
 test('a game at its cap is not featured', async () => {
   const games = [{ ...SKY_STACK, xpEarnedToday: 50 }, buildGame()];
 
-  await openGamesTab(await createPhoneWithGames(games));
+  await openGamesTab(await createGamePhone(games));
 
   expect(screen.getByRole('button', { name: 'Play Gem Merge now' })).toBeOnTheScreen();
 });
 
 test('the list is refetched when the caps reset', async () => {
-  const phone = await createPhoneWithGames([buildGame({ xpEarnedToday: 50 })]);
+  const phone = await createGamePhone([buildGame({ xpEarnedToday: 50 })]);
   await openGamesTab(phone);
   phone.api.handlers['GET /games'] = () => buildGameList([buildGame()]);
 
@@ -49,7 +49,7 @@ test('the list is refetched when the caps reset', async () => {
 });
 
 test('an offline launch shows the cached games, disabled', async () => {
-  const phone = await createPhoneWithGames();
+  const phone = await createGamePhone();
   await openGamesTab(phone);
   screen.unmount();
   phone.network.setAirplaneMode(true);
@@ -60,7 +60,7 @@ test('an offline launch shows the cached games, disabled', async () => {
 });
 
 test('an empty list leads to mining', async () => {
-  await openGamesTab(await createPhoneWithGames([]));
+  await openGamesTab(await createGamePhone([]));
 
   expect(screen.getByRole('button', { name: 'Go to mining' })).toBeOnTheScreen();
 });

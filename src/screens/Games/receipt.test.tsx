@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGame, buildReceipt } from '../../../dev/memoryApi/games';
-import { createPhoneWithGames, leaveGame, playGame } from '../../../test/gameSteps';
-import { pressControl } from '../../../test/testPhone';
+import { pressControl } from '../../../test/appSteps';
+import { createGamePhone, leaveGame, playGame } from '../../../test/gameSteps';
 
 const TASK = { id: 'task-1', title: 'Play 10 minutes', target: 10 };
 
 async function finishGame(receiptFields, games = [buildGame()]) {
-  const phone = await createPhoneWithGames(games);
+  const phone = await createGamePhone(games);
   phone.api.handlers['POST /game-sessions'] = () => buildReceipt(receiptFields);
   await playGame(phone, 120);
   await leaveGame();

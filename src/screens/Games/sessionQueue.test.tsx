@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReceipt } from '../../../dev/memoryApi/games';
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import {
-  createPhoneWithGames,
-  leaveGame,
-  listSubmissions,
-  listSubmittedMinutes,
-  playGame,
-} from '../../../test/gameSteps';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import {
   advanceClock,
   advanceTimers,
@@ -16,15 +9,22 @@ import {
   pressControl,
   relaunchApp,
   setAirplaneMode,
-  storeSession,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import {
+  createGamePhone,
+  leaveGame,
+  listSubmissions,
+  listSubmittedMinutes,
+  playGame,
+} from '../../../test/gameSteps';
+import { storeSession } from '../../../test/testPhone';
 
 const EXPIRY_NOTICE = /Gem Merge expired before it could be sent/;
 
 let phone;
 
 beforeEach(async () => {
-  phone = await createPhoneWithGames();
+  phone = await createGamePhone();
   await playGame(phone, 120);
 });
 
@@ -41,7 +41,7 @@ async function switchUser(userId) {
   await pressControl('Sign out');
   await pressControl('Yes, sign out');
   phone.api.home.user.id = userId;
-  phone.api.requests.length = 0;
+  phone.api.clearRequests();
   await storeSession(phone);
   await relaunchApp(phone);
 }
@@ -70,7 +70,7 @@ test('a paid session is not sent again on the next launch', async () => {
 });
 
 test('a session that the server rejects is not retried', async () => {
-  phone.api.handlers['POST /game-sessions'] = () => createRefusal(403, 'account_suspended');
+  phone.api.handlers['POST /game-sessions'] = () => createErrorResponse(403, 'account_suspended');
   await leaveGame();
 
   await advanceTimers(20_000);
@@ -140,7 +140,8 @@ describe('after leaving a game offline', () => {
 
 describe('after leaving a game during an outage', () => {
   beforeEach(async () => {
-    phone.api.handlers['POST /game-sessions'] = () => createRefusal(503, 'service_unavailable');
+    phone.api.handlers['POST /game-sessions'] = () =>
+      createErrorResponse(503, 'service_unavailable');
     await leaveGame();
     await pressControl('Done');
   });

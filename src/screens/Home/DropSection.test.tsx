@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { addDrop } from '../../../dev/memoryApi/drops';
 import { getTimestamp } from '../../../dev/memoryApi/state';
-import {
-  applyChange,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-  setAirplaneMode,
-} from '../../../test/testPhone';
+import { emitSocketEvent, launchApp, pressControl, setAirplaneMode } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 let phone;
 
@@ -29,7 +24,7 @@ test('a drop that runs out shows "All gone" from the socket event', async () => 
   const drop = addDrop(phone.api);
   await launchApp(phone);
 
-  await applyChange(() => phone.socket.emitEvent('dropChanged', { ...drop, remaining: 0 }));
+  await emitSocketEvent(phone, 'dropChanged', { ...drop, remaining: 0 });
 
   expect(screen.getByText('All gone')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTask } from '../../../dev/memoryApi/tasks';
-import { createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import { launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 async function launchWithTasks(...tasks) {
   const phone = await createSignedInPhone();

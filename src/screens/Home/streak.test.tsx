@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import { buildStreak } from '../../../dev/memoryApi/streak';
 import {
   advanceClock,
-  createSignedInPhone,
   launchApp,
   pressControl,
   relaunchApp,
   setAirplaneMode,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 const CLAIM_ROUTE = 'POST /streak/claim';
 
@@ -58,7 +58,7 @@ test('a claim that got a 5xx can be tried again', async () => {
   const phone = await createPhoneWithDueStreak();
   jest
     .spyOn(phone.api.handlers, CLAIM_ROUTE)
-    .mockReturnValueOnce(createRefusal(500, 'internal_error'));
+    .mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
   await launchApp(phone);
 
   await pressControl('Try again');

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import {
-  advanceClock,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-} from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { advanceClock, launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 async function startMining(phone) {
   await launchApp(phone);
@@ -36,7 +32,7 @@ test("the countdown ignores the phone's clock", async () => {
   expect(screen.getByText('8:00:00')).toBeOnTheScreen();
 });
 
-test('gathered XP follows the elapsed time', async () => {
+test('accrued XP follows the elapsed time', async () => {
   await mineForHours(2.75);
 
   expect(screen.getByText('27 XP')).toBeOnTheScreen();
@@ -50,19 +46,25 @@ test('claiming a finished run announces 80 XP', async () => {
   expect(screen.getByText('Mined: +80 XP')).toBeOnTheScreen();
 });
 
-test('a run claimed on another device shows as claimed, not as an error', async () => {
-  const phone = await mineForHours(8);
-  phone.api.home.mining.run = null;
+describe('a run claimed on another device', () => {
+  beforeEach(async () => {
+    const phone = await mineForHours(8);
+    phone.api.home.mining.run = null;
+    await pressControl('Claim 80 XP');
+  });
 
-  await pressControl('Claim 80 XP');
+  test('shows as claimed', () => {
+    expect(screen.getByRole('button', { name: 'Start mining' })).toBeEnabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Start mining' })).toBeEnabled();
-  expect(screen.queryByRole('alert')).toBeNull();
+  test('causes no error', () => {
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 test('a start that got a 5xx asks to try again', async () => {
   const phone = await createSignedInPhone();
-  phone.api.handlers['POST /mining/start'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['POST /mining/start'] = () => createErrorResponse(500, 'internal_error');
 
   await startMining(phone);
 

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { addInboxItem } from '../../../dev/memoryApi/notifications';
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { sendNotification } from '../../../test/notifications';
-import {
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-  relaunchApp,
-  setAirplaneMode,
-} from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { launchApp, pressControl, relaunchApp, setAirplaneMode } from '../../../test/appSteps';
+import { sendNotification } from '../../../test/notificationSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 async function openInbox(items, role = 'player') {
   const phone = await createSignedInPhone();
@@ -24,7 +19,7 @@ test.each([
   [0, 'Inbox'],
   [3, 'Inbox, 3 unread'],
   [100, 'Inbox, 99+ unread'],
-])('with unreadCount=%i the bell reads "%s"', async (unreadCount, expectedName) => {
+])('with unreadCount=%i the inbox button reads "%s"', async (unreadCount, expectedName) => {
   const phone = await createSignedInPhone();
   phone.api.home.inbox.unreadCount = unreadCount;
 
@@ -56,7 +51,7 @@ test('marking all read clears every mark', async () => {
 
 test('a failure to mark all read asks to try again', async () => {
   const phone = await openInbox([{ isRead: false }]);
-  phone.api.handlers['POST /notifications/read'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['POST /notifications/read'] = () => createErrorResponse(500, 'internal_error');
 
   await pressControl('Mark all read');
 
@@ -89,7 +84,7 @@ test.each([
   ['operatorTicket', 'GET /operator/tickets/:id', 'operator'],
 ])('a row of kind %s opens the screen that loads %s', async (kind, route, role) => {
   const phone = await openInbox([{ kind, title: 'News', refId: 'record-1' }], role);
-  phone.api.handlers[route] = () => createRefusal(404, 'not_found');
+  phone.api.handlers[route] = () => createErrorResponse(404, 'not_found');
 
   await pressControl(/News/);
 
@@ -113,7 +108,7 @@ test('a weekly reward opens Arena', async () => {
 });
 
 test.each(['operatorTicket', 'kindOfALaterVersion'])(
-  'a player who taps a row of kind %s marks it read and stays in the inbox',
+  'for a player, a tap on a row of kind %s only marks it read',
   async kind => {
     await openInbox([{ kind, title: 'News' }]);
 

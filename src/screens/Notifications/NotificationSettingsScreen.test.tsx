@@ -1,17 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { launchApp, pressControl, relaunchApp, setAppState } from '../../../test/appSteps';
 import {
   createPhoneWithPermission,
   findReminder,
   sendNotification,
-} from '../../../test/notifications';
-import {
-  launchApp,
-  pressControl,
-  relaunchApp,
-  setAppState,
-  storeSession,
-} from '../../../test/testPhone';
+} from '../../../test/notificationSteps';
+import { storeSession } from '../../../test/testPhone';
 
 async function openSettings(permission = 'granted', role = 'player') {
   const phone = await createPhoneWithPermission(permission);

@@ -1,23 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { addInboxItem } from '../../../dev/memoryApi/notifications';
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import {
-  createPhoneWithPermission,
-  listDisplayedTitles,
-  sendNotification,
-} from '../../../test/notifications';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import {
   advanceTimers,
-  applyChange,
+  emitSocketEvent,
   launchApp,
   pressControl,
   relaunchApp,
   setAirplaneMode,
   setAppState,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import {
+  createPhoneWithPermission,
+  listDisplayedTitles,
+  sendNotification,
+} from '../../../test/notificationSteps';
 
-async function launchPhone(permission = 'granted') {
+async function launchWithPermission(permission = 'granted') {
   const phone = await createPhoneWithPermission(permission);
   await launchApp(phone);
   return phone;
@@ -27,51 +27,73 @@ function queryBanner() {
   return screen.queryByRole('button', { name: /Support replied/ });
 }
 
-test('in the foreground, a message is a banner and no system notification', async () => {
-  const phone = await launchPhone();
+describe('a message in the foreground', () => {
+  let phone;
 
-  await sendNotification(phone);
+  beforeEach(async () => {
+    phone = await launchWithPermission();
+    await sendNotification(phone);
+  });
 
-  expect(queryBanner()).toBeOnTheScreen();
-  expect(listDisplayedTitles(phone)).toEqual([]);
+  test('shows a banner', () => {
+    expect(queryBanner()).toBeOnTheScreen();
+  });
+
+  test('shows no system notification', () => {
+    expect(listDisplayedTitles(phone)).toEqual([]);
+  });
 });
 
-test('in the background, a message is a system notification and no banner', async () => {
-  const phone = await launchPhone();
-  await setAppState('background');
+describe('a message in the background', () => {
+  let phone;
 
-  await sendNotification(phone);
-  await setAppState('active');
+  beforeEach(async () => {
+    phone = await launchWithPermission();
+    await setAppState('background');
+    await sendNotification(phone);
+    await setAppState('active');
+  });
 
-  expect(listDisplayedTitles(phone)).toEqual(['Support replied']);
-  expect(queryBanner()).toBeNull();
+  test('shows a system notification', () => {
+    expect(listDisplayedTitles(phone)).toEqual(['Support replied']);
+  });
+
+  test('shows no banner', () => {
+    expect(queryBanner()).toBeNull();
+  });
 });
 
 test("a banner does not need the system's permission", async () => {
-  await sendNotification(await launchPhone('denied'));
+  await sendNotification(await launchWithPermission('denied'));
 
   expect(queryBanner()).toBeOnTheScreen();
 });
 
 test('a banner is dismissed after 6 seconds', async () => {
-  await sendNotification(await launchPhone());
+  await sendNotification(await launchWithPermission());
 
   await advanceTimers(6_000);
 
   expect(queryBanner()).toBeNull();
 });
 
-test('a dismissed banner leaves its notification unread', async () => {
-  await sendNotification(await launchPhone());
+describe('dismissing a banner', () => {
+  beforeEach(async () => {
+    await sendNotification(await launchWithPermission());
+    await pressControl('Dismiss notification');
+  });
 
-  await pressControl('Dismiss notification');
+  test('removes it', () => {
+    expect(queryBanner()).toBeNull();
+  });
 
-  expect(queryBanner()).toBeNull();
-  expect(screen.getByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+  test('leaves its notification unread', () => {
+    expect(screen.getByRole('button', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+  });
 });
 
 test('a tapped banner marks its notification read', async () => {
-  const phone = await launchPhone();
+  const phone = await launchWithPermission();
   await sendNotification(phone);
 
   await pressControl(/Support replied/);
@@ -80,8 +102,8 @@ test('a tapped banner marks its notification read', async () => {
 });
 
 test('a message refetches the record that it concerns', async () => {
-  const phone = await launchPhone();
-  phone.api.handlers['GET /draws/:id'] = () => createRefusal(404, 'not_found');
+  const phone = await launchWithPermission();
+  phone.api.handlers['GET /draws/:id'] = () => createErrorResponse(404, 'not_found');
   await sendNotification(phone, { kind: 'drawResult', title: 'You won' });
   await pressControl(/You won/);
   const requestCount = phone.api.listRequests('GET /draws/:id').length;
@@ -92,7 +114,7 @@ test('a message refetches the record that it concerns', async () => {
 });
 
 test('a message missed while offline is shown on reconnect', async () => {
-  const phone = await launchPhone();
+  const phone = await launchWithPermission();
   await setAirplaneMode(phone, true);
   await sendNotification(phone);
 
@@ -101,18 +123,18 @@ test('a message missed while offline is shown on reconnect', async () => {
   expect(queryBanner()).toBeOnTheScreen();
 });
 
-test('a message missed by a dropped socket is shown when it reconnects', async () => {
-  const phone = await launchPhone();
-  await applyChange(() => phone.socket.emitEvent('disconnect'));
+test('a message missed by a disconnected socket is shown when it reconnects', async () => {
+  const phone = await launchWithPermission();
+  await emitSocketEvent(phone, 'disconnect');
   addInboxItem(phone.api);
 
-  await applyChange(() => phone.socket.emitEvent('connect'));
+  await emitSocketEvent(phone, 'connect');
 
   expect(queryBanner()).toBeOnTheScreen();
 });
 
 test('a message missed while the app was closed is shown at launch', async () => {
-  const phone = await launchPhone();
+  const phone = await launchWithPermission();
   addInboxItem(phone.api);
 
   await relaunchApp(phone);
@@ -121,7 +143,7 @@ test('a message missed while the app was closed is shown at launch', async () =>
 });
 
 test('a missed message that was read on another phone is not shown', async () => {
-  const phone = await launchPhone();
+  const phone = await launchWithPermission();
   addInboxItem(phone.api, { isRead: true });
 
   await relaunchApp(phone);

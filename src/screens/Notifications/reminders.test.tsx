@@ -1,21 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import {
+  advanceClock,
+  emitSocketEvent,
+  launchApp,
+  pressControl,
+  relaunchApp,
+} from '../../../test/appSteps';
 import {
   createPhoneWithPermission,
   findReminder,
   listDisplayedTitles,
-} from '../../../test/notifications';
-import {
-  advanceClock,
-  applyChange,
-  launchApp,
-  pressControl,
-  relaunchApp,
-} from '../../../test/testPhone';
+} from '../../../test/notificationSteps';
 
 const HOUR_MS = 3_600_000;
-const REMINDER_PROMISE = /We'll remind you when it's done/;
+const REMINDER_NOTICE = /We'll remind you when it's done/;
 
 async function startMining(permission = 'granted') {
   const phone = await createPhoneWithPermission(permission);
@@ -93,7 +93,7 @@ test("a suspension cancels the player's reminders", async () => {
   const phone = await startMining();
   phone.api.home.user.status = 'suspended';
 
-  await applyChange(() => phone.socket.emitEvent('accountChanged'));
+  await emitSocketEvent(phone, 'accountChanged');
 
   expect(phone.notificationCenter.getState().scheduledReminders).toEqual([]);
 });
@@ -101,8 +101,8 @@ test("a suspension cancels the player's reminders", async () => {
 test('a forced sign-out removes scheduled and displayed reminders', async () => {
   const phone = await startMining();
   phone.notificationCenter.emitReminder(findReminder(phone, 'miningDone'));
-  phone.api.handlers['GET /home'] = () => createRefusal(401, 'token_invalid');
-  phone.api.handlers['POST /auth/refresh'] = () => createRefusal(401, 'token_invalid');
+  phone.api.handlers['GET /home'] = () => createErrorResponse(401, 'token_invalid');
+  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
 
   await relaunchApp(phone);
 
@@ -112,27 +112,27 @@ test('a forced sign-out removes scheduled and displayed reminders', async () => 
   });
 });
 
-test('Mining promises a reminder that is scheduled', async () => {
+test('Mining mentions a reminder that is scheduled', async () => {
   await startMining();
 
   await pressControl('Open mining');
 
-  expect(screen.getByText(REMINDER_PROMISE)).toBeOnTheScreen();
+  expect(screen.getByText(REMINDER_NOTICE)).toBeOnTheScreen();
 });
 
-test('Mining promises no reminder without permission', async () => {
+test('Mining mentions no reminder without permission', async () => {
   await startMining('denied');
 
   await pressControl('Open mining');
 
-  expect(screen.queryByText(REMINDER_PROMISE)).toBeNull();
+  expect(screen.queryByText(REMINDER_NOTICE)).toBeNull();
 });
 
-test('Mining promises no reminder once the run has ended', async () => {
+test('Mining mentions no reminder once the run has ended', async () => {
   const phone = await startMining();
   await pressControl('Open mining');
 
   await advanceClock(phone, 8 * 3600);
 
-  expect(screen.queryByText(REMINDER_PROMISE)).toBeNull();
+  expect(screen.queryByText(REMINDER_NOTICE)).toBeNull();
 });

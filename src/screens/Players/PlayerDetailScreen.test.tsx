@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { createConsolePhone, openPlayer } from '../../../test/consolePhone';
-import { fillField, pressControl, setAirplaneMode } from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillField, pressControl, setAirplaneMode } from '../../../test/appSteps';
+import { createConsolePhone, openPlayer } from '../../../test/consoleSteps';
 
 const SUSPEND_ROUTE = 'POST /operator/players/:id/suspend';
 const RENAME_ROUTE = 'POST /operator/players/:id/rename';
@@ -40,7 +40,7 @@ test('a suspension needs a reason', async () => {
 
 test("the sheet reports another operator's earlier suspension", async () => {
   const phone = await createConsolePhone();
-  phone.api.handlers[SUSPEND_ROUTE] = () => createRefusal(409, 'player_status_changed');
+  phone.api.handlers[SUSPEND_ROUTE] = () => createErrorResponse(409, 'player_status_changed');
   await openPlayer(phone);
   phone.player.status = 'suspended';
 
@@ -61,7 +61,7 @@ test('a new name replaces the old one', async () => {
 
 test('a taken name is reported once', async () => {
   const phone = await createConsolePhone();
-  phone.api.handlers[RENAME_ROUTE] = () => createRefusal(409, 'display_name_taken');
+  phone.api.handlers[RENAME_ROUTE] = () => createErrorResponse(409, 'display_name_taken');
   await openPlayer(phone);
 
   await submitName('Comet');
@@ -69,13 +69,20 @@ test('a taken name is reported once', async () => {
   expect(screen.getAllByText('That name is taken.')).toHaveLength(1);
 });
 
-test('an account that is being deleted offers no action', async () => {
-  await openPlayer(
-    await createConsolePhone({ status: 'deletionPending', erasesAt: '2027-02-03T12:00:00Z' }),
-  );
+describe('an account that is pending deletion', () => {
+  beforeEach(async () => {
+    await openPlayer(
+      await createConsolePhone({ status: 'deletionPending', erasesAt: '2027-02-03T12:00:00Z' }),
+    );
+  });
 
-  expect(screen.getByText(/will be erased on 3 Feb 2027/)).toBeOnTheScreen();
-  expect(screen.queryAllByRole('button', { name: /^(Suspend|Adjust|Rename)$/ })).toEqual([]);
+  test('shows its erasure date', () => {
+    expect(screen.getByText(/will be erased on 3 Feb 2027/)).toBeOnTheScreen();
+  });
+
+  test('offers no action', () => {
+    expect(screen.queryAllByRole('button', { name: /^(Suspend|Adjust|Rename)$/ })).toEqual([]);
+  });
 });
 
 test('suspending is disabled offline', async () => {

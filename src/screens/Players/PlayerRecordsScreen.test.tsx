@@ -1,16 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPlayer, createConsolePhone, openPlayer } from '../../../test/consolePhone';
-import { pressControl } from '../../../test/testPhone';
+import { buildPlayer } from '../../../dev/memoryApi/players';
+import { pressControl } from '../../../test/appSteps';
+import { createConsolePhone, openPlayer } from '../../../test/consoleSteps';
 import type { PlayerDevicePage } from '../../store/api/generatedApi';
 
-const SIBLING = buildPlayer({ id: 'user-3', displayName: 'Chidi' });
+const OTHER_PLAYER = buildPlayer({ id: 'user-3', displayName: 'Chidi' });
 
 async function openDevices() {
   const phone = await createConsolePhone();
   const page: PlayerDevicePage = {
     items: [
-      { id: 'id-9f3a1c', createdAt: SIBLING.createdAt, isSignedIn: true, otherPlayers: [SIBLING] },
+      {
+        id: 'id-9f3a1c',
+        createdAt: OTHER_PLAYER.createdAt,
+        isSignedIn: true,
+        otherPlayers: [OTHER_PLAYER],
+      },
     ],
     nextCursor: null,
   };
@@ -46,7 +52,7 @@ test('an account that shares a device can be opened', async () => {
 
   await pressControl(/^Chidi/);
 
-  expect(phone.api.listRequests('GET /operator/players/:id').at(-1)?.id).toBe(SIBLING.id);
+  expect(phone.api.listRequests('GET /operator/players/:id').at(-1)?.id).toBe(OTHER_PLAYER.id);
 });
 
 test('an unlinked device leaves the list', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPlayer, createConsolePhone, openConsole } from '../../../test/consolePhone';
-import { advanceTimers, fillField, pressControl } from '../../../test/testPhone';
+import { buildPlayer } from '../../../dev/memoryApi/players';
+import { advanceTimers, fillField, pressControl } from '../../../test/appSteps';
+import { createConsolePhone, openConsole } from '../../../test/consoleSteps';
 import type { PlayerSearchResult } from '../../store/api/generatedApi';
 
 async function searchPlayers(text: string, result: PlayerSearchResult) {

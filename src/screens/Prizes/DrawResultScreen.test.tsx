@@ -1,38 +1,32 @@
 import { screen } from '@testing-library/react-native';
 
-import { addDraw, publishResult } from '../../../dev/memoryApi/draws';
+import { publishResult } from '../../../dev/memoryApi/draws';
+import { emitSocketEvent, pressControl } from '../../../test/appSteps';
 import {
-  advanceClock,
-  advanceTimers,
-  applyChange,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-} from '../../../test/testPhone';
+  createDrawPhone,
+  endDrawWithoutEvent,
+  openPrizes,
+  waitForResultPoll,
+} from '../../../test/drawSteps';
 
 let phone;
-let draw;
 
 beforeEach(async () => {
-  phone = await createSignedInPhone();
-  phone.api.home.user.ticketBalance = 10;
-  draw = addDraw(phone.api, { ownEntryCount: 2, ownNumbers: [{ firstNumber: 7, lastNumber: 8 }] });
+  phone = await createDrawPhone({
+    ownEntryCount: 2,
+    ownNumbers: [{ firstNumber: 7, lastNumber: 8 }],
+  });
 });
 
-async function openDraw(sectionName, controlName) {
-  await launchApp(phone);
-  await pressControl('Prizes', 'tab');
-  await pressControl(sectionName, 'tab');
-  await pressControl(controlName);
-}
-
 async function openCurrentDraw() {
-  await openDraw('Draws', 'Open Weekend jackpot');
+  await openPrizes(phone, 'Draws');
+  await pressControl('Open Weekend jackpot');
 }
 
 async function openResult(overrides) {
-  publishResult(draw, overrides);
-  await openDraw('Winners', /Weekend jackpot/);
+  publishResult(phone.draw, overrides);
+  await openPrizes(phone, 'Winners');
+  await pressControl(/Weekend jackpot/);
 }
 
 test.each([
@@ -53,24 +47,23 @@ test.each([
 test('an open draw shows its seed hash', async () => {
   await openCurrentDraw();
 
-  expect(screen.getByText(draw.seedHash)).toBeOnTheScreen();
+  expect(screen.getByText(phone.draw.seedHash)).toBeOnTheScreen();
 });
 
 test('a late event does not reopen a result', async () => {
-  const lateEvent = { ...draw, state: 'closed' };
+  const lateEvent = { ...phone.draw, state: 'closed' };
   await openResult();
 
-  await applyChange(() => phone.socket.emitEvent('drawChanged', lateEvent));
+  await emitSocketEvent(phone, 'drawChanged', lateEvent);
 
   expect(screen.getByText('PixelFox won')).toBeOnTheScreen();
 });
 
 test('without the socket, a drawing draw is polled until its result', async () => {
   await openCurrentDraw();
-  await advanceClock(phone, 3_600);
-  publishResult(draw);
+  await endDrawWithoutEvent(phone);
 
-  await advanceTimers(6_000);
+  await waitForResultPoll();
 
   expect(screen.getByText('PixelFox won')).toBeOnTheScreen();
 });
@@ -104,12 +97,12 @@ test.each([
 });
 
 test('a seed and hash that were both replaced after the entry fail the check', async () => {
-  draw.seedHash = 'ab'.repeat(32);
+  phone.draw.seedHash = 'ab'.repeat(32);
   await openCurrentDraw();
   await pressControl('Enter Weekend jackpot');
   await pressControl('Enter once');
 
-  await applyChange(() => phone.socket.emitEvent('drawChanged', publishResult(draw)));
+  await emitSocketEvent(phone, 'drawChanged', publishResult(phone.draw));
 
   expect(screen.getByText(/doesn't fit the fingerprint your phone saved/)).toBeOnTheScreen();
 });
@@ -120,5 +113,5 @@ test('the seed can be copied from the proof', async () => {
 
   await pressControl('Copy secret code');
 
-  expect(phone.services.clipboard.copyText).toHaveBeenCalledWith(draw.seed);
+  expect(phone.services.clipboard.copyText).toHaveBeenCalledWith(phone.draw.seed);
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { createSignedInPhone, fillField, launchApp, pressControl } from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillField, launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 import type { ScheduledErasure } from '../../store/api/generatedApi';
 
 async function openDeletion() {
@@ -41,7 +42,7 @@ test('deletion returns to Welcome with the erasure date', async () => {
   expect(screen.getByText('Its personal data will be erased on 3 Feb 2027.')).toBeOnTheScreen();
 });
 
-test("deletion removes this user's stored values and keeps another user's", async () => {
+test("deletion removes only this user's stored values", async () => {
   const { keyValueStore } = (await openDeletion()).services;
   keyValueStore.setString('preferences:player-1', '{}');
   keyValueStore.setString('preferences:player-2', '{}');
@@ -54,7 +55,7 @@ test("deletion removes this user's stored values and keeps another user's", asyn
 
 test('the last operator reads why deletion is refused', async () => {
   const phone = await openDeletion();
-  phone.api.handlers['DELETE /me'] = () => createRefusal(409, 'last_operator');
+  phone.api.handlers['DELETE /me'] = () => createErrorResponse(409, 'last_operator');
 
   await confirmDeletion();
 

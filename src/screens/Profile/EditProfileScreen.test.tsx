@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { fillCheckedField } from '../../../test/guestSteps';
-import { createSignedInPhone, fillField, launchApp, pressControl } from '../../../test/testPhone';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillCheckedField, fillField, launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 async function openEditor() {
   const phone = await createSignedInPhone();
@@ -24,7 +24,7 @@ test('Profile shows the saved name', async () => {
 
 test('a name that was taken meanwhile is refused beside its field', async () => {
   const phone = await openEditor();
-  phone.api.handlers['PATCH /me'] = () => createRefusal(409, 'display_name_taken');
+  phone.api.handlers['PATCH /me'] = () => createErrorResponse(409, 'display_name_taken');
   await fillField('Display name', 'StarMiner');
 
   await pressControl('Save');

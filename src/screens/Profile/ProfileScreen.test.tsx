@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSignedInPhone, launchApp, pressControl } from '../../../test/testPhone';
+import { launchApp, pressControl } from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 import type { LifetimeFigures } from '../../store/api/generatedApi';
-
-async function launchSuspended() {
-  const phone = await createSignedInPhone();
-  phone.api.home.user.status = 'suspended';
-  phone.api.home.user.suspensionReason = 'Automated play';
-  await launchApp(phone);
-}
 
 test('collected XP adds up related sources', async () => {
   const phone = await createSignedInPhone();
@@ -35,21 +29,6 @@ test('the earning guide groups ranks with the same reward', async () => {
   await pressControl('How earning works');
 
   expect(screen.getByText('Ranks 4 to 10')).toBeOnTheScreen();
-});
-
-test('Home shows the reason for a suspension', async () => {
-  await launchSuspended();
-
-  expect(screen.getByText('Automated play')).toBeOnTheScreen();
-});
-
-test('an appeal from Profile starts a ticket about the suspension', async () => {
-  await launchSuspended();
-  await pressControl('Profile');
-
-  await pressControl('Appeal');
-
-  expect(screen.getByLabelText('Subject')).toHaveDisplayValue(/suspension/i);
 });
 
 test('sign-out removes the tokens', async () => {

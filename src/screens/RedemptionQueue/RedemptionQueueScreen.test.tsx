@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { openConsole } from '../../../test/consolePhone';
-import { buildRedemption } from '../../../test/redemptionFixtures';
-import {
-  createSignedInPhone,
-  fillField,
-  pressControl,
-  setAirplaneMode,
-} from '../../../test/testPhone';
+import { buildRedemption } from '../../../dev/memoryApi/redemptions';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillField, pressControl, setAirplaneMode } from '../../../test/appSteps';
+import { openConsole } from '../../../test/consoleSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 import type { RedemptionTotals } from '../../store/api/generatedApi';
 
 const QUEUE_ROUTE = 'GET /operator/redemptions';
@@ -31,11 +27,11 @@ async function openQueue(redemption = buildRedemption()) {
   return phone;
 }
 
-/** Makes `action` lose to another operator, whose decision has emptied the queue. */
+/** Answers `action` with 409, as if another operator's decision had emptied the queue. */
 function refuseAsAlreadyHandled(phone, action) {
   phone.api.handlers[QUEUE_ROUTE] = () => ({ items: [], nextCursor: null });
   phone.api.handlers[`POST /operator/redemptions/:id/${action}`] = () =>
-    createRefusal(409, 'redemption_state_changed');
+    createErrorResponse(409, 'redemption_state_changed');
 }
 
 test('the amount to pay is shown per currency', async () => {
@@ -44,11 +40,18 @@ test('the amount to pay is shown per currency', async () => {
   expect(screen.getByText('$85 ¥700')).toBeOnTheScreen();
 });
 
-test('a risk flag informs and does not block approval', async () => {
-  await openQueue(buildRedemption({ riskFlags: [{ kind: 'sharedDestination', value: 3 }] }));
+describe('a risk flag', () => {
+  beforeEach(async () => {
+    await openQueue(buildRedemption({ riskFlags: [{ kind: 'sharedDestination', value: 3 }] }));
+  });
 
-  expect(screen.getByText('E-mail used by 3 accounts')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  test('is shown', () => {
+    expect(screen.getByText('E-mail used by 3 accounts')).toBeOnTheScreen();
+  });
+
+  test('does not block approval', () => {
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  });
 });
 
 test("a suspended player's request cannot be approved", async () => {

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import {
-  applyChange,
-  createSignedInPhone,
+  emitSocketEvent,
   launchApp,
   pressControl,
   relaunchApp,
   setAirplaneMode,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 import type { ReferralSummary, ReferredFriend } from '../../store/api/generatedApi';
 
 const SHARE_ROUTE = 'POST /tasks/share';
@@ -85,15 +85,23 @@ test('a failure of the share sheet is shown', async () => {
   expect(screen.getByText("Sharing didn't work. Try again.")).toBeOnTheScreen();
 });
 
-test('a failed report is sent again without another share', async () => {
-  const phone = await openRefer(await createPhone());
-  phone.api.handlers[SHARE_ROUTE] = () => createRefusal(500, 'internal_error');
-  await pressControl('Share my code');
+describe('the retry of a failed report', () => {
+  let phone;
 
-  await pressControl('Try again');
+  beforeEach(async () => {
+    phone = await openRefer(await createPhone());
+    phone.api.handlers[SHARE_ROUTE] = () => createErrorResponse(500, 'internal_error');
+    await pressControl('Share my code');
+    await pressControl('Try again');
+  });
 
-  expect(phone.api.listRequests(SHARE_ROUTE)).toHaveLength(2);
-  expect(phone.services.shareSheet.shareText).toHaveBeenCalledTimes(1);
+  test('sends the report again', () => {
+    expect(phone.api.listRequests(SHARE_ROUTE)).toHaveLength(2);
+  });
+
+  test('does not reopen the share sheet', () => {
+    expect(phone.services.shareSheet.shareText).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('sharing is disabled offline', async () => {
@@ -149,9 +157,7 @@ test('a balance event refreshes the earned XP', async () => {
   const phone = await openRefer(await createPhone());
   phone.api.handlers['GET /referrals'] = () => ({ ...SUMMARY, xpEarned: 1202 });
 
-  await applyChange(() =>
-    phone.socket.emitEvent('balanceChanged', { xpBalance: 1202, ticketBalance: 0 }),
-  );
+  await emitSocketEvent(phone, 'balanceChanged', { xpBalance: 1202, ticketBalance: 0 });
 
   expect(screen.getByText('1,202 XP')).toBeOnTheScreen();
 });
@@ -160,7 +166,9 @@ test.each(['GET /referrals', 'GET /referrals/friends'])(
   'a 5xx from %s can be tried again',
   async route => {
     const phone = await createPhone({}, [FRIEND]);
-    jest.spyOn(phone.api.handlers, route).mockReturnValueOnce(createRefusal(500, 'internal_error'));
+    jest
+      .spyOn(phone.api.handlers, route)
+      .mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
     await openRefer(phone);
 
     await pressControl('Try again');

@@ -1,25 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  ARENA,
-  buildPlayerLeaderboard,
-  CURRENT_WEEK,
-  RIVAL_TEAM,
-} from '../../../dev/memoryApi/arenas';
-import { createSupportPhone } from '../../../test/supportPhone';
-import { launchApp, pressControl } from '../../../test/testPhone';
+import { RIVAL_TEAM } from '../../../dev/memoryApi/arenas';
+import { buildTicket, createTicketHandlers } from '../../../dev/memoryApi/support';
+import { pressControl } from '../../../test/appSteps';
+import { createArenaPhone, openLeaderboard } from '../../../test/arenaSteps';
 
 async function openReport(tabName: string, name: string) {
-  const phone = await createSupportPhone();
-  Object.assign(phone.api.handlers, {
-    'GET /arenas': () => ({ items: [] }),
-    'GET /leaderboard/weeks': () => ({ items: [{ ...CURRENT_WEEK, arenas: [ARENA] }] }),
-    'GET /leaderboard/players': () => buildPlayerLeaderboard(),
-    'GET /leaderboard/teams': () => ({ items: [RIVAL_TEAM], nextCursor: null, ownEntry: null }),
-  });
-  await launchApp(phone);
-  await pressControl('Arena', 'tab');
-  await pressControl(/Weekly leaderboard/);
+  const phone = await createArenaPhone();
+  Object.assign(phone.api.handlers, createTicketHandlers(buildTicket()));
+  await openLeaderboard(phone);
   await pressControl(tabName, 'tab');
   await pressControl(new RegExp(name));
   await pressControl('Report name');

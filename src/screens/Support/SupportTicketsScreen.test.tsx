@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMessage } from '../../../dev/memoryApi/support';
-import { createSupportPhone, openSupport } from '../../../test/supportPhone';
-import { applyChange } from '../../../test/testPhone';
+import { emitSocketEvent } from '../../../test/appSteps';
+import { createSupportPhone, openSupport } from '../../../test/supportSteps';
 
 test('an empty list invites a first ticket', async () => {
   const phone = await createSupportPhone();
@@ -26,7 +26,7 @@ test('a ticketChanged event updates the state of a row', async () => {
   await openSupport(phone);
   phone.ticket.state = 'answered';
 
-  await applyChange(() => phone.socket.emitEvent('ticketChanged', phone.ticket));
+  await emitSocketEvent(phone, 'ticketChanged', phone.ticket);
 
   expect(screen.getByText('Answered')).toBeOnTheScreen();
 });

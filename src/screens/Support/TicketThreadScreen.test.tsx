@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse, delayResponse } from '../../../dev/memoryApi/routes';
 import { buildMessage } from '../../../dev/memoryApi/support';
-import { sendNotification } from '../../../test/notifications';
-import { createSupportPhone, openSupport, type SupportPhone } from '../../../test/supportPhone';
 import {
   advanceTimers,
-  applyChange,
+  emitSocketEvent,
   fillField,
   pressControl,
   setAirplaneMode,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import { sendNotification } from '../../../test/notificationSteps';
+import { createSupportPhone, openSupport, type SupportPhone } from '../../../test/supportSteps';
 import type { TicketReview } from '../../store/api/generatedApi';
 
 async function openThread(phone: SupportPhone) {
@@ -27,7 +27,7 @@ async function draftReply(draft = 'Any news?') {
 
 async function changeTicketRemotely(phone: SupportPhone, changes: Partial<TicketReview>) {
   Object.assign(phone.ticket, changes);
-  await applyChange(() => phone.socket.emitEvent('ticketChanged', phone.ticket));
+  await emitSocketEvent(phone, 'ticketChanged', phone.ticket);
 }
 
 test('a sent reply appears once in the thread', async () => {
@@ -40,7 +40,8 @@ test('a sent reply appears once in the thread', async () => {
 
 test('a sent reply appears even if the refetch fails', async () => {
   const phone = await draftReply();
-  phone.api.handlers['GET /tickets/:id/messages'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['GET /tickets/:id/messages'] = () =>
+    createErrorResponse(500, 'internal_error');
 
   await pressControl('Send reply');
 
@@ -58,7 +59,7 @@ test('sending empties the reply box', async () => {
 test('text typed while a reply is in flight stays in the box', async () => {
   const phone = await draftReply();
   phone.api.handlers['POST /tickets/:id/messages'] = () =>
-    new Promise(resolve => setTimeout(resolve, 2000, buildMessage('player', 'Any news?')));
+    delayResponse(buildMessage('player', 'Any news?'), 2000);
   await pressControl('Send reply');
 
   await fillField('Your reply', 'Any news?Also');
@@ -69,7 +70,8 @@ test('text typed while a reply is in flight stays in the box', async () => {
 
 test('"Try again" resends the reply that failed', async () => {
   const phone = await draftReply();
-  phone.api.handlers['POST /tickets/:id/messages'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['POST /tickets/:id/messages'] = () =>
+    createErrorResponse(500, 'internal_error');
   await pressControl('Send reply');
 
   await pressControl('Try again');
@@ -130,11 +132,18 @@ test('closing marks the ticket closed', async () => {
   expect(screen.getByText('Closed')).toBeOnTheScreen();
 });
 
-test('a closed ticket has no reply box', async () => {
-  await openThread(await createSupportPhone({ state: 'closed' }));
+describe('a closed ticket', () => {
+  beforeEach(async () => {
+    await openThread(await createSupportPhone({ state: 'closed' }));
+  });
 
-  expect(screen.getByText('This ticket is closed. Reopen it to reply.')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Your reply')).toBeNull();
+  test('says how to reply', () => {
+    expect(screen.getByText('This ticket is closed. Reopen it to reply.')).toBeOnTheScreen();
+  });
+
+  test('has no reply box', () => {
+    expect(screen.queryByLabelText('Your reply')).toBeNull();
+  });
 });
 
 test('reopening restores the draft that a close by support interrupted', async () => {
@@ -162,7 +171,8 @@ test('earlier messages load on request', async () => {
 test('"Try again" loads messages that failed to load', async () => {
   const phone = await createSupportPhone();
   const listMessages = phone.api.handlers['GET /tickets/:id/messages'];
-  phone.api.handlers['GET /tickets/:id/messages'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['GET /tickets/:id/messages'] = () =>
+    createErrorResponse(500, 'internal_error');
   await openThread(phone);
   phone.api.handlers['GET /tickets/:id/messages'] = listMessages;
 

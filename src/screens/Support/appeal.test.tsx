@@ -1,15 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSupportPhone } from '../../../test/supportPhone';
-import { fillField, launchApp, pressControl } from '../../../test/testPhone';
+import { fillField, launchApp, pressControl } from '../../../test/appSteps';
+import { createSupportPhone } from '../../../test/supportSteps';
 
-async function openAppeal() {
+async function launchAsSuspendedPlayer() {
   const phone = await createSupportPhone();
   Object.assign(phone.api.home.user, { status: 'suspended', suspensionReason: 'Automated play' });
   await launchApp(phone);
+  return phone;
+}
+
+async function openAppeal() {
+  const phone = await launchAsSuspendedPlayer();
   await pressControl('Appeal');
   return phone;
 }
+
+test('Home shows the reason for a suspension', async () => {
+  await launchAsSuspendedPlayer();
+
+  expect(screen.getByText('Automated play')).toBeOnTheScreen();
+});
+
+test('an appeal from Profile starts a ticket about the suspension', async () => {
+  await launchAsSuspendedPlayer();
+  await pressControl('Profile');
+
+  await pressControl('Appeal');
+
+  expect(screen.getByLabelText('Subject')).toHaveDisplayValue(/suspension/i);
+});
 
 test('the form repeats the reason for the suspension', async () => {
   await openAppeal();

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
+import { createErrorResponse, createPendingResponse } from '../../../dev/memoryApi/routes';
 import { buildTask, buildTaskList } from '../../../dev/memoryApi/tasks';
 import {
   advanceClock,
   applyChange,
-  createSignedInPhone,
   launchApp,
   pressControl,
   setAirplaneMode,
-} from '../../../test/testPhone';
+} from '../../../test/appSteps';
+import { createSignedInPhone } from '../../../test/testPhone';
 
 const CLAIM_LABEL = 'Claim: Share your code';
 const CLAIM_ROUTE = 'POST /tasks/:id/claim';
@@ -92,7 +92,7 @@ test('a claim announces the XP and the tickets', async () => {
 
 test('a task shows as claimed before the refetch', async () => {
   const phone = await openTasks(buildTask({ progress: 1 }));
-  phone.api.handlers['GET /home'] = () => new Promise(() => {});
+  phone.api.handlers['GET /home'] = createPendingResponse;
 
   await pressControl(CLAIM_LABEL);
 
@@ -120,7 +120,7 @@ test('a claim that got a 5xx can be tried again', async () => {
   const phone = await openTasks(buildTask({ progress: 1 }));
   jest
     .spyOn(phone.api.handlers, CLAIM_ROUTE)
-    .mockReturnValueOnce(createRefusal(500, 'internal_error'));
+    .mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
   await pressControl(CLAIM_LABEL);
 
   await pressControl(CLAIM_LABEL);
@@ -130,20 +130,26 @@ test('a claim that got a 5xx can be tried again', async () => {
 
 test('an expired claim is explained', async () => {
   const phone = await openTasks(buildTask({ progress: 1 }));
-  phone.api.handlers[CLAIM_ROUTE] = () => createRefusal(409, 'claim_expired');
+  phone.api.handlers[CLAIM_ROUTE] = () => createErrorResponse(409, 'claim_expired');
 
   await pressControl(CLAIM_LABEL);
 
   expect(screen.getByText('The time to claim this has passed.')).toBeOnTheScreen();
 });
 
-test('claiming is disabled offline, with the reason', async () => {
-  const phone = await openTasks(buildTask({ progress: 1 }));
+describe('while offline', () => {
+  beforeEach(async () => {
+    const phone = await openTasks(buildTask({ progress: 1 }));
+    await setAirplaneMode(phone, true);
+  });
 
-  await setAirplaneMode(phone, true);
+  test('claiming is disabled', () => {
+    expect(screen.getByRole('button', { name: CLAIM_LABEL })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: CLAIM_LABEL })).toBeDisabled();
-  expect(screen.getByText("Available when you're back online.")).toBeOnTheScreen();
+  test('the reason is shown', () => {
+    expect(screen.getByText("Available when you're back online.")).toBeOnTheScreen();
+  });
 });
 
 test('a task of an earlier day shows its expiry', async () => {

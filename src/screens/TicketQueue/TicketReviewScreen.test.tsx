@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTicket, createTicketHandlers } from '../../../dev/memoryApi/support';
-import { type ConsolePhone, createConsolePhone, openConsole } from '../../../test/consolePhone';
-import { fillField, pressControl } from '../../../test/testPhone';
+import { fillField, pressControl } from '../../../test/appSteps';
+import { type ConsolePhone, createConsolePhone, openConsole } from '../../../test/consoleSteps';
+import { readStoredText } from '../../../test/testPhone';
 import type { TicketReview } from '../../store/api/generatedApi';
 
 async function openReview(phone: ConsolePhone, ticketOverrides: Partial<TicketReview> = {}) {
@@ -41,4 +42,42 @@ test('a reported team is renamed from the ticket', async () => {
   await pressControl('Save name');
 
   expect(screen.getByRole('button', { name: /^Night Owls/ })).toBeOnTheScreen();
+});
+
+test("closing uses the operator's route", async () => {
+  const phone = await createConsolePhone();
+  await openReview(phone);
+  await pressControl('Close ticket');
+
+  await pressControl('Yes, close it');
+
+  expect(phone.api.listRequests('POST /operator/tickets/:id/close')).toHaveLength(1);
+});
+
+test('the review shows the reported name', async () => {
+  await openReview(await createConsolePhone(), {
+    reportedTeam: { id: 'team-1', name: 'Rude Team' },
+  });
+
+  expect(screen.getByText('Rude Team')).toBeOnTheScreen();
+});
+
+test("a player's ticket is not stored on the operator's phone", async () => {
+  const phone = await createConsolePhone();
+
+  await openReview(phone);
+
+  expect(readStoredText(phone)).not.toContain(buildTicket().lastMessage.body);
+});
+
+test('the review says why the player is suspended', async () => {
+  const player = {
+    ...buildTicket().player,
+    status: 'suspended',
+    suspensionReason: 'Automated play',
+  };
+
+  await openReview(await createConsolePhone(), { player });
+
+  expect(screen.getByText('Suspended: Automated play')).toBeOnTheScreen();
 });

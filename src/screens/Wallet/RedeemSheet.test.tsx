@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { buildRedemption, buildReward } from '../../../test/redemptionFixtures';
-import { fillField, pressControl } from '../../../test/testPhone';
-import { createWalletPhone, openWallet } from '../../../test/walletPhone';
+import { buildRedemption, buildReward } from '../../../dev/memoryApi/redemptions';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { fillField, pressControl } from '../../../test/appSteps';
+import { createWalletPhone, openWallet } from '../../../test/walletSteps';
 
 const CHECK_ROUTE = 'POST /redemptions/destination/check';
 const TOP_UP = buildReward({ type: 'topUp', name: 'Top-up' });
@@ -30,7 +30,7 @@ async function confirmAfterPriceChange(xpCost) {
   const phone = await openSheet();
   phone.catalogue.items = [buildReward({ xpCost })];
   phone.api.handlers['POST /redemptions'] = ({ body }) =>
-    body.expectedXpCost === xpCost ? buildRedemption() : createRefusal(409, 'price_changed');
+    body.expectedXpCost === xpCost ? buildRedemption() : createErrorResponse(409, 'price_changed');
   await confirmGiftCard();
 }
 
@@ -62,7 +62,7 @@ test('an address typed with an ideographic full stop reaches the server', async 
 
 test('a number that the server refuses is reported beside the field', async () => {
   const phone = await openSheet(TOP_UP);
-  phone.api.handlers[CHECK_ROUTE] = () => createRefusal(422, 'validation_failed');
+  phone.api.handlers[CHECK_ROUTE] = () => createErrorResponse(422, 'validation_failed');
 
   await submitDestination('Phone number', '+1 201');
 
@@ -86,16 +86,25 @@ test('a confirmed request is reported as sent', async () => {
   expect(screen.getByText('Request sent')).toBeOnTheScreen();
 });
 
-test('"Try again" repeats the request with the same body and key', async () => {
-  const phone = await openSheet();
-  phone.api.handlers['POST /redemptions'] = () => createRefusal(500, 'internal_error');
-  await confirmGiftCard();
+describe('the retry after a 5xx', () => {
+  let phone;
 
-  await pressControl('Try again');
+  beforeEach(async () => {
+    phone = await openSheet();
+    phone.api.handlers['POST /redemptions'] = () => createErrorResponse(500, 'internal_error');
+    await confirmGiftCard();
+    await pressControl('Try again');
+  });
 
-  const [firstRequest, retry] = phone.api.listRequests('POST /redemptions');
-  expect(retry.body).toEqual(firstRequest.body);
-  expect(retry.headers.get('Idempotency-Key')).toBe(firstRequest.headers.get('Idempotency-Key'));
+  test('has the same body', () => {
+    const [firstRequest, retryRequest] = phone.api.listRequests('POST /redemptions');
+    expect(retryRequest.body).toEqual(firstRequest.body);
+  });
+
+  test('has the same idempotency key', () => {
+    const keys = phone.api.listIdempotencyKeys('POST /redemptions');
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
 });
 
 test('a replayed request that has since closed is not reported as new', async () => {
@@ -116,9 +125,16 @@ test('a changed price is charged only after a new confirmation', async () => {
   expect(screen.getByText('Request sent')).toBeOnTheScreen();
 });
 
-test('a changed price above the balance cannot be accepted', async () => {
-  await confirmAfterPriceChange(6500);
+describe('a changed price above the balance', () => {
+  beforeEach(async () => {
+    await confirmAfterPriceChange(6500);
+  });
 
-  expect(screen.getByRole('button', { name: 'Use the new price' })).toBeDisabled();
-  expect(screen.getByText('You need 500 more XP.')).toBeOnTheScreen();
+  test('cannot be accepted', () => {
+    expect(screen.getByRole('button', { name: 'Use the new price' })).toBeDisabled();
+  });
+
+  test('shows the missing XP', () => {
+    expect(screen.getByText('You need 500 more XP.')).toBeOnTheScreen();
+  });
 });

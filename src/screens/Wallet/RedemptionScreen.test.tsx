@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../dev/memoryApi/routes';
-import { sendNotification } from '../../../test/notifications';
-import { buildRedemption } from '../../../test/redemptionFixtures';
-import { pressControl } from '../../../test/testPhone';
-import { createWalletPhone, openWallet } from '../../../test/walletPhone';
+import { buildRedemption } from '../../../dev/memoryApi/redemptions';
+import { createErrorResponse } from '../../../dev/memoryApi/routes';
+import { pressControl } from '../../../test/appSteps';
+import { sendNotification } from '../../../test/notificationSteps';
+import { readStoredText } from '../../../test/testPhone';
+import { createWalletPhone, openWallet } from '../../../test/walletSteps';
 
 const CLOSED_AT = '2027-01-06T09:15:00Z';
 const GIFT_CODE = '7KQD-92MX-4TLP';
@@ -33,12 +34,10 @@ test('the gift code can be copied', async () => {
 });
 
 test('a gift code on screen is not written to disk', async () => {
-  const { keyValueStore } = (await openRedemption(buildRedemption(PAID_FIELDS))).services;
-
-  const storedValues = keyValueStore.getAllKeys().map(key => keyValueStore.getString(key));
+  const phone = await openRedemption(buildRedemption(PAID_FIELDS));
 
   expect(screen.getByText(GIFT_CODE)).toBeOnTheScreen();
-  expect(storedValues.join()).not.toContain(GIFT_CODE);
+  expect(readStoredText(phone)).not.toContain(GIFT_CODE);
 });
 
 test('a rejected request shows its reason', async () => {
@@ -70,7 +69,7 @@ test('a cancelled request shows its refund', async () => {
 test('a cancellation that comes too late is reported', async () => {
   const phone = await openRedemption(buildRedemption());
   phone.api.handlers['POST /redemptions/:id/cancel'] = () =>
-    createRefusal(409, 'redemption_state_changed');
+    createErrorResponse(409, 'redemption_state_changed');
 
   await cancelRequest();
 

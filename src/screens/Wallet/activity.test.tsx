@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRedemption } from '../../../test/redemptionFixtures';
-import { pressControl } from '../../../test/testPhone';
-import { createWalletPhone, openWallet } from '../../../test/walletPhone';
+import { buildRedemption } from '../../../dev/memoryApi/redemptions';
+import { pressControl } from '../../../test/appSteps';
+import { createWalletPhone, openWallet } from '../../../test/walletSteps';
 import type { LedgerItem } from '../../store/api/generatedApi';
 
 function buildEntry(overrides: Partial<LedgerItem> = {}): LedgerItem {

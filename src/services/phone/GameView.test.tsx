@@ -79,13 +79,19 @@ describe('navigation', () => {
     expect(mockDecideNavigation).toHaveBeenCalledWith(true);
   });
 
-  test.each(FOREIGN_URLS)('blocks %s without handing it to another app', url => {
-    renderGameView();
+  describe.each(FOREIGN_URLS)('to %s', url => {
+    beforeEach(() => {
+      renderGameView();
+      emitNativeEvent('shouldStartLoadWithRequest', { url });
+    });
 
-    emitNativeEvent('shouldStartLoadWithRequest', { url });
+    test('is blocked', () => {
+      expect(mockDecideNavigation).toHaveBeenCalledWith(false);
+    });
 
-    expect(mockDecideNavigation).toHaveBeenCalledWith(false);
-    expect(Linking.canOpenURL).not.toHaveBeenCalled();
+    test('is not passed to another app', () => {
+      expect(Linking.canOpenURL).not.toHaveBeenCalled();
+    });
   });
 
   test('reports a load error when a page on another origin starts loading', () => {

@@ -2,8 +2,6 @@ import { clock } from './clock';
 
 const NOON_EPOCH_MS = Date.UTC(2030, 0, 1, 12);
 
-beforeEach(() => jest.useFakeTimers());
-
 test('epoch time follows the wall clock', () => {
   jest.setSystemTime(NOON_EPOCH_MS);
 

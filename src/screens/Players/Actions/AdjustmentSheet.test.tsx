@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusal } from '../../../../dev/memoryApi/routes';
-import { createConsolePhone, openPlayer } from '../../../../test/consolePhone';
-import { fillField, pressControl } from '../../../../test/testPhone';
+import { createErrorResponse } from '../../../../dev/memoryApi/routes';
+import { fillField, pressControl } from '../../../../test/appSteps';
+import { createConsolePhone, openPlayer } from '../../../../test/consoleSteps';
 
 const ADJUST_ROUTE = 'POST /operator/players/:id/adjustments';
 
 /** The API fails every adjustment, so the sheet stays open. */
 async function fillAdjustment(direction: 'Add' | 'Deduct', amount: string) {
   const phone = await createConsolePhone();
-  phone.api.handlers[ADJUST_ROUTE] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers[ADJUST_ROUTE] = () => createErrorResponse(500, 'internal_error');
   await openPlayer(phone);
   await pressControl('Adjust');
   await pressControl(direction, 'tab');

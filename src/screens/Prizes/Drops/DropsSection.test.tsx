@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDrop } from '../../../../dev/memoryApi/drops';
-import { createRefusal } from '../../../../dev/memoryApi/routes';
+import { createErrorResponse, createPendingResponse } from '../../../../dev/memoryApi/routes';
 import { getTimestamp } from '../../../../dev/memoryApi/state';
-import {
-  advanceClock,
-  applyChange,
-  createSignedInPhone,
-  launchApp,
-  pressControl,
-} from '../../../../test/testPhone';
+import { advanceClock, emitSocketEvent, launchApp, pressControl } from '../../../../test/appSteps';
+import { createSignedInPhone } from '../../../../test/testPhone';
 
 let phone;
 
@@ -23,7 +18,7 @@ async function openDrops() {
 }
 
 async function emitDropChange(drop) {
-  await applyChange(() => phone.socket.emitEvent('dropChanged', drop));
+  await emitSocketEvent(phone, 'dropChanged', drop);
 }
 
 test('a grab announces its reward', async () => {
@@ -47,7 +42,7 @@ test('the player who takes the last unit sees "Grabbed", not "All gone"', async 
 
 test('an event that precedes the response to a grab does not show "All gone"', async () => {
   const drop = addDrop(phone.api, { remaining: 1 });
-  phone.api.handlers['POST /drops/:id/grab'] = () => new Promise(() => {});
+  phone.api.handlers['POST /drops/:id/grab'] = createPendingResponse;
   await openDrops();
   await pressControl('Grab Evening drop');
 
@@ -56,15 +51,21 @@ test('an event that precedes the response to a grab does not show "All gone"', a
   expect(screen.queryByText('All gone')).toBeNull();
 });
 
-test('without the socket, grabbing an exhausted drop says "All gone" and removes the button', async () => {
-  const drop = addDrop(phone.api);
-  await openDrops();
-  drop.remaining = 0;
+describe('without the socket, grabbing an exhausted drop', () => {
+  beforeEach(async () => {
+    const drop = addDrop(phone.api);
+    await openDrops();
+    drop.remaining = 0;
+    await pressControl('Grab Evening drop');
+  });
 
-  await pressControl('Grab Evening drop');
+  test('says "All gone"', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent('All gone');
+  });
 
-  expect(screen.getByRole('alert')).toHaveTextContent('All gone');
-  expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
+  test('removes the button', () => {
+    expect(screen.queryByRole('button', { name: 'Grab Evening drop' })).toBeNull();
+  });
 });
 
 test('an event that arrives out of order does not raise the count', async () => {
@@ -110,18 +111,24 @@ test('a drop leaves the list at its closing time', async () => {
   expect(screen.getByText('No drops right now')).toBeOnTheScreen();
 });
 
-test('an operator is told why Grab is disabled', async () => {
-  phone.api.home.user.role = 'operator';
-  addDrop(phone.api);
+describe('for an operator', () => {
+  beforeEach(async () => {
+    phone.api.home.user.role = 'operator';
+    addDrop(phone.api);
+    await openDrops();
+  });
 
-  await openDrops();
+  test('Grab is disabled', () => {
+    expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: 'Grab Evening drop' })).toBeDisabled();
-  expect(screen.getByText('Not available to operators.')).toBeOnTheScreen();
+  test('the reason is shown', () => {
+    expect(screen.getByText('Not available to operators.')).toBeOnTheScreen();
+  });
 });
 
 test('a list that failed to load offers "Try again"', async () => {
-  phone.api.handlers['GET /drops'] = () => createRefusal(500, 'internal_error');
+  phone.api.handlers['GET /drops'] = () => createErrorResponse(500, 'internal_error');
 
   await openDrops();
 

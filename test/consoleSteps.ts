@@ -1,27 +1,8 @@
-import { createRefusal } from '../dev/memoryApi/routes';
+import { buildPlayer } from '../dev/memoryApi/players';
+import { createErrorResponse } from '../dev/memoryApi/routes';
 import type { PlayerDetail, PlayerSearchResult } from '../src/store/api/generatedApi';
-import { createSignedInPhone, launchApp, pressControl, type TestPhone } from './testPhone';
-
-export function buildPlayer(overrides: Partial<PlayerDetail> = {}): PlayerDetail {
-  return {
-    id: 'user-2',
-    displayName: 'Amara',
-    email: 'amara@example.com',
-    avatarKey: 'avatar-02',
-    role: 'player',
-    status: 'active',
-    xpBalance: 3420,
-    ticketBalance: 12,
-    referralCode: 'K7QD92MX',
-    suspensionReason: null,
-    createdAt: '2027-01-06T09:00:00Z',
-    erasesAt: null,
-    referrer: null,
-    referrals: { friendCount: 0, xpEarned: 0, ownProgressXp: null },
-    maxAdjustmentAmount: 1_000_000,
-    ...overrides,
-  };
-}
+import { launchApp, pressControl } from './appSteps';
+import { createSignedInPhone, type TestPhone } from './testPhone';
 
 /** A signed-in phone whose API serves one player. */
 export async function createConsolePhone(playerOverrides: Partial<PlayerDetail> = {}) {
@@ -32,7 +13,7 @@ export async function createConsolePhone(playerOverrides: Partial<PlayerDetail> 
     isTruncated: false,
   });
   phone.api.handlers['GET /operator/players/:id'] = ({ id }) =>
-    id === player.id ? player : createRefusal(404, 'not_found');
+    id === player.id ? player : createErrorResponse(404, 'not_found');
   return { ...phone, player };
 }
 

@@ -1,4 +1,4 @@
-import type { RedemptionReview, Reward } from '../src/store/api/generatedApi';
+import type { RedemptionReview, Reward } from '../../src/store/api/generatedApi';
 
 export function buildReward(overrides: Partial<Reward> = {}): Reward {
   return {

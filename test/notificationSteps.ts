@@ -1,7 +1,8 @@
 import { addInboxItem } from '../dev/memoryApi/notifications';
 import type { PermissionState } from '../src/services/notificationCenter';
 import type { InboxItem } from '../src/store/api/generatedApi';
-import { applyChange, createSignedInPhone, type TestPhone } from './testPhone';
+import { emitSocketEvent } from './appSteps';
+import { createSignedInPhone, type TestPhone } from './testPhone';
 
 export async function createPhoneWithPermission(permission: PermissionState) {
   const phone = await createSignedInPhone();
@@ -12,7 +13,7 @@ export async function createPhoneWithPermission(permission: PermissionState) {
 /** Stores a notification in the inbox and sends it over the socket, as the server does. */
 export async function sendNotification(phone: TestPhone, attributes?: Partial<InboxItem>) {
   const item = addInboxItem(phone.api, attributes);
-  await applyChange(() => phone.socket.emitEvent('notificationCreated', item));
+  await emitSocketEvent(phone, 'notificationCreated', item);
 }
 
 export function findReminder(phone: TestPhone, kind: string) {

@@ -1,6 +1,7 @@
 import { buildTicket, createTicketHandlers } from '../dev/memoryApi/support';
 import type { TicketReview } from '../src/store/api/generatedApi';
-import { createSignedInPhone, launchApp, pressControl } from './testPhone';
+import { launchApp, pressControl } from './appSteps';
+import { createSignedInPhone } from './testPhone';
 
 /** A signed-in phone whose API serves one ticket. */
 export async function createSupportPhone(ticketOverrides: Partial<TicketReview> = {}) {

@@ -1,6 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRedemption, buildReward } from '../dev/memoryApi/redemptions';
 import type { Catalogue, XpChart } from '../src/store/api/generatedApi';
-import { buildRedemption, buildReward } from './redemptionFixtures';
-import { createSignedInPhone, launchApp, pressControl, type TestPhone } from './testPhone';
+import { launchApp, pressControl } from './appSteps';
+import { createSignedInPhone, type TestPhone } from './testPhone';
 
 /** A signed-in phone whose API has a catalogue of one item. A test can change `catalogue`. */
 export async function createWalletPhone({ xpBalance = 6000, reward = buildReward() } = {}) {
@@ -24,4 +27,8 @@ export async function openWallet(phone: TestPhone, section = 'Rewards') {
   await launchApp(phone);
   await pressControl('Wallet', 'tab');
   await pressControl(section, 'tab');
+}
+
+export function getRedeemButton() {
+  return screen.getByRole('button', { name: /^Redeem \$5 gift card/ });
 }
