@@ -27,14 +27,15 @@ export function createTokenManager(
         }),
       );
       const successorTokens = response.ok ? ((await response.json()) as Tokens) : null;
-      // The user signed out meanwhile, so the response concerns a sign-in that is over.
+      // The user signed out meanwhile, so the response belongs to an ended sign-in.
       if (tokens !== exchangedTokens) {
         return 'unavailable';
       }
       if (successorTokens === null) {
         return response.status === 401 ? 'rejected' : 'unavailable';
       }
-      await saveTokens(successorTokens);
+      // If the keychain write fails, the tokens in memory are still valid.
+      await saveTokens(successorTokens).catch(() => undefined);
       return 'refreshed';
     } catch {
       return 'unavailable';

@@ -51,6 +51,15 @@ test('a refresh stores the successor tokens', async () => {
   expect(await phone.tokenStore.readTokens()).toEqual(SUCCESSOR_TOKENS);
 });
 
+test('a request is repeated although the refreshed tokens cannot be stored', async () => {
+  const { phone, store } = await createExpiredSession(() => SUCCESSOR_TOKENS);
+  jest.spyOn(phone.tokenStore, 'writeTokens').mockRejectedValue(new Error('keystore is busy'));
+
+  const result = await completeRequests(requestLedger(store));
+
+  expect(result.isSuccess).toBe(true);
+});
+
 test('a rejected refresh ends the session with its reason', async () => {
   const { store } = await createExpiredSession(() => createErrorResponse(401, 'token_invalid'));
 
