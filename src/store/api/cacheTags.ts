@@ -2,7 +2,9 @@
  * By default a query provides, and a mutation invalidates, the tag of its server feature. This file
  * declares the mutations whose effect reaches other features.
  */
-import { generatedApi, type Home } from './generatedApi';
+import { type addTagTypes, generatedApi, type Home } from './generatedApi';
+
+export type CacheTag = (typeof addTagTypes)[number];
 
 /** Everything that shows a balance or is derived from the ledger. */
 export const BALANCE_TAGS = ['home', 'ledger'] as const;

@@ -9,7 +9,7 @@ import {
   type StatusChangePage,
   type TicketPage,
 } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
+import { definePagedQuery } from './pagination';
 
 export const {
   useAuditPagesInfiniteQuery,
@@ -21,32 +21,38 @@ export const {
   usePlayerTeamPagesInfiniteQuery,
   usePlayerTicketPagesInfiniteQuery,
 } = generatedApi.injectEndpoints({
-  endpoints: build => {
-    /** The query's argument is the player's id. */
-    function definePlayerList<Page extends { nextCursor: string | null }>(listPath: string) {
-      return build.infiniteQuery<Page, string, PageParameters>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: `/operator/players/${queryArg}/${listPath}`,
-          params: pageParam,
-        }),
-        providesTags: ['players'],
-      });
-    }
-
-    return {
-      auditPages: build.infiniteQuery<AuditPage, void, PageParameters>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ pageParam }) => ({ url: '/operator/audit-log', params: pageParam }),
-        providesTags: ['console'],
-      }),
-      playerDevicePages: definePlayerList<PlayerDevicePage>('devices'),
-      playerLedgerPages: definePlayerList<LedgerPage>('ledger'),
-      playerRedemptionPages: definePlayerList<RedemptionPage>('redemptions'),
-      playerReferralPages: definePlayerList<ReferredFriendPage>('referrals'),
-      playerStatusChangePages: definePlayerList<StatusChangePage>('status-changes'),
-      playerTeamPages: definePlayerList<PlayerTeamPage>('teams'),
-      playerTicketPages: definePlayerList<TicketPage>('tickets'),
-    };
-  },
+  endpoints: build => ({
+    auditPages: definePagedQuery<AuditPage>(build, {
+      query: () => ({ url: '/operator/audit-log' }),
+      tag: 'console',
+    }),
+    playerDevicePages: definePagedQuery<PlayerDevicePage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/devices` }),
+      tag: 'players',
+    }),
+    playerLedgerPages: definePagedQuery<LedgerPage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/ledger` }),
+      tag: 'players',
+    }),
+    playerRedemptionPages: definePagedQuery<RedemptionPage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/redemptions` }),
+      tag: 'players',
+    }),
+    playerReferralPages: definePagedQuery<ReferredFriendPage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/referrals` }),
+      tag: 'players',
+    }),
+    playerStatusChangePages: definePagedQuery<StatusChangePage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/status-changes` }),
+      tag: 'players',
+    }),
+    playerTeamPages: definePagedQuery<PlayerTeamPage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/teams` }),
+      tag: 'players',
+    }),
+    playerTicketPages: definePagedQuery<TicketPage, string>(build, {
+      query: playerId => ({ url: `/operator/players/${playerId}/tickets` }),
+      tag: 'players',
+    }),
+  }),
 });

@@ -8,9 +8,7 @@ import {
   type ScheduledTaskPage,
   type ScheduleView,
 } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
-
-type ContentTag = 'games' | 'tasks' | 'drops' | 'draws' | 'arenas' | 'redemptions';
+import { definePagedQuery } from './pagination';
 
 export const {
   useGameRecordPagesInfiniteQuery,
@@ -20,27 +18,30 @@ export const {
   useScheduledArenaPagesInfiniteQuery,
   useCatalogueItemPagesInfiniteQuery,
 } = generatedApi.injectEndpoints({
-  endpoints: build => {
-    function definePages<Page extends { nextCursor: string | null }, View = void>(
-      url: string,
-      tag: ContentTag,
-    ) {
-      return build.infiniteQuery<Page, View, PageParameters>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg: view, pageParam }) => ({ url, params: { view, ...pageParam } }),
-        providesTags: [tag],
-      });
-    }
-    return {
-      gameRecordPages: definePages<GameRecordPage>('/operator/games', 'games'),
-      scheduledTaskPages: definePages<ScheduledTaskPage, ScheduleView>('/operator/tasks', 'tasks'),
-      scheduledDropPages: definePages<ScheduledDropPage, ScheduleView>('/operator/drops', 'drops'),
-      scheduledDrawPages: definePages<ScheduledDrawPage, ScheduleView>('/operator/draws', 'draws'),
-      scheduledArenaPages: definePages<ScheduledArenaPage, ScheduleView>(
-        '/operator/arenas',
-        'arenas',
-      ),
-      catalogueItemPages: definePages<RewardPage>('/operator/catalogue', 'redemptions'),
-    };
-  },
+  endpoints: build => ({
+    gameRecordPages: definePagedQuery<GameRecordPage>(build, {
+      query: () => ({ url: '/operator/games' }),
+      tag: 'games',
+    }),
+    scheduledTaskPages: definePagedQuery<ScheduledTaskPage, ScheduleView>(build, {
+      query: view => ({ url: '/operator/tasks', params: { view } }),
+      tag: 'tasks',
+    }),
+    scheduledDropPages: definePagedQuery<ScheduledDropPage, ScheduleView>(build, {
+      query: view => ({ url: '/operator/drops', params: { view } }),
+      tag: 'drops',
+    }),
+    scheduledDrawPages: definePagedQuery<ScheduledDrawPage, ScheduleView>(build, {
+      query: view => ({ url: '/operator/draws', params: { view } }),
+      tag: 'draws',
+    }),
+    scheduledArenaPages: definePagedQuery<ScheduledArenaPage, ScheduleView>(build, {
+      query: view => ({ url: '/operator/arenas', params: { view } }),
+      tag: 'arenas',
+    }),
+    catalogueItemPages: definePagedQuery<RewardPage>(build, {
+      query: () => ({ url: '/operator/catalogue' }),
+      tag: 'redemptions',
+    }),
+  }),
 });

@@ -1,17 +1,44 @@
-import type { InfiniteData } from '@reduxjs/toolkit/query';
+import type { EndpointBuilder, InfiniteData } from '@reduxjs/toolkit/query';
+
+import type { sendApiRequest } from './baseQuery';
+import type { CacheTag } from './cacheTags';
 
 /** A refetch requests a list's pages one after another, so their number is limited. */
 export const MAX_REFETCHED_PAGE_COUNT = 5;
 
-/** The `infiniteQueryOptions` of every list that the API pages with `cursor` and `nextCursor`. */
-export const CURSOR_PAGINATION = {
-  initialPageParam: {} as PageParameters,
-  getNextPageParam: ({ nextCursor }: { nextCursor: string | null }): PageParameters | undefined =>
-    nextCursor === null ? undefined : { cursor: nextCursor },
-};
+type ApiEndpointBuilder = EndpointBuilder<typeof sendApiRequest, CacheTag, 'api'>;
 
-export interface PageParameters {
+interface CursorPage {
+  nextCursor: string | null;
+}
+
+interface PageParameters {
   cursor?: string;
+}
+
+interface PagedQueryOptions<Argument> {
+  /** Returns the first page's request. Later pages add `cursor` to its `params`. */
+  query(argument: Argument): { url: string; params?: object };
+  tag: CacheTag;
+}
+
+/** Defines the endpoint of a list that the API pages with `cursor` and `nextCursor`. */
+export function definePagedQuery<Page extends CursorPage, Argument = void>(
+  build: ApiEndpointBuilder,
+  { query, tag }: PagedQueryOptions<Argument>,
+) {
+  return build.infiniteQuery<Page, Argument, PageParameters>({
+    infiniteQueryOptions: {
+      initialPageParam: {},
+      getNextPageParam: ({ nextCursor }) =>
+        nextCursor === null ? undefined : { cursor: nextCursor },
+    },
+    query: ({ queryArg, pageParam }) => {
+      const { url, params } = query(queryArg);
+      return { url, params: { ...params, ...pageParam } };
+    },
+    providesTags: [tag],
+  });
 }
 
 function isPagedData(data: unknown): data is InfiniteData<unknown, PageParameters> {

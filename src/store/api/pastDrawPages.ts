@@ -1,12 +1,11 @@
 import { generatedApi, type PlayerDrawPage } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
+import { definePagedQuery } from './pagination';
 
 export const { usePastDrawPagesInfiniteQuery } = generatedApi.injectEndpoints({
   endpoints: build => ({
-    pastDrawPages: build.infiniteQuery<PlayerDrawPage, void, PageParameters>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: '/draws/past', params: pageParam }),
-      providesTags: ['draws'],
+    pastDrawPages: definePagedQuery<PlayerDrawPage>(build, {
+      query: () => ({ url: '/draws/past' }),
+      tag: 'draws',
     }),
   }),
 });

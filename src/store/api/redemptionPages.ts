@@ -4,27 +4,21 @@ import {
   type RedemptionPage,
   type RedemptionQueuePage,
 } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
+import { definePagedQuery } from './pagination';
 
 export const { useRedemptionPagesInfiniteQuery, useRedemptionQueuePagesInfiniteQuery } =
   generatedApi.injectEndpoints({
     endpoints: build => ({
-      redemptionPages: build.infiniteQuery<RedemptionPage, void, PageParameters>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ pageParam }) => ({ url: '/redemptions', params: pageParam }),
-        providesTags: ['redemptions'],
+      redemptionPages: definePagedQuery<RedemptionPage>(build, {
+        query: () => ({ url: '/redemptions' }),
+        tag: 'redemptions',
       }),
-      redemptionQueuePages: build.infiniteQuery<
-        RedemptionQueuePage,
-        ListRedemptionQueueApiArg,
-        PageParameters
-      >({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/operator/redemptions',
-          params: { ...queryArg, ...pageParam },
-        }),
-        providesTags: ['redemptions'],
-      }),
+      redemptionQueuePages: definePagedQuery<RedemptionQueuePage, ListRedemptionQueueApiArg>(
+        build,
+        {
+          query: params => ({ url: '/operator/redemptions', params }),
+          tag: 'redemptions',
+        },
+      ),
     }),
   });

@@ -6,38 +6,25 @@ import {
   type TicketQueuePage,
   type TicketState,
 } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
+import { definePagedQuery } from './pagination';
 
 const supportApi = generatedApi.injectEndpoints({
   endpoints: build => ({
-    ticketPages: build.infiniteQuery<TicketPage, void, PageParameters>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ pageParam }) => ({ url: '/tickets', params: pageParam }),
-      providesTags: ['support'],
+    ticketPages: definePagedQuery<TicketPage>(build, {
+      query: () => ({ url: '/tickets' }),
+      tag: 'support',
     }),
-    ticketMessagePages: build.infiniteQuery<ThreadMessagePage, string, PageParameters>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: ticketId, pageParam }) => ({
-        url: `/tickets/${ticketId}/messages`,
-        params: pageParam,
-      }),
-      providesTags: ['support'],
+    ticketMessagePages: definePagedQuery<ThreadMessagePage, string>(build, {
+      query: ticketId => ({ url: `/tickets/${ticketId}/messages` }),
+      tag: 'support',
     }),
-    ticketQueuePages: build.infiniteQuery<TicketQueuePage, TicketState, PageParameters>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: state, pageParam }) => ({
-        url: '/operator/tickets',
-        params: { state, ...pageParam },
-      }),
-      providesTags: ['support'],
+    ticketQueuePages: definePagedQuery<TicketQueuePage, TicketState>(build, {
+      query: state => ({ url: '/operator/tickets', params: { state } }),
+      tag: 'support',
     }),
-    ticketReviewMessagePages: build.infiniteQuery<ThreadMessagePage, string, PageParameters>({
-      infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: ticketId, pageParam }) => ({
-        url: `/operator/tickets/${ticketId}/messages`,
-        params: pageParam,
-      }),
-      providesTags: ['support'],
+    ticketReviewMessagePages: definePagedQuery<ThreadMessagePage, string>(build, {
+      query: ticketId => ({ url: `/operator/tickets/${ticketId}/messages` }),
+      tag: 'support',
     }),
   }),
 });

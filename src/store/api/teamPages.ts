@@ -5,30 +5,18 @@ import {
   type TeamLeaderboard,
   type TeamPage,
 } from './generatedApi';
-import { CURSOR_PAGINATION, type PageParameters } from './pagination';
+import { definePagedQuery } from './pagination';
 
 export const { useTeamPagesInfiniteQuery, useTeamLeaderboardPagesInfiniteQuery } =
   generatedApi.injectEndpoints({
     endpoints: build => ({
-      teamPages: build.infiniteQuery<TeamPage, ListTeamsApiArg, PageParameters>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/teams',
-          params: { ...queryArg, ...pageParam },
-        }),
-        providesTags: ['arenas'],
+      teamPages: definePagedQuery<TeamPage, ListTeamsApiArg>(build, {
+        query: params => ({ url: '/teams', params }),
+        tag: 'arenas',
       }),
-      teamLeaderboardPages: build.infiniteQuery<
-        TeamLeaderboard,
-        GetTeamLeaderboardApiArg,
-        PageParameters
-      >({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/leaderboard/teams',
-          params: { ...queryArg, ...pageParam },
-        }),
-        providesTags: ['arenas'],
+      teamLeaderboardPages: definePagedQuery<TeamLeaderboard, GetTeamLeaderboardApiArg>(build, {
+        query: params => ({ url: '/leaderboard/teams', params }),
+        tag: 'arenas',
       }),
     }),
   });

@@ -1,6 +1,6 @@
 import { isReminder, type PushMessage } from '../../services/notificationCenter';
-import { api, INBOX_TAGS } from '../api/cacheTags';
-import type { addTagTypes, NotificationKind } from '../api/generatedApi';
+import { api, type CacheTag, INBOX_TAGS } from '../api/cacheTags';
+import type { NotificationKind } from '../api/generatedApi';
 import type { StoreThunk } from '../rootReducer';
 import { selectIsForeground } from '../slices/connectivitySlice';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../slices/notificationSlice';
 import { getKindEntry } from './messageKinds';
 
-const INVALIDATED_TAGS: Record<NotificationKind, (typeof addTagTypes)[number][]> = {
+const INVALIDATED_TAGS: Record<NotificationKind, CacheTag[]> = {
   drawResult: ['draws', 'ledger'],
   redemptionChanged: ['redemptions', 'ledger'],
   ticketReply: ['support'],
