@@ -45,7 +45,7 @@ export class BrickBurstScene extends RoundScene {
   /** Everything that is redrawn on each frame. */
   private foreground!: Graphics;
   private levelLabel!: Label;
-  private prompt!: Label;
+  private promptLabel!: Label;
 
   protected createRound(): void {
     drawField(this.add.graphics());
@@ -54,7 +54,7 @@ export class BrickBurstScene extends RoundScene {
       0,
       0.5,
     );
-    this.prompt = addLabel(this, 'Drag, then let go to launch', {
+    this.promptLabel = addLabel(this, 'Drag, then let go to launch', {
       x: WORLD_SIZE.width / 2,
       y: 390,
       fontSize: 16,
@@ -122,7 +122,7 @@ export class BrickBurstScene extends RoundScene {
   private renderState(): void {
     const { state, foreground } = this;
     this.levelLabel.setText(`Level ${state.level}`);
-    this.prompt.setVisible(canLaunchBall(state));
+    this.promptLabel.setVisible(canLaunchBall(state));
     this.renderBricks();
     foreground.clear();
     drawLives(foreground, state.lifeCount);

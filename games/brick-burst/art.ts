@@ -1,4 +1,4 @@
-import { type Hue, hues, INK, WHITE } from '../shared/art/hues';
+import { DARK_VIOLET, type Hue, hues, WHITE } from '../shared/art/hues';
 import { drawGem, drawGlow, drawSparkle, type Graphics } from '../shared/art/shapes';
 import { createRange, getCyclicItem } from '../shared/rules/arrays';
 import type { Point, Size } from '../shared/rules/geometry';
@@ -24,11 +24,11 @@ export function getBrickHue(brick: Brick): Hue {
 export function drawField(graphics: Graphics): void {
   const { left, top, right, bottom } = FIELD;
   const bounds = [left, top, right - left, bottom - top, 16] as const;
-  graphics.fillStyle(INK, 0.3).fillRoundedRect(...bounds);
+  graphics.fillStyle(DARK_VIOLET, 0.3).fillRoundedRect(...bounds);
   graphics.lineStyle(1.5, hues.pink.light, 0.35).strokeRoundedRect(...bounds);
 }
 
-function drawSlab(graphics: Graphics, { x, y, width, height }: Box, hue: Hue): void {
+function drawShadedBox(graphics: Graphics, { x, y, width, height }: Box, hue: Hue): void {
   const left = x - width / 2;
   const top = y - height / 2;
   graphics.fillStyle(hue.shadow).fillRoundedRect(left, top + 2, width, height - 2, 5.5);
@@ -42,16 +42,16 @@ export function drawBrick(graphics: Graphics, brick: Brick): Graphics {
   if (brick.isExplosive) {
     const { width, height } = BRICK_SIZE;
     const bounds = [1 - width / 2, 1 - height / 2, width - 2, height - 2, 5] as const;
-    graphics.fillStyle(INK).fillRoundedRect(...bounds);
+    graphics.fillStyle(DARK_VIOLET).fillRoundedRect(...bounds);
     graphics.lineStyle(2, hue.base).strokeRoundedRect(...bounds);
     return drawSparkle(drawGlow(graphics, 14, hues.amber.base), 9, hues.amber.highlight);
   }
-  drawSlab(graphics, { x: 0, y: 0, ...BRICK_SIZE }, hue);
+  drawShadedBox(graphics, { x: 0, y: 0, ...BRICK_SIZE }, hue);
   return graphics;
 }
 
 export function drawPaddle(graphics: Graphics, paddle: Box): void {
-  drawSlab(graphics, paddle, {
+  drawShadedBox(graphics, paddle, {
     ...hues.blue,
     highlight: WHITE,
     base: hues.blue.light,
@@ -84,7 +84,7 @@ export function drawLives(graphics: Graphics, lifeCount: number): void {
 export function drawPowerUp(graphics: Graphics, { x, y, kind }: PowerUp): void {
   const { hue } = POWER_UP_STYLES[kind];
   drawGlow(graphics.save().translateCanvas(x, y), POWER_UP_RADIUS * 1.8, hue.light);
-  drawGem(graphics, { hue, sideCount: 6, radius: POWER_UP_RADIUS }).fillStyle(INK);
+  drawGem(graphics, { hue, sideCount: 6, radius: POWER_UP_RADIUS }).fillStyle(DARK_VIOLET);
   switch (kind) {
     case 'multiBall':
       graphics.fillCircle(0, -3.6, 2.4).fillCircle(-3.4, 2.2, 2.4).fillCircle(3.4, 2.2, 2.4);

@@ -28,7 +28,7 @@ test('an explosion destroys only the adjacent bricks', () => {
   expect(hitBrick(bricks, EXPLOSIVE_BRICK).bricks).toEqual([createBrick(2)]);
 });
 
-test('an explosion sets off an adjacent explosive brick', () => {
+test('an explosion triggers an adjacent explosive brick', () => {
   const bricks = [EXPLOSIVE_BRICK, createBrick(1, { isExplosive: true }), createBrick(2)];
 
   expect(hitBrick(bricks, EXPLOSIVE_BRICK).bricks).toEqual([]);

@@ -28,7 +28,7 @@ export function createBricks(level: number): Brick[] {
   );
 }
 
-/** Applies one hit to `target`. An explosion destroys all neighbors, and can set off others. */
+/** Applies one hit to `target`. An explosion destroys all neighbors, and can trigger others. */
 export function hitBrick(
   bricks: readonly Brick[],
   target: Brick,

@@ -31,7 +31,7 @@ export function getBrickBox({ column, row }: Cell): Box {
   };
 }
 
-/** How deep the bounding square of a circle reaches into `box` on each axis. */
+/** The penetration depth of a circle's bounding square into `box`, on each axis. */
 function getOverlap(center: Point, radius: number, box: Box): Point {
   return {
     x: box.width / 2 + radius - Math.abs(center.x - box.x),
@@ -76,7 +76,7 @@ export function bounceOffBox(ball: Ball, box: Box): Ball {
   };
 }
 
-/** The further from the paddle's center the ball lands, the flatter it leaves. */
+/** The bounce angle is proportional to the ball's offset from the paddle's center. */
 export function bounceOffPaddle(ball: Ball, paddle: Box): Ball {
   const offsetRatio = clampValue((ball.x - paddle.x) / (paddle.width / 2), -1, 1);
   return {

@@ -22,6 +22,11 @@ export const MAX_BALL_SPEED = 540;
 const STEP_SECONDS = 1 / 240;
 const BRICK_POINTS = 10;
 const LEVEL_POINTS = 100;
+const PADDLE = { y: 470, width: 82, height: 14 };
+const WIDE_PADDLE_WIDTH = 124;
+const BASE_BALL_SPEED = 280;
+const BALL_SPEED_PER_LEVEL = 20;
+const BALL_ACCELERATION = 2;
 const LAUNCH_ANGLE = 0.2;
 const MULTI_BALL_ANGLES = [-0.5, 0.5];
 const POWER_UP_PROBABILITY = 0.16;
@@ -62,7 +67,7 @@ export interface BrickState {
   balls: readonly Ball[];
   bricks: readonly Brick[];
   powerUps: readonly PowerUp[];
-  /** What happened during the last call of `advanceGame`. */
+  /** The events of the last call of `advanceGame`. */
   events: readonly BrickEvent[];
 }
 
@@ -82,13 +87,15 @@ export function createBrickState(): BrickState {
 }
 
 export function getPaddleBox(state: BrickState): Box {
-  const width = state.widePaddleSeconds > 0 ? 124 : 82;
+  const width = state.widePaddleSeconds > 0 ? WIDE_PADDLE_WIDTH : PADDLE.width;
   const x = clampValue(state.paddleX, FIELD.left + width / 2, FIELD.right - width / 2);
-  return { x, y: 470, width, height: 14 };
+  return { ...PADDLE, x, width };
 }
 
 export function getBallSpeed({ level, secondsSinceLaunch }: BrickState): number {
-  return Math.min(280 + level * 20 + secondsSinceLaunch * 2, MAX_BALL_SPEED);
+  const speed =
+    BASE_BALL_SPEED + level * BALL_SPEED_PER_LEVEL + secondsSinceLaunch * BALL_ACCELERATION;
+  return Math.min(speed, MAX_BALL_SPEED);
 }
 
 export function canLaunchBall(state: BrickState): boolean {

@@ -35,12 +35,12 @@ export class GemMergeScene extends RoundScene {
   private queuedDirection: Direction | null = null;
   private gemViews = new Map<Gem, Phaser.GameObjects.Container>();
   private progressPanel!: Phaser.GameObjects.Container;
-  private prompt!: Label;
+  private promptLabel!: Label;
 
   protected createRound(): void {
     addBoard(this);
     this.progressPanel = addProgressPanel(this, this.highestTier);
-    this.prompt = addLabel(this, 'Swipe in any direction', {
+    this.promptLabel = addLabel(this, 'Swipe in any direction', {
       x: WORLD_SIZE.width / 2,
       y: 449,
       fontSize: 15,
@@ -64,7 +64,7 @@ export class GemMergeScene extends RoundScene {
       return;
     }
     this.isSliding = true;
-    this.prompt.setVisible(false);
+    this.promptLabel.setVisible(false);
     if (result.points > 0) {
       this.score += result.points;
       this.reportScore(this.score);
@@ -110,7 +110,7 @@ export class GemMergeScene extends RoundScene {
       }
     }
     if (!hasLegalMove(this.board)) {
-      this.prompt.setText('No moves left').setVisible(true);
+      this.promptLabel.setText('No moves left').setVisible(true);
       this.endRound();
     } else if (this.queuedDirection) {
       this.startSlide(this.queuedDirection);

@@ -1,7 +1,7 @@
 import type Phaser from 'phaser';
 
 import { palette } from '../../src/theme/tokens';
-import { type Hue, hues, INK, WHITE } from '../shared/art/hues';
+import { DARK_VIOLET, type Hue, hues, WHITE } from '../shared/art/hues';
 import { drawGem, drawGlow } from '../shared/art/shapes';
 import { createRange, getCyclicItem } from '../shared/rules/arrays';
 import type { Point, Size } from '../shared/rules/geometry';
@@ -50,7 +50,7 @@ export function addBoard(scene: Phaser.Scene): void {
   ]);
   const graphics = scene.add.graphics();
   graphics.fillStyle(WHITE, 0.1).fillRoundedRect(BOARD.x, BOARD.y, BOARD.width, BOARD.width, 25);
-  graphics.fillStyle(INK, 0.6);
+  graphics.fillStyle(DARK_VIOLET, 0.6);
   for (const { x, y } of BOARD_CELLS.map(getCellCenter)) {
     graphics.fillRoundedRect(x - CELL_SIZE / 2, y - CELL_SIZE / 2, CELL_SIZE, CELL_SIZE, 18);
   }
@@ -77,7 +77,7 @@ export function addProgressPanel(
 ): Phaser.GameObjects.Container {
   const background = scene.add
     .graphics()
-    .fillStyle(INK, 0.5)
+    .fillStyle(DARK_VIOLET, 0.5)
     .fillRoundedRect(0, 0, BOARD.width, 72, 20);
   const caption = addLabel(scene, 'Next goal', { x: 16, y: 20, fontSize: 14 }).setOrigin(0, 0.5);
   const nextValue = String(getGemValue(highestTier + 1));

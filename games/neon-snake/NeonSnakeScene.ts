@@ -39,7 +39,7 @@ export class NeonSnakeScene extends RoundScene {
   private bonusView!: Graphics;
   private levelProgressView!: Graphics;
   private levelLabel!: Label;
-  private prompt!: Label;
+  private promptLabel!: Label;
 
   protected createRound(): void {
     drawField(this.add.graphics());
@@ -49,7 +49,7 @@ export class NeonSnakeScene extends RoundScene {
     this.snakeView = this.add.graphics().setDepth(depths.aboveEffects);
     this.levelProgressView = this.add.graphics();
     this.levelLabel = addLabel(this, '', { x: FIELD.x + 4, y: 12, fontSize: 16 }).setOrigin(0, 0.5);
-    this.prompt = addLabel(this, 'Swipe to move', {
+    this.promptLabel = addLabel(this, 'Swipe to move', {
       x: WORLD_SIZE.width / 2,
       y: 136,
       fontSize: 18,
@@ -60,7 +60,7 @@ export class NeonSnakeScene extends RoundScene {
       isContinuous: true,
       onDirection: direction => this.handleSwipe(direction),
     });
-    // The thumb is on the Resume button after a pause, so the snake waits for it.
+    // The player cannot steer while pressing Resume, so movement waits for the next swipe.
     this.events.on(Phaser.Scenes.Events.RESUME, () => this.setWaitingForSwipe(true));
   }
 
@@ -79,7 +79,7 @@ export class NeonSnakeScene extends RoundScene {
 
   private setWaitingForSwipe(isWaiting: boolean): void {
     this.isWaitingForSwipe = isWaiting;
-    this.prompt.setVisible(isWaiting);
+    this.promptLabel.setVisible(isWaiting);
   }
 
   private handleSwipe(direction: Direction): void {

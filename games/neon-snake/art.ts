@@ -18,6 +18,7 @@ import {
 const CELL_SIZE = 26;
 const BODY_WIDTH = 19;
 const HEAD_COLOR = 0xc9ffe8;
+const NECK_COLOR = 0xb5ffdf;
 const DARK_GREEN = 0x061c1f;
 
 export const WORLD_SIZE: Size = { width: 362, height: 540 };
@@ -84,7 +85,7 @@ function interpolateCells(start: Cell, end: Cell, progress: number): Point {
 function getBodyColor(index: number, pointCount: number): number {
   const { Color } = Phaser.Display;
   const { r, g, b } = Color.Interpolate.ColorWithColor(
-    Color.IntegerToColor(0xb5ffdf),
+    Color.IntegerToColor(NECK_COLOR),
     Color.IntegerToColor(hues.green.shade),
     pointCount,
     index,

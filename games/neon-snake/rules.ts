@@ -18,6 +18,8 @@ export const BONUS_STEP_COUNT = 32;
 export const MAX_STEPS_PER_SECOND = 10;
 export const MIN_SPIKE_DISTANCE = 5;
 
+const BASE_STEPS_PER_SECOND = 4.5;
+const STEPS_PER_SECOND_PER_LEVEL = 0.5;
 const GEM_POINTS = 10;
 const BONUS_POINTS = 50;
 
@@ -35,7 +37,7 @@ export interface SnakeState {
   hasCrashed: boolean;
 }
 
-/** The first gem lies straight ahead, so the first swipe teaches the goal. */
+/** The first gem lies straight ahead, so a new player scores without a turn. */
 export function createSnakeState(): SnakeState {
   const column = Math.floor(COLUMN_COUNT / 2);
   return {
@@ -56,7 +58,8 @@ export function getLevel(gemCount: number): number {
 }
 
 export function getStepsPerSecond(gemCount: number): number {
-  return Math.min(4.5 + getLevel(gemCount) * 0.5, MAX_STEPS_PER_SECOND);
+  const stepsPerSecond = BASE_STEPS_PER_SECOND + getLevel(gemCount) * STEPS_PER_SECOND_PER_LEVEL;
+  return Math.min(stepsPerSecond, MAX_STEPS_PER_SECOND);
 }
 
 /** A turn is a right angle: neither straight on nor a reversal. */

@@ -9,10 +9,11 @@ export const FLOOR_HEIGHT = 24;
 
 const FLOOR_HUES = [hues.coral, hues.amber, hues.green, hues.blue, hues.violet, hues.pink];
 const FLOORS_PER_HUE = 2;
+const MIN_CYCLED_FLOOR_INDEX = -3;
 
-/** Floors at and below index 0 are the foundation. */
+/** The initial floors have `floorIndex` <= 0, and all but their top few share one hue. */
 export function getFloorHue(floorIndex: number): Hue {
-  return floorIndex < -3
+  return floorIndex < MIN_CYCLED_FLOOR_INDEX
     ? hues.violet
     : getCyclicItem(FLOOR_HUES, Math.ceil(floorIndex / FLOORS_PER_HUE) + FLOOR_HUES.length);
 }

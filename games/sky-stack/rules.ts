@@ -2,16 +2,16 @@ export const BASE_LENGTH = 100;
 /** Less than `BASE_LENGTH`, so the first drop cannot miss. */
 export const SLIDE_AMPLITUDE = 92;
 export const PERFECT_TOLERANCE = 4.5;
-const GROWTH_STREAK = 3;
 export const GROWTH_LENGTH = 8;
 export const MAX_SLIDE_SPEED = 240;
 
 const INITIAL_SLIDE_SPEED = 105;
 const SLIDE_SPEED_PER_FLOOR = 2.5;
 const MAX_PERFECT_BONUS = 5;
+const MIN_GROWTH_STREAK = 3;
 
 /** A block's extent along one horizontal axis. */
-export interface Span {
+interface Span {
   center: number;
   length: number;
 }
@@ -74,7 +74,7 @@ export function dropBlock(tower: Tower, offset: number): DropResult {
   const distance = Math.abs(offset);
   if (distance <= PERFECT_TOLERANCE) {
     const perfectStreak = tower.perfectStreak + 1;
-    const growth = perfectStreak >= GROWTH_STREAK ? GROWTH_LENGTH : 0;
+    const growth = perfectStreak >= MIN_GROWTH_STREAK ? GROWTH_LENGTH : 0;
     const block = deriveBlock(tower, 0, Math.min(length + growth, BASE_LENGTH));
     return { outcome: 'perfect', tower: addFloor(tower, block, perfectStreak) };
   }

@@ -28,4 +28,4 @@ export const hues = {
 };
 
 export const WHITE = 0xffffff;
-export const INK = 0x1a0b2e;
+export const DARK_VIOLET = 0x1a0b2e;

@@ -2,7 +2,7 @@ export function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
 
-/** Indexes `items` as if it repeated without end. */
+/** Indexes `items` modulo its length. */
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];
   if (item === undefined) {

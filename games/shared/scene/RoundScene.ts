@@ -8,7 +8,7 @@ export const ROUND_SCENE_KEY = 'round';
 /** In CSS pixels. */
 export const HUD_HEIGHT = 64;
 
-/** A longer frame slows the game down, so a stall cannot end a round. */
+/** A longer frame slows the game down, so dropped frames cannot end a round. */
 const MAX_FRAME_MS = 50;
 const GAME_OVER_DELAY_MS = 900;
 

@@ -1,7 +1,7 @@
 import Phaser from 'phaser';
 
 import { palette } from '../../../src/theme/tokens';
-import { type Hue, INK, WHITE } from '../art/hues';
+import { DARK_VIOLET, type Hue, WHITE } from '../art/hues';
 import { drawGem, drawSparkle } from '../art/shapes';
 import type { Point } from '../rules/geometry';
 import { addLabel } from './labels';
@@ -93,7 +93,7 @@ export function showBanner(scene: Phaser.Scene, { x, y }: Point, text: string): 
   const width = label.width + 40;
   const background = scene.add
     .graphics()
-    .fillStyle(INK, 0.8)
+    .fillStyle(DARK_VIOLET, 0.8)
     .fillRoundedRect(-width / 2, -22, width, 44, 22);
   const banner = scene.add.container(x, y, [background, label]).setDepth(depths.messages);
   scaleInObject(banner, 0.6);
