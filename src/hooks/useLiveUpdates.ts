@@ -12,7 +12,7 @@ export function useLiveUpdates(): void {
   const { liveSocket } = useServices();
   const dispatch = useStoreDispatch();
   const isOnline = useStoreSelector(selectIsOnline);
-  const hasMissedEvents = useRef(false);
+  const hasMissedEventsRef = useRef(false);
 
   useEffect(() => {
     if (isOnline) {
@@ -22,12 +22,12 @@ export function useLiveUpdates(): void {
   }, [liveSocket, isOnline]);
 
   function recordInterruption(): void {
-    hasMissedEvents.current = true;
+    hasMissedEventsRef.current = true;
   }
   useSocketEvent('disconnect', recordInterruption);
   useSocketEvent('connect_error', recordInterruption);
   useSocketEvent('connect', () => {
-    if (hasMissedEvents.current) {
+    if (hasMissedEventsRef.current) {
       dispatch(api.util.invalidateTags([...addTagTypes]));
     }
   });

@@ -20,7 +20,7 @@ export function useMessageDelivery(): void {
     [dispatch, pushGateway],
   );
 
-  // Home is refetched on launch and on every reconnect, so it carries what the socket missed.
+  // Home is refetched on launch and on every reconnect, so it includes the missed messages.
   useEffect(() => {
     pushGateway.deliverMissedMessages(latestItems.filter(item => !item.isRead).reverse());
   }, [latestItems, pushGateway]);

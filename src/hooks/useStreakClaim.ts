@@ -40,11 +40,11 @@ export function useAutomaticStreakClaim(): void {
   const isUnlocked = useActionLock() === null;
   const isForeground = useStoreSelector(selectIsForeground);
   const utcDayNumber = useServerClock(nowMs => Math.floor(nowMs / millisecondsInDay));
-  const sendClaim = useEffectEvent(claimStreak);
+  const claimDueStreak = useEffectEvent(claimStreak);
 
   useEffect(() => {
     if (isDue && isUnlocked && isForeground) {
-      sendClaim();
+      claimDueStreak();
     }
   }, [isDue, isUnlocked, isForeground, utcDayNumber]);
 }

@@ -2,7 +2,7 @@ import { createLiveSocket } from './liveSocket';
 import { createTokenManager } from './tokenManager';
 import type { Services, TokenStore } from './types';
 
-/** The services that talk to the server. They are the same code on every host. */
+/** The clients of the server. They are the same code on every host. */
 export function createApiServices(
   apiUrl: string,
   sendRequest: Services['fetch'],

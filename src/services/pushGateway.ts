@@ -80,7 +80,7 @@ export function createPushGateway(
 
     deliverMissedMessages(unreadMessages) {
       if (deliveredIdsKey !== null && keyValueStore.getString(deliveredIdsKey) === undefined) {
-        // What was in the inbox before this sign-in was not missed by this phone.
+        // The first call of a sign-in records the existing messages as delivered.
         keyValueStore.setString(
           deliveredIdsKey,
           JSON.stringify(unreadMessages.map(({ id }) => id)),

@@ -1,6 +1,6 @@
 /**
- * Gets each played session to the server. A session is on disk, under its user's id, from its first
- * checkpoint until the server has answered. The store holds only the signed-in user's sessions.
+ * Delivers each played session to the server. A session is on disk, under its user's id, from its
+ * first checkpoint until the server has answered. The store holds only the current user's sessions.
  */
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 

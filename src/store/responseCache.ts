@@ -7,12 +7,10 @@ import { api } from './api/cacheTags';
 import { limitPages } from './api/pagination';
 import { getQueryRequest, QUERY_FULFILLED_TYPE } from './api/queryActions';
 import type { StartListening, StoreThunk } from './rootReducer';
-import { setClockOffset } from './slices/serverClockSlice';
 import { selectUserId } from './slices/sessionSlice';
 
 export const MAX_RESPONSE_COUNT = 60;
 const RESPONSE_KEY_PREFIX = 'response:';
-const CLOCK_OFFSET_KEY = 'serverClockOffsetMs';
 
 /** Never list an operator's endpoint, or one that returns a fulfilment reference. */
 const PERSISTED_ENDPOINTS = [
@@ -55,15 +53,6 @@ export function listenForResponses(startListening: StartListening): void {
       }
     },
   });
-
-  startListening({
-    matcher: api.endpoints.getHome.matchFulfilled,
-    effect: ({ payload: home }, { dispatch, extra: { clock, keyValueStore } }) => {
-      const offsetMs = Date.parse(home.serverTime) - clock.getEpochMs();
-      dispatch(setClockOffset(offsetMs));
-      keyValueStore.setString(CLOCK_OFFSET_KEY, String(offsetMs));
-    },
-  });
 }
 
 /** Loads the user's newest responses, and removes every other response from the disk. */
@@ -80,7 +69,6 @@ export function restoreResponses(userId: string): StoreThunk<void> {
 
     const queryEntries = responses.map(({ key, query }) => [key.slice(prefix.length), query]);
     dispatch(restoreCachedQueries(Object.fromEntries(queryEntries)));
-    dispatch(setClockOffset(Number(keyValueStore.getString(CLOCK_OFFSET_KEY) ?? 0)));
   };
 }
 

@@ -4,6 +4,7 @@ import { api } from './api/cacheTags';
 import type { Session } from './api/generatedApi';
 import { clearResponses, restoreResponses } from './responseCache';
 import type { StartListening, StoreThunk } from './rootReducer';
+import { restoreClockOffset } from './serverClock';
 import { endSession, skipSessionRestore, startSession } from './slices/sessionSlice';
 
 const USER_ID_KEY = 'sessionUserId';
@@ -43,11 +44,12 @@ export function restoreSession(): StoreThunk<Promise<void>> {
       return;
     }
     dispatch(restoreResponses(userId));
+    dispatch(restoreClockOffset());
     dispatch(startSession(userId));
   };
 }
 
-/** Signs out on this phone even when the server cannot be told. */
+/** Signs out on this phone even when the sign-out request fails. */
 export function signOutUser(): StoreThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(api.endpoints.endCurrentSignIn.initiate());

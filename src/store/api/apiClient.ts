@@ -10,7 +10,7 @@ export const restoreCachedQueries = createAction<ApiState['queries']>('cache/res
 export const apiClient = createApi({
   baseQuery: sendApiRequest,
   endpoints: () => ({}),
-  // A cached response is shown at once and refreshed behind it, so it is kept for offline use.
+  // Every mount refetches in the background, so a response can stay cached for offline use.
   keepUnusedDataFor: 24 * 60 * 60,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,

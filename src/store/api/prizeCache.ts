@@ -10,7 +10,7 @@ export function getGrabCacheKey(dropId: string): string {
 
 export function cacheDrop(drop: PublicDrop | PlayerDrop): StoreThunk<void> {
   return (dispatch, getState) => {
-    // The event of a grab can precede its response, and would tell the last winner "All gone".
+    // The event of a grab can precede its response, and would show "All gone" for the last unit.
     if (api.endpoints.grabDrop.select(getGrabCacheKey(drop.id))(getState()).isLoading) {
       return;
     }
@@ -64,7 +64,7 @@ function upsertDraw(cachedDraws: PlayerDraw[], draw: PublicDraw): void {
   }
 }
 
-/** A draw that has ended is final, whatever a late event says. */
+/** A draw that has ended is final, so an out-of-order event cannot change it. */
 function mergeDraw(cachedDraw: PlayerDraw, draw: PublicDraw): void {
   if (cachedDraw.endedAt === null) {
     Object.assign(cachedDraw, draw);

@@ -3,7 +3,7 @@ import { api } from '../api/cacheTags';
 import type { StartListening, StoreThunk } from '../rootReducer';
 import { setForeground } from '../slices/connectivitySlice';
 import { selectDisabledKinds, setDisabledKinds, setPermission } from '../slices/notificationSlice';
-import { endSession, startSession } from '../slices/sessionSlice';
+import { startSession } from '../slices/sessionSlice';
 import type { MessageKind } from './messageKinds';
 
 function getDisabledKindsKey(userId: string): string {
@@ -39,13 +39,12 @@ export function requestPermission(): StoreThunk<Promise<void>> {
   };
 }
 
-export function listenForNotificationSetup(startListening: StartListening): void {
+export function listenForPreferenceUpdates(startListening: StartListening): void {
   startListening({
     actionCreator: startSession,
-    effect: ({ payload: userId }, { dispatch, extra: { keyValueStore, pushGateway } }) => {
+    effect: ({ payload: userId }, { dispatch, extra: { keyValueStore } }) => {
       const disabledKindsJson = keyValueStore.getString(getDisabledKindsKey(userId)) ?? '[]';
       dispatch(setDisabledKinds(JSON.parse(disabledKindsJson)));
-      pushGateway.register(userId);
     },
   });
 
@@ -58,10 +57,5 @@ export function listenForNotificationSetup(startListening: StartListening): void
   startListening({
     matcher: api.endpoints.startMining.matchFulfilled,
     effect: (_action, { dispatch }) => dispatch(requestPermission()),
-  });
-
-  startListening({
-    actionCreator: endSession,
-    effect: (_action, { extra: { pushGateway } }) => pushGateway.unregister(),
   });
 }

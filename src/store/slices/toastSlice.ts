@@ -1,9 +1,10 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+
 import { endSession } from './sessionSlice';
 
 export interface Toast {
   id: string;
-  /** `reward` also bursts into coins. */
+  /** `reward` also plays the coin animation. */
   tone: 'reward' | 'success' | 'error';
   message: string;
 }
