@@ -57,7 +57,7 @@ test("Notifee's background handler is registered without a render", () => {
   expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
 });
 
-test('a player signs in and reaches Home', async () => {
+test('signing in opens Home', async () => {
   api.handlers['POST /auth/session'] = () => ({
     accessToken: 'access-1',
     refreshToken: 'refresh-1',

@@ -24,12 +24,15 @@ async function echoRequest(request) {
   return new Response(JSON.stringify({ url: request.url, body: await request.text() }));
 }
 
-test('query parameters are encoded, and undefined ones omitted', async () => {
-  const query = api.endpoints.listLedgerEntries.initiate({ cursor: 'a+b=' });
+test.each([
+  [{ cursor: 'a+b=' }, 'cursor=a%2Bb%3D'],
+  [{ cursor: undefined, limit: 1 }, 'limit=1'],
+])('the parameters %p are encoded as %s', async (parameters, expectedQuery) => {
+  const query = api.endpoints.listLedgerEntries.initiate(parameters);
 
   const { data } = await sendQuery(query, echoRequest);
 
-  expect(data.url).toBe('https://api.playlode.example/ledger?cursor=a%2Bb%3D');
+  expect(data.url).toBe(`https://api.playlode.example/ledger?${expectedQuery}`);
 });
 
 test('a body is sent as JSON', async () => {

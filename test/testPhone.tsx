@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createMemoryApi } from '../dev/memoryApi/createMemoryApi';
+import { createErrorResponse } from '../dev/memoryApi/routes';
 import { createManualBackButton } from '../dev/standIns/backButton';
 import { createAdjustableClock } from '../dev/standIns/clock';
 import { createMemoryKeyValueStore } from '../dev/standIns/keyValueStore';
@@ -69,6 +70,13 @@ export async function createSignedInPhone() {
   const phone = createTestPhone();
   await storeSession(phone);
   return phone;
+}
+
+/** From now on, the API rejects the access token on `route`, and the refresh token. */
+export function revokeSignIn({ api }: TestPhone, route = 'GET /home') {
+  const rejectToken = () => createErrorResponse(401, 'token_invalid');
+  api.handlers[route] = rejectToken;
+  api.handlers['POST /auth/refresh'] = rejectToken;
 }
 
 /** Every value in the phone's key-value store, as one string. */

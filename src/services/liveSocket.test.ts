@@ -43,7 +43,7 @@ async function connectSocket(refreshStatus = 200) {
   return { liveSocket, presentedTokens, failConnection };
 }
 
-test('a refused token is refreshed, and the socket reconnects with the new one', async () => {
+test('after a refused token, the socket reconnects with a refreshed one', async () => {
   const { presentedTokens, failConnection } = await connectSocket();
 
   failConnection('token_invalid');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import { launchApp, pressControl } from '../../../test/appSteps';
 import { EMAIL, launchAsGuest, PASSWORD, submitLogin } from '../../../test/guestSteps';
-import { createSignedInPhone } from '../../../test/testPhone';
+import { createSignedInPhone, revokeSignIn } from '../../../test/testPhone';
 
 const SESSION_ROUTE = 'POST /auth/session';
 
@@ -58,8 +58,7 @@ test('the device limit returns to Welcome with the support address', async () =>
 
 test('a rejected refresh token returns to Welcome with a message', async () => {
   const phone = await createSignedInPhone();
-  phone.api.handlers['GET /home'] = () => createErrorResponse(401, 'token_invalid');
-  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
+  revokeSignIn(phone);
 
   await launchApp(phone);
 
@@ -69,8 +68,7 @@ test('a rejected refresh token returns to Welcome with a message', async () => {
 test('an action that finds the sign-in revoked shows no server failure', async () => {
   const phone = await createSignedInPhone();
   await launchApp(phone);
-  phone.api.handlers['POST /mining/start'] = () => createErrorResponse(401, 'token_invalid');
-  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
+  revokeSignIn(phone, 'POST /mining/start');
 
   await pressControl('Start mining');
 

@@ -77,7 +77,7 @@ describe('loading', () => {
 
     await applyChange(getGameView().onProcessTerminated);
 
-    expect(screen.queryByTestId('game-view', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByTestId('game-view')).toBeNull();
   });
 });
 

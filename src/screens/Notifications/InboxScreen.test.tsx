@@ -40,13 +40,19 @@ test('only unread rows are marked', async () => {
   expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
 });
 
-test('marking all read clears every mark', async () => {
-  await openInbox([{ isRead: false }, { isRead: false }]);
+describe('marking all read', () => {
+  beforeEach(async () => {
+    await openInbox([{ isRead: false }, { isRead: false }]);
+    await pressControl('Mark all read');
+  });
 
-  await pressControl('Mark all read');
+  test('shows "All caught up"', () => {
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('All caught up')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Unread')).toBeNull();
+  test('clears every mark', () => {
+    expect(screen.queryByLabelText('Unread')).toBeNull();
+  });
 });
 
 test('a failure to mark all read asks to try again', async () => {

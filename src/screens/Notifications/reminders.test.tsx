@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import {
   advanceClock,
   emitSocketEvent,
@@ -13,6 +12,7 @@ import {
   findReminder,
   listDisplayedTitles,
 } from '../../../test/notificationSteps';
+import { revokeSignIn } from '../../../test/testPhone';
 
 const HOUR_MS = 3_600_000;
 const REMINDER_NOTICE = /We'll remind you when it's done/;
@@ -98,17 +98,22 @@ test("a suspension cancels the player's reminders", async () => {
   expect(phone.notificationCenter.getState().scheduledReminders).toEqual([]);
 });
 
-test('a forced sign-out removes scheduled and displayed reminders', async () => {
-  const phone = await startMining();
-  phone.notificationCenter.emitReminder(findReminder(phone, 'miningDone'));
-  phone.api.handlers['GET /home'] = () => createErrorResponse(401, 'token_invalid');
-  phone.api.handlers['POST /auth/refresh'] = () => createErrorResponse(401, 'token_invalid');
+describe('a forced sign-out', () => {
+  let phone;
 
-  await relaunchApp(phone);
+  beforeEach(async () => {
+    phone = await startMining();
+    phone.notificationCenter.emitReminder(findReminder(phone, 'miningDone'));
+    revokeSignIn(phone);
+    await relaunchApp(phone);
+  });
 
-  expect(phone.notificationCenter.getState()).toMatchObject({
-    scheduledReminders: [],
-    displayedMessages: [],
+  test('cancels the scheduled reminders', () => {
+    expect(phone.notificationCenter.getState().scheduledReminders).toEqual([]);
+  });
+
+  test('removes the displayed reminders', () => {
+    expect(listDisplayedTitles(phone)).toEqual([]);
   });
 });
 

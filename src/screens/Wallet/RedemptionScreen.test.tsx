@@ -48,11 +48,18 @@ test('a rejected request shows its reason', async () => {
   expect(screen.getByText('The address bounced.')).toBeOnTheScreen();
 });
 
-test('an approved request cannot be cancelled', async () => {
-  await openRedemption(buildRedemption({ state: 'approved' }));
+describe('an approved request', () => {
+  beforeEach(async () => {
+    await openRedemption(buildRedemption({ state: 'approved' }));
+  });
 
-  expect(screen.getByText('Being prepared')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+  test('shows its state', () => {
+    expect(screen.getByText('Being prepared')).toBeOnTheScreen();
+  });
+
+  test('cannot be cancelled', () => {
+    expect(screen.queryByRole('button', { name: 'Cancel request' })).toBeNull();
+  });
 });
 
 test('a cancelled request shows its refund', async () => {

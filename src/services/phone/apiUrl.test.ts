@@ -23,7 +23,7 @@ test.each(['https://api.test', 'https://api.test:8443'])('a release build accept
 });
 
 test.each(['', 'api.test', 'http://api.test', 'https://', 'https://api.test/'])(
-  'a release build rejects "%s" and names the value',
+  'the error of a release build names the invalid value "%s"',
   apiUrl => {
     expect(() => validateReleaseApiUrl(apiUrl)).toThrow(`apiUrl="${apiUrl}"`);
   },

@@ -65,13 +65,23 @@ test('a blocked Android channel means denied', async () => {
   expect(await createCenter().permissionState()).toBe('denied');
 });
 
-test('an Android notification has the created channel, the small icon and a press action', async () => {
-  const notification = await displayNotification(createCenter());
+describe('an Android notification', () => {
+  let android;
 
-  expect(notification.android).toMatchObject({
-    channelId: notifee.createChannel.mock.lastCall[0].id,
-    smallIcon: 'ic_notification',
-    pressAction: { id: 'default' },
+  beforeEach(async () => {
+    ({ android } = await displayNotification(createCenter()));
+  });
+
+  test('uses the created channel', () => {
+    expect(android.channelId).toBe(notifee.createChannel.mock.lastCall[0].id);
+  });
+
+  test('has the small icon', () => {
+    expect(android.smallIcon).toBe('ic_notification');
+  });
+
+  test('opens the app on a press', () => {
+    expect(android.pressAction).toEqual({ id: 'default' });
   });
 });
 
