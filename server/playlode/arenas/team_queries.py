@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, true, tuple_
+from sqlalchemy import bindparam, func, select, true, tuple_
 from sqlalchemy.orm import aliased
 
 from playlode.accounts.models import User
@@ -18,7 +18,13 @@ from playlode.arenas.schemas import (
 )
 from playlode.core.database import db, get_row
 from playlode.core.pagination import fetch_page
-from playlode.core.statements import USER_ID, inline_integer, select_json_array, select_json_object
+from playlode.core.statements import (
+    USER_ID,
+    execute_statement,
+    inline_integer,
+    select_json_array,
+    select_json_object,
+)
 from playlode.leaderboards.queries import ELIGIBLE_SCORES, PLAYER_COLUMNS, WEEK_START
 
 LISTED_AVATAR_COUNT = 5
@@ -55,6 +61,9 @@ _LIST_ITEM_SELECT = select(
     _LIVE_SCORE_SELECT.label("score"),
     func.array(_AVATAR_KEYS_SELECT.scalar_subquery()).label("avatar_keys"),
 )
+
+_TEAM_SELECT = _LIST_ITEM_SELECT.where(Team.id == bindparam("team_id"))
+_TEAM_WEEK_SELECT = select(Arena.week_start).join(Team).where(Team.id == bindparam("team_id"))
 
 _RankedTeam = aliased(Team, name="ranked_team")
 
@@ -112,9 +121,9 @@ def list_current_arenas(user_id: UUID) -> CurrentArenaList:
 
 
 def get_team(team_id: UUID) -> TeamListItem:
-    arena = get_row(Arena, get_row(Team, team_id).arena_id)
-    statement = _LIST_ITEM_SELECT.where(Team.id == team_id).params(week=arena.week_start)
-    return TeamListItem.model_validate(db.session.execute(statement).one())
+    week_start = execute_statement(_TEAM_WEEK_SELECT, {"team_id": team_id}).scalar_one()
+    row = execute_statement(_TEAM_SELECT, {"team_id": team_id, "week": week_start}).one()
+    return TeamListItem.model_validate(row)
 
 
 def list_teams(query: TeamListQuery) -> TeamPage:

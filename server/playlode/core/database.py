@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from functools import cache
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
@@ -7,7 +8,7 @@ from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from psycopg import RawCursor
 from pydantic import BaseModel
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, select
+from sqlalchemy import DateTime, Enum, MetaData, Select, Text, bindparam, func, select
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from playlode.core.errors import RowNotFoundError
@@ -77,10 +78,20 @@ def get_own_row(model: type[ModelT], row_id: UUID, user_id: UUID) -> ModelT:
 
 def lock_row(model: type[ModelT], row_id: UUID) -> ModelT:
     """Lock a row FOR NO KEY UPDATE and return its current values. Lock users first."""
-    row = db.session.get(model, row_id, with_for_update={"key_share": True}, populate_existing=True)
+    row: ModelT | None = db.session.scalar(_build_lock_select(model), {"row_id": row_id})
     if row is None:
         raise RowNotFoundError(model, row_id)
     return row
+
+
+@cache
+def _build_lock_select(model: type[ModelT]) -> Select[ModelT]:
+    return (
+        select(model)
+        .filter_by(id=bindparam("row_id"))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
 
 
 def assign_columns(row: Base, request: BaseModel) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from flask import g, request
 from pydantic import Field
-from sqlalchemy import ForeignKey, delete
+from sqlalchemy import ForeignKey, bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -17,6 +17,7 @@ from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
 from playlode.core.schemas import ParameterModel, RequestModel
+from playlode.core.statements import execute_statement
 from playlode.core.transactions import run_transaction
 
 RECORD_RETENTION = timedelta(days=14)
@@ -44,6 +45,12 @@ class IdempotencyRecord(Base):
     created_at: Mapped[datetime] = mapped_column(index=True)
 
 
+_RECORD_INSERT = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+_RECORD_UPDATE = update(IdempotencyRecord).filter_by(
+    user_id=bindparam("record_user_id"), key=bindparam("record_key")
+)
+
+
 def run_idempotently(
     user_id: UUID,
     header: IdempotencyHeader,
@@ -57,17 +64,19 @@ def run_idempotently(
     """
     key = header.idempotency_key
     request_digest = compute_digest(f"{request.path} {body.model_dump_json() if body else ''}")
-    new_record = db.session.scalar(
-        insert(IdempotencyRecord)
-        .values(
-            user_id=user_id, key=key, request_digest=request_digest, created_at=get_current_time()
+    column_values = {
+        "user_id": user_id,
+        "key": key,
+        "request_digest": request_digest,
+        "created_at": get_current_time(),
+    }
+    is_new_key = execute_statement(_RECORD_INSERT, column_values).first() is not None
+    if is_new_key:
+        result_id = operation()
+        execute_statement(
+            _RECORD_UPDATE, {"record_user_id": user_id, "record_key": key, "result_id": result_id}
         )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord)
-    )
-    if new_record is not None:
-        new_record.result_id = operation()
-        return new_record.result_id
+        return result_id
 
     record = db.session.get_one(IdempotencyRecord, (user_id, key))
     if record.request_digest != request_digest or record.result_id is None:
