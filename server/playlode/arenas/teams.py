@@ -18,25 +18,15 @@ from playlode.core.transactions import flush_unique
 def create_team(user_id: UUID, request: TeamRequest) -> UUID:
     """Create a team whose first member is `user_id`, and return its id."""
     require_eligible_player(lock_user(user_id))
-    arena = lock_row(Arena, request.arena_id)
+    arena = get_row(Arena, request.arena_id)
     now = get_current_time()
     _require_can_enter(user_id, arena, now)
 
-    arena.team_count += 1
-    team = Team(arena_id=arena.id, seniority=-arena.team_count)
+    team = Team(arena_id=arena.id, seniority=0)
     db.session.add(team)
     rename_team(team, request.name, named_by_id=user_id)
-    # The newest team with no score is last, so the other standings stay valid until the refresh.
-    db.session.add(
-        TeamStanding(
-            team_id=team.id,
-            arena_id=arena.id,
-            score=0,
-            seniority=team.seniority,
-            rank=arena.team_count,
-        )
-    )
     _add_member(team, user_id, now)
+    _rank_new_team(team)
     return team.id
 
 
@@ -73,13 +63,17 @@ def lock_team_size(arena_id: UUID, *, is_shared: bool) -> None:
     acquire_advisory_lock(f"teamSize:{arena_id}", is_shared=is_shared)
 
 
-def _require_can_enter(user_id: UUID, arena: Arena, now: datetime) -> None:
+def _require_open(arena: Arena, now: datetime) -> None:
     if arena.is_cancelled:
         raise ConflictError(ErrorCode.ARENA_CLOSED, f"arena_id={arena.id} is cancelled")
     if arena.week_start != get_week_start(now.date()):
         raise ConflictError(
             ErrorCode.ARENA_CLOSED, f"now={now} is outside the week of {arena.week_start}"
         )
+
+
+def _require_can_enter(user_id: UUID, arena: Arena, now: datetime) -> None:
+    _require_open(arena, now)
     if db.session.get(TeamMember, (user_id, arena.id)) is not None:
         raise ConflictError(
             ErrorCode.ALREADY_IN_TEAM, f"user_id={user_id} has a team in arena_id={arena.id}"
@@ -90,4 +84,22 @@ def _add_member(team: Team, user_id: UUID, now: datetime) -> None:
     team.member_count += 1
     db.session.add(
         TeamMember(user_id=user_id, arena_id=team.arena_id, team_id=team.id, joined_at=now)
+    )
+
+
+def _rank_new_team(team: Team) -> None:
+    """The last step of creating a team, because every new team queues for the arena's lock."""
+    arena = lock_row(Arena, team.arena_id)
+    _require_open(arena, get_current_time())
+    arena.team_count += 1
+    team.seniority = -arena.team_count
+    # The newest team with no score is last, so the other standings stay valid until the refresh.
+    db.session.add(
+        TeamStanding(
+            team_id=team.id,
+            arena_id=arena.id,
+            score=0,
+            seniority=team.seniority,
+            rank=arena.team_count,
+        )
     )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, select
+from sqlalchemy import and_, bindparam, case, func, select
 
 from playlode.accounts.models import User
 from playlode.accounts.queries import PUBLIC_DISPLAY_NAME
@@ -13,11 +13,18 @@ from playlode.core.statements import (
     NOW,
     USER_ID,
     execute_for_user,
+    execute_statement,
     select_json_array,
     select_json_object,
 )
 from playlode.draws.models import Draw, DrawEntry, DrawNumberRange, DrawState
-from playlode.draws.schemas import PlayerDraw, PlayerDrawList, PlayerDrawPage, PublicDraw
+from playlode.draws.schemas import (
+    DrawEntryReceipt,
+    PlayerDraw,
+    PlayerDrawList,
+    PlayerDrawPage,
+    PublicDraw,
+)
 
 # The state is derived from the clock, so that it is correct before the closing job has run.
 _CURRENT_STATE = case(
@@ -75,6 +82,17 @@ _PAST_DRAWS_SELECT = _PLAYER_DRAW_SELECT.where(
     Draw.opens_at <= Draw.ended_at,
 )
 
+_NEW_NUMBERS_SELECT = select(DrawNumberRange.first_number, DrawNumberRange.last_number).where(
+    DrawNumberRange.id == bindparam("number_range_id")
+)
+
+_BALANCES_SELECT = select(User.xp_balance, User.ticket_balance).where(User.id == USER_ID)
+
+_ENTRY_RECEIPT_SELECT = _PLAYER_DRAW_SELECT.where(Draw.id == bindparam("draw_id")).add_columns(
+    select_json_object(_NEW_NUMBERS_SELECT).label("new_numbers"),
+    select_json_object(_BALANCES_SELECT).label("balances"),
+)
+
 ENTERED_DRAWS_SELECT = (
     select(Draw.id, Draw.prize_title, Draw.closes_at)
     .join(DrawEntry, _IS_OWN_ENTRY)
@@ -100,6 +118,18 @@ def get_player_draw(user_id: UUID, draw_id: UUID) -> PlayerDraw:
     if row is None:
         raise RowNotFoundError(Draw, draw_id)
     return PlayerDraw.model_validate(row)
+
+
+def get_entry_receipt(user_id: UUID, draw_id: UUID, number_range_id: UUID) -> DrawEntryReceipt:
+    """One statement, because the request still holds the draw's lock."""
+    parameters = {
+        "user_id": user_id,
+        "draw_id": draw_id,
+        "number_range_id": number_range_id,
+        "now": get_current_time(),
+    }
+    row = execute_statement(_ENTRY_RECEIPT_SELECT, parameters).one()
+    return DrawEntryReceipt.model_validate(row)
 
 
 def get_public_draw(draw_id: UUID, now: datetime) -> PublicDraw:

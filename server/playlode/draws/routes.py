@@ -35,4 +35,4 @@ def enter_draw(path: IdPath, header: IdempotencyHeader, body: DrawEntryRequest) 
     number_range_id = run_idempotently(
         user_id, header, body, lambda: entries.enter_draw(user_id, path.id, body.entry_count)
     )
-    return entries.get_entry_receipt(number_range_id)
+    return queries.get_entry_receipt(user_id, path.id, number_range_id)

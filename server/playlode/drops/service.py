@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from playlode.accounts.users import require_eligible_player
-from playlode.core.database import assign_columns, db, lock_row
+from playlode.core.database import assign_columns, db, get_row, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import ConflictError
@@ -72,14 +72,17 @@ DROP_CONTENT = ContentType(Drop, DropRequest, create_drop, update_drop, cancel_d
 def grab_drop(user_id: UUID, drop_id: UUID) -> DropGrant:
     earner = lock_earner(user_id)
     require_eligible_player(earner.user)
-    drop = lock_row(Drop, drop_id)
+    drop = get_row(Drop, drop_id)
+    if drop.remaining == drop.quantity:
+        # Until the first claim, only the lock keeps an operator from changing the reward.
+        drop = lock_row(Drop, drop_id)
     now = get_current_time()
-    _require_grabbable(drop, user_id, now)
+    _require_no_claim(user_id, drop_id)
+    _require_grabbable(drop, now)
 
-    drop.remaining -= 1
-    _broadcast_throttled(drop, now)
     db.session.add(DropClaim(drop_id=drop_id, user_id=user_id, created_at=now))
     _pay_drop(earner, drop, now)
+    drop = _decrement_remaining(drop_id)
     return DropGrant(
         xp_granted=drop.amount if drop.currency is Currency.XP else 0,
         tickets_granted=drop.amount if drop.currency is Currency.TICKET else 0,
@@ -97,11 +100,14 @@ def _is_listed(drop: Drop, now: datetime) -> bool:
     return drop.opens_at <= now + LISTING_LEAD_TIME
 
 
-def _require_grabbable(drop: Drop, user_id: UUID, now: datetime) -> None:
-    if db.session.get(DropClaim, (drop.id, user_id)) is not None:
+def _require_no_claim(user_id: UUID, drop_id: UUID) -> None:
+    if db.session.get(DropClaim, (drop_id, user_id)) is not None:
         raise ConflictError(
-            ErrorCode.ALREADY_CLAIMED, f"user_id={user_id} has grabbed drop_id={drop.id}"
+            ErrorCode.ALREADY_CLAIMED, f"user_id={user_id} has grabbed drop_id={drop_id}"
         )
+
+
+def _require_grabbable(drop: Drop, now: datetime) -> None:
     if drop.is_cancelled:
         raise ConflictError(ErrorCode.DROP_NOT_LIVE, f"drop_id={drop.id} is cancelled")
     if not drop.opens_at <= now < drop.closes_at:
@@ -110,6 +116,16 @@ def _require_grabbable(drop: Drop, user_id: UUID, now: datetime) -> None:
         )
     if drop.remaining == 0:
         raise ConflictError(ErrorCode.DROP_EXHAUSTED, f"drop_id={drop.id} has remaining=0")
+
+
+def _decrement_remaining(drop_id: UUID) -> Drop:
+    """The last step of a grab, because every player queues for the drop's lock."""
+    drop = lock_row(Drop, drop_id)
+    now = get_current_time()
+    _require_grabbable(drop, now)
+    drop.remaining -= 1
+    _broadcast_throttled(drop, now)
+    return drop
 
 
 def _broadcast_throttled(locked_drop: Drop, now: datetime) -> None:

@@ -1,10 +1,12 @@
 from functools import partial
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import select
 
-from playlode.arenas.models import Team
+from playlode.arenas.models import Arena, Team
+from playlode.arenas.service import cancel_arena
+from playlode.core.database import lock_row
 from tests.helpers.arenas import (
     NEXT_WEEK_START,
     WEEK_END,
@@ -16,7 +18,7 @@ from tests.helpers.arenas import (
     request_team,
 )
 from tests.helpers.clients import get_refusal
-from tests.helpers.concurrency import run_in_parallel
+from tests.helpers.concurrency import run_in_parallel, send_request_between
 from tests.helpers.context import open_transaction
 from tests.helpers.factories import create_operator, create_player, suspend_user
 from tests.helpers.statements import count_statements
@@ -145,6 +147,25 @@ def test_name_goes_to_one_of_several_parallel_players(arena_id):
     )
 
     assert sorted(map(get_refusal, responses)) == [(201, None)] + [(409, "team_name_taken")] * 3
+
+
+def test_parallel_new_teams_get_distinct_consecutive_ranks(arena_id, player):
+    run_in_parallel(
+        [partial(request_team, create_player(), arena_id, f"Team {index}") for index in range(8)]
+    )
+
+    standings = player.get(f"/leaderboard/teams?arenaId={arena_id}").json["items"]
+    assert [standing["rank"] for standing in standings] == list(range(1, 9))
+
+
+def test_new_team_that_waits_for_a_cancellation_is_refused(arena_id, player):
+    response = send_request_between(
+        lambda: lock_row(Arena, UUID(arena_id)),
+        lambda: request_team(player, arena_id),
+        lambda: cancel_arena(UUID(arena_id)),
+    )
+
+    assert get_refusal(response) == (409, "arena_closed")
 
 
 @pytest.mark.parametrize(
