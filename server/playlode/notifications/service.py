@@ -3,18 +3,28 @@ from dataclasses import asdict, dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import ARRAY, Select, Uuid, bindparam, func, insert, select, update
 
 from playlode.accounts.models import User
 from playlode.accounts.queries import IS_ACTIVE_OPERATOR
 from playlode.accounts.sockets import emit_to_users
 from playlode.core.database import db, get_own_row
 from playlode.core.sockets import SocketEvent
+from playlode.core.statements import execute_statement
 from playlode.notifications.models import IS_OPERATOR_NOTIFICATION, Notification, NotificationKind
 from playlode.notifications.schemas import InboxItem
 
 MAX_OPERATOR_NOTIFICATION_COUNT = 10
 OPERATOR_NOTIFICATION_WINDOW = timedelta(days=1)
+
+# `unnest` expands the values to one row for each of `user_ids`.
+_NOTIFICATIONS_INSERT = (
+    insert(Notification)
+    .values(
+        id=func.gen_random_uuid(), user_id=func.unnest(bindparam("user_ids", type_=ARRAY(Uuid)))
+    )
+    .returning(Notification)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -33,14 +43,10 @@ def notify_user(user_id: UUID, content: NotificationContent, now: datetime) -> N
 
 
 def notify_users(user_ids: Sequence[UUID], content: NotificationContent, now: datetime) -> None:
-    """Like `notify_user` for each of the distinct `user_ids`, in batched statements."""
-    column_values = asdict(content)
-    notifications = [
-        Notification(user_id=user_id, created_at=now, **column_values) for user_id in user_ids
-    ]
-    db.session.add_all(notifications)
-    db.session.flush()
-    items_by_user_id = {row.user_id: InboxItem.model_validate(row) for row in notifications}
+    """Like `notify_user` for each of the distinct `user_ids`, with one insert for all of them."""
+    parameters = {**asdict(content), "user_ids": list(user_ids), "created_at": now}
+    rows = execute_statement(_NOTIFICATIONS_INSERT, parameters)
+    items_by_user_id = {row.user_id: InboxItem.model_validate(row) for row in rows}
     emit_to_users(SocketEvent.NOTIFICATION_CREATED, items_by_user_id)
 
 
