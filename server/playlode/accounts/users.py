@@ -4,7 +4,7 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import Select, exists, select
 
 from playlode.accounts.models import DELETED_STATUSES, AvatarKey, Role, User, UserStatus
 from playlode.accounts.schemas import AccountUpdate
@@ -54,6 +54,18 @@ def is_display_name_taken(display_name: str) -> bool:
 def lock_user(user_id: UUID) -> User:
     """Lock a user in any status. Users are always locked before other rows."""
     return lock_row(User, user_id)
+
+
+def lock_users(user_ids: Select[UUID]) -> dict[UUID, User]:
+    """Like `lock_user` for each selected id, in id order. Return the users by id."""
+    statement = (
+        select(User)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in db.session.scalars(statement)}
 
 
 def lock_user_for_rename(user_id: UUID) -> User:

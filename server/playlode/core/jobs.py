@@ -1,4 +1,4 @@
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import TypeVar
@@ -27,6 +27,19 @@ def process_due_items(due_keys: Select[KeyT], process_item: Callable[[KeyT], obj
     """
     with run_transaction():
         keys = db.session.scalars(due_keys).all()
+    _process_each(keys, process_item)
+
+
+def process_due_chunks(
+    due_keys: Select[KeyT], process_chunk: Callable[[Sequence[KeyT]], object], chunk_size: int
+) -> None:
+    """Like `process_due_items`, where one item is up to `chunk_size` keys."""
+    with run_transaction():
+        chunks = list(db.session.scalars(due_keys).partitions(chunk_size))
+    _process_each(chunks, process_chunk)
+
+
+def _process_each(keys: Sequence[KeyT], process_item: Callable[[KeyT], object]) -> None:
     errors = []
     for key in keys:
         try:

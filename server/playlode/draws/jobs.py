@@ -1,13 +1,15 @@
 from sqlalchemy import exists, select
 
 from playlode.core.dependencies import get_current_time
-from playlode.core.jobs import process_due_items
+from playlode.core.jobs import process_due_chunks, process_due_items
 from playlode.draws.models import Draw, DrawEntry, DrawState
 from playlode.draws.service import DRAW_CONTENT, close_draw
-from playlode.draws.settlement import notify_entrant_batch, publish_result, refund_entry
+from playlode.draws.settlement import notify_entrant_batch, publish_result, refund_entries
 from playlode.recurrence.service import create_due_occurrences
 
-REFUND_BATCH_SIZE = 500
+REFUND_BATCH_SIZE = 2_500
+REFUND_CHUNK_SIZE = 100
+"""The entries of one transaction. Their users' requests wait until it commits."""
 
 
 def create_repeating_draws() -> None:
@@ -36,4 +38,4 @@ def refund_cancelled_entries() -> None:
         .where(Draw.state == DrawState.CANCELLED, ~DrawEntry.is_settled)
         .limit(REFUND_BATCH_SIZE)
     )
-    process_due_items(entry_ids, refund_entry)
+    process_due_chunks(entry_ids, refund_entries, REFUND_CHUNK_SIZE)

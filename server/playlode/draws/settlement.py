@@ -1,23 +1,25 @@
 """Prizes, notifications and refunds of closed or cancelled draws. Each function is idempotent."""
 
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
 
 from playlode.accounts.models import User
-from playlode.accounts.users import lock_user
+from playlode.accounts.users import lock_user, lock_users
 from playlode.core.database import db, get_row, lock_row
 from playlode.core.dependencies import get_current_time
 from playlode.draws.models import Draw, DrawEntry, DrawState
 from playlode.draws.selection import WinningEntry, find_winning_entry
 from playlode.draws.service import broadcast_draw
 from playlode.ledger.models import Currency, LedgerSource
-from playlode.ledger.service import Posting, post_entry
+from playlode.ledger.service import Posting, post_entries, post_entry
 from playlode.notifications.models import NotificationKind
 from playlode.notifications.service import NotificationContent, notify_user, notify_users
 
-NOTIFICATION_BATCH_SIZE = 2_000
+NOTIFICATION_BATCH_SIZE = 5_000
 
 
 def publish_result(draw_id: UUID) -> None:
@@ -61,28 +63,39 @@ def notify_entrant_batch(draw_id: UUID) -> None:
     notify_users([entry.user_id for entry in entries], content, get_current_time())
 
 
-def refund_entry(entry_id: UUID) -> None:
-    """Return the tickets that one user paid into a cancelled draw."""
-    user = lock_user(get_row(DrawEntry, entry_id).user_id)
-    entry = lock_row(DrawEntry, entry_id)
-    if entry.is_settled:
-        return
-
-    now = get_current_time()
-    entry.is_settled = True
-    draw = get_row(Draw, entry.draw_id)
-    title = f"{draw.prize_title} was cancelled"
-    posting = Posting(
-        amount=entry.count * draw.ticket_cost,
-        currency=Currency.TICKET,
-        source=LedgerSource.REFUND,
-        event_key=f"drawRefund:{draw.id}",
-        description=title,
-        ref_id=draw.id,
+def refund_entries(entry_ids: Sequence[UUID]) -> None:
+    """Return the tickets that users paid into cancelled draws."""
+    users_by_id = lock_users(select(DrawEntry.user_id).where(DrawEntry.id.in_(entry_ids)))
+    entries = db.session.execute(
+        update(DrawEntry)
+        .where(DrawEntry.id.in_(entry_ids), ~DrawEntry.is_settled)
+        .values(is_settled=True)
+        .returning(DrawEntry.draw_id, DrawEntry.user_id, DrawEntry.count)
     )
-    post_entry(user, posting, now)
+    entry_counts_by_draw_id: dict[UUID, dict[User, int]] = defaultdict(dict)
+    for draw_id, user_id, entry_count in entries:
+        entry_counts_by_draw_id[draw_id][users_by_id[user_id]] = entry_count
+    for draw_id, entry_counts in entry_counts_by_draw_id.items():
+        _refund_entrants(get_row(Draw, draw_id), entry_counts)
+
+
+def _refund_entrants(draw: Draw, entry_counts_by_locked_user: Mapping[User, int]) -> None:
+    now = get_current_time()
+    title = f"{draw.prize_title} was cancelled"
+    postings = {
+        user: Posting(
+            amount=entry_count * draw.ticket_cost,
+            currency=Currency.TICKET,
+            source=LedgerSource.REFUND,
+            event_key=f"drawRefund:{draw.id}",
+            description=title,
+            ref_id=draw.id,
+        )
+        for user, entry_count in entry_counts_by_locked_user.items()
+    }
+    post_entries(postings, now)
     content = _build_notification(draw, title, "Your tickets are back in your wallet.")
-    notify_user(user.id, content, now)
+    notify_users([user.id for user in postings], content, now)
 
 
 def _award_prize(locked_draw: Draw, winning_entry: WinningEntry, now: datetime) -> None:

@@ -1,5 +1,6 @@
 """The only writer of balances."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -7,7 +8,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, insert
 
 from playlode.accounts.models import User
-from playlode.accounts.sockets import SIGN_IN_IDS_SELECT, emit_to_sign_ins
+from playlode.accounts.sockets import SIGN_IN_IDS_SELECT, emit_to_sign_ins, emit_to_users
+from playlode.core.database import db
 from playlode.core.error_codes import ErrorCode
 from playlode.core.errors import UnprocessableError
 from playlode.core.sockets import SocketEvent
@@ -41,6 +43,25 @@ class InsufficientBalanceError(UnprocessableError):
 
 def post_entry(locked_user: User, posting: Posting, now: datetime) -> LedgerEntry:
     """Change a balance and record why. Earned XP goes through `grant_earned_xp` instead."""
+    column_values = _apply_posting(locked_user, posting, now)
+    parameters = {**column_values, "recipient_id": locked_user.id}
+    sign_in_ids = execute_statement(_ENTRY_INSERT, parameters).scalar_one()
+    emit_to_sign_ins(sign_in_ids, SocketEvent.BALANCE_CHANGED, Balances.model_validate(locked_user))
+    return LedgerEntry(**column_values)
+
+
+def post_entries(postings_by_locked_user: Mapping[User, Posting], now: datetime) -> None:
+    """Like `post_entry` for each of one or more users, in batched statements."""
+    rows = [_apply_posting(user, posting, now) for user, posting in postings_by_locked_user.items()]
+    db.session.execute(insert(LedgerEntry), rows)
+    emit_to_users(
+        SocketEvent.BALANCE_CHANGED,
+        {user.id: Balances.model_validate(user) for user in postings_by_locked_user},
+    )
+
+
+def _apply_posting(locked_user: User, posting: Posting, now: datetime) -> dict[str, object]:
+    """Change the balance, and return the column values of the entry that the caller inserts."""
     is_xp = posting.currency is Currency.XP
     balance = locked_user.xp_balance if is_xp else locked_user.ticket_balance
     balance_after = balance + posting.amount
@@ -51,14 +72,10 @@ def post_entry(locked_user: User, posting: Posting, now: datetime) -> LedgerEntr
     else:
         locked_user.ticket_balance = balance_after
 
-    column_values = {
+    return {
         **vars(posting),
         "id": uuid4(),
         "user_id": locked_user.id,
         "balance_after": balance_after,
         "created_at": now,
     }
-    parameters = {**column_values, "recipient_id": locked_user.id}
-    sign_in_ids = execute_statement(_ENTRY_INSERT, parameters).scalar_one()
-    emit_to_sign_ins(sign_in_ids, SocketEvent.BALANCE_CHANGED, Balances.model_validate(locked_user))
-    return LedgerEntry(**column_values)
