@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import type { ScreenshotOptions } from './e2e/screenshots/support/fixtures';
 import {
   API_PORT,
   API_URL,
@@ -9,12 +10,16 @@ import {
   PREVIEW_URL,
 } from './e2e/support/environment';
 
-const SCREENSHOT_VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
 
-export default defineConfig({
+const SCREENSHOT_PHONES = {
+  390: { viewport: REGULAR_VIEWPORT },
+  320: { viewport: { width: 320, height: 568 } },
+  // The regular phone with Display Zoom.
+  'large-text': { viewport: { width: 320, height: 693 }, fontScale: 2 },
+};
+
+export default defineConfig<ScreenshotOptions>({
   // The tests share the server's clock.
   workers: 1,
   timeout: 120_000,
@@ -23,7 +28,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    viewport: SCREENSHOT_VIEWPORTS[0],
+    viewport: REGULAR_VIEWPORT,
     hasTouch: true,
     timezoneId: 'UTC',
     actionTimeout: 20_000,
@@ -34,10 +39,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    ...SCREENSHOT_VIEWPORTS.map(viewport => ({
-      name: `screenshots-${viewport.width}`,
+    ...Object.entries(SCREENSHOT_PHONES).map(([phoneName, options]) => ({
+      // Also the output directory below build/.
+      name: `screenshots/${phoneName}`,
       testDir: 'e2e/screenshots',
-      use: { viewport, deviceScaleFactor: 2 },
+      use: { ...options, deviceScaleFactor: 2 },
     })),
   ],
   webServer: [

@@ -1,6 +1,7 @@
-import { advanceToNextWeek, earnXp, ensureArena, getSecondsToMondayNoon } from './support/arenas';
+import { advanceToNextWeek, ensureArena, getSecondsToMondayNoon } from './support/arenas';
 import { createReturningUser, createUser } from './support/devServer';
 import { expect, test } from './support/fixtures';
+import { earnXp } from './support/prizes';
 
 test('a team is created and joined, wins the week, and its reward is claimed', async ({
   phone,
@@ -10,8 +11,8 @@ test('a team is created and joined, wins the week, and its reward is claimed', a
   await advanceToNextWeek(operator);
   await ensureArena(operator);
   const [founder, teammate] = [await createReturningUser(), await createReturningUser()];
-  await earnXp(operator, founder, 120);
-  await earnXp(operator, teammate, 45);
+  await earnXp(founder, 120);
+  await earnXp(teammate, 45);
 
   await phone.launchAs(founder);
   await phone.getTab('Arena').click();

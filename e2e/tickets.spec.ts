@@ -8,13 +8,8 @@ import {
   openTicketQueue,
   redeemGiftCard,
   sendReply,
+  TICKET_REQUEST,
 } from './support/tickets';
-
-const TICKET_REQUEST = {
-  category: 'rewards',
-  subject: 'Missing game XP',
-  body: 'I played for ten minutes and got nothing.',
-} as const;
 
 async function openEmptyQueue(phone: Phone) {
   const operator = await createReturningUser({ role: 'operator' });

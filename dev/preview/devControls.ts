@@ -4,6 +4,7 @@ import { persistSession } from '../../src/store/session';
 import { advanceWithActivity } from '../standIns/gameActivity';
 import { getOpenGameView } from '../standIns/views/GameView';
 import { callDevApi } from './devApi';
+import { getSelectedFontScale, selectFontScale } from './fontScale';
 import { createPreviewPhone, type PreviewPhone } from './previewPhone';
 
 const DEVICE_ID_KEY = 'deviceId';
@@ -17,9 +18,11 @@ export interface TestLogin {
 /** What the dev panel and the end-to-end tests can do to the simulated phone. */
 export interface DevControls {
   phone: PreviewPhone;
-  /** Takes effect when the phone's page is reloaded, as does `selectNewDevice`. */
+  /** Takes effect when the phone's page is reloaded, as do the other `select` functions. */
   selectLogin(login: TestLogin): Promise<void>;
   selectNewDevice(): void;
+  selectFontScale(fontScale: number): void;
+  getSelectedFontScale(): number;
   /** As if the user changed it in the system's settings and returned to the app. */
   setNotificationPermission(permission: PermissionState): void;
   advanceClocks(seconds: number): Promise<void>;
@@ -75,6 +78,8 @@ export function createDevControls(phone: PreviewPhone): DevControls {
     phone,
     selectLogin,
     selectNewDevice,
+    selectFontScale,
+    getSelectedFontScale,
     setNotificationPermission,
     advanceClocks,
     simulatePlay: seconds =>

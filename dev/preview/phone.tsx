@@ -8,10 +8,16 @@ import { TextInput } from 'react-native';
 
 import { App } from '../../App';
 import { createDevControls, getSelectedDeviceId } from './devControls';
+import { applyFontScale, getSelectedFontScale } from './fontScale';
 import { createPreviewPhone } from './previewPhone';
 
 // BottomSheetTextInput calls this method, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+const fontScale = getSelectedFontScale();
+if (fontScale !== 1) {
+  applyFontScale(fontScale);
+}
 
 const phone = createPreviewPhone(getSelectedDeviceId());
 window.devControls = createDevControls(phone);

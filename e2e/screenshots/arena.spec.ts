@@ -1,6 +1,7 @@
-import { advanceToNextWeek, earnXp, ensureArena } from '../support/arenas';
+import { advanceToNextWeek, ensureArena } from '../support/arenas';
 import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
 import type { Phone } from '../support/Phone';
+import { earnXp } from '../support/prizes';
 import { captureOffline, captureState } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createOperator, createPlayer } from './support/users';
@@ -21,7 +22,7 @@ async function createTeams(operator: TestUser) {
     let team;
     for (const [displayName, score] of Object.entries(memberScores)) {
       const player = await createPlayer(displayName);
-      await earnXp(operator, player, score);
+      await earnXp(player, score);
       team = team
         ? await callApi(player, `POST /teams/${team.id}/join`)
         : await callApi(player, 'POST /teams', { arenaId, name });
@@ -73,7 +74,7 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
   await phone.getButton('Join team').click();
   await expect(phone.getText(/^Your team ·/)).toBeVisible();
 
-  await earnXp(operator, player, 1840);
+  await earnXp(player, 1840);
   await advanceServerClock(60);
   await phone.launchAs(player);
   await phone.getTab('Arena').click();
@@ -90,7 +91,7 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
 
   // An open app would claim the new day's streak itself.
   await page.goto('about:blank');
-  await earnXp(operator, player, 900);
+  await earnXp(player, 900);
   await advanceToNextWeek(operator);
   await returnToApp(phone, player);
   await captureState(phone, 'home-weekly-reward', 'You won 300 XP');
@@ -107,7 +108,7 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
 test('an expired reward', async ({ phone, page }) => {
   const operator = await createOperator();
   const player = await createPlayer();
-  await earnXp(operator, player, 640);
+  await earnXp(player, 640);
   await advanceToNextWeek(operator);
   await advanceServerClock(15 * 86_400);
 

@@ -1,10 +1,11 @@
-import { earnXp, ensureArena } from '../support/arenas';
+import { ensureArena } from '../support/arenas';
 import { changeStatus, openConsole, openPlayer } from '../support/console';
 import { advanceServerClock, callApi } from '../support/devServer';
+import { playThroughApi } from '../support/games';
 import type { Phone } from '../support/Phone';
 import { registerFriend } from '../support/referrals';
 import { createTicket } from '../support/tickets';
-import { captureSection, captureState } from './support/capture';
+import { captureSection, captureState, saveScreenshot } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createOperator, createPlayer, redeemReward } from './support/users';
 
@@ -31,11 +32,7 @@ async function openPlayerWithHistory(phone: Phone, displayName: string, xpBalanc
   const player = await createPlayer(displayName, { xpBalance, lastStreakDate: null });
   await callApi(player, 'POST /streak/claim');
   await redeemReward(player, 'giftCard');
-  await createTicket(player, {
-    category: 'rewards',
-    subject: 'Missing game XP',
-    body: 'I played Gem Merge for ten minutes and got nothing.',
-  });
+  await createTicket(player);
   await callApi(operator, `POST /operator/players/${player.user.id}/adjustments`, {
     currency: 'xp',
     amount: 50,
@@ -44,7 +41,8 @@ async function openPlayerWithHistory(phone: Phone, displayName: string, xpBalanc
   const { id: arenaId } = await ensureArena(operator);
   await callApi(player, 'POST /teams', { arenaId, name: 'Night Owls' });
   const friend = await registerFriend(player, 'Chidi', 'avatar-07');
-  await earnXp(operator, friend, 120);
+  await playThroughApi(friend, 'Gem Merge', 600);
+  await playThroughApi(friend, 'Sky Stack', 600);
   await callApi(null, 'POST /auth/session', {
     email: friend.email,
     password: friend.password,
@@ -120,7 +118,7 @@ test('moderation', async ({ phone }) => {
   await changeStatus(phone, 'Suspend', 'Several accounts sent rewards to one phone number.');
   await expect(phone.getButton('Restore')).toBeVisible();
   await expect(phone.getText('Player suspended')).toBeHidden();
-  await phone.saveScreenshot('player-suspended');
+  await saveScreenshot(phone, 'player-suspended');
 
   await phone.getButton('Suspensions').click();
   await captureState(phone, 'player-suspensions', /^Suspended by/);
@@ -130,5 +128,5 @@ test('moderation', async ({ phone }) => {
   await phone.getButton('Back').click();
   await phone.getButton('Audit log').click();
   await expect(phone.getButton(/suspended Maximiliana/).first()).toBeVisible();
-  await phone.saveScreenshot('console-audit-log');
+  await saveScreenshot(phone, 'console-audit-log');
 });

@@ -6,7 +6,7 @@ import {
   submitNewForm,
 } from '../support/content';
 import { createDraw, enterDraw } from '../support/prizes';
-import { captureSection, captureState } from './support/capture';
+import { captureSection, captureState, saveScreenshot } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createPlayer } from './support/users';
 
@@ -49,13 +49,13 @@ test('series', async ({ phone }) => {
   await chooseOption(phone, 'Every day');
   await submitNewForm(phone);
   await expect(phone.getText('New drop added')).toBeHidden();
-  await phone.saveScreenshot('content-series-list');
+  await saveScreenshot(phone, 'content-series-list');
 
   await phone.getButton(/^Lunch drop.*Live/).click();
   await captureState(phone, 'content-series-actions', 'Duplicate');
   await phone.getButton('Edit the series').click();
   await expect(phone.getButton('Duplicate')).toBeHidden();
-  await phone.saveScreenshot('content-series-form');
+  await saveScreenshot(phone, 'content-series-form');
 
   await phone.getButton('Back').click();
   await phone.getButton(/^Lunch drop.*Live/).click();

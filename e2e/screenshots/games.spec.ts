@@ -6,7 +6,7 @@ import {
   playThroughApi,
   simulatePlay,
 } from '../support/games';
-import { captureSection, captureState } from './support/capture';
+import { captureSection, captureState, saveScreenshot } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createPlayer } from './support/users';
 
@@ -76,7 +76,7 @@ test('loading and failure', async ({ phone, page }) => {
   await phone.getTab('Games').click();
   await page.route('**/gem-merge/index.html', async route => {
     await expect(phone.getText('Getting your game ready')).toBeVisible();
-    await phone.saveScreenshot('game-loading');
+    await saveScreenshot(phone, 'game-loading');
     await route.abort();
   });
   await phone.getButton('Play Gem Merge now').click();

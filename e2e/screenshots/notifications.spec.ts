@@ -2,7 +2,7 @@ import { advanceServerClock, callApi } from '../support/devServer';
 import { openNotificationSettings, setPermission } from '../support/notifications';
 import { createDraw, enterDraw } from '../support/prizes';
 import { createTicket } from '../support/tickets';
-import { captureState } from './support/capture';
+import { captureState, saveScreenshot } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createOperator, createPlayer, redeemReward } from './support/users';
 
@@ -27,7 +27,7 @@ test('banner and inbox', async ({ phone }) => {
 
   await callApi(operator, `POST /operator/tickets/${ticketId}/messages`, { body: 'Later today.' });
   await expect(phone.getButton('Inbox, 2 unread')).toBeVisible();
-  await phone.saveScreenshot('notifications-banner');
+  await saveScreenshot(phone, 'notifications-banner');
   await expect(phone.getButton('Dismiss notification')).toBeHidden();
 
   await phone.getButton(/^Inbox/).click();

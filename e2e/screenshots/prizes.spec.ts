@@ -1,6 +1,6 @@
 import { advanceServerClock, callApi, getServerTime } from '../support/devServer';
 import { createDraw, createDrop, enterDraw, openPrizes } from '../support/prizes';
-import { captureOffline, captureSection, captureState } from './support/capture';
+import { captureOffline, captureSection, captureState, saveScreenshot } from './support/capture';
 import { expect, test } from './support/fixtures';
 import { createOperator, createPlayer } from './support/users';
 
@@ -83,7 +83,7 @@ test('entering a draw', async ({ phone }) => {
     5 * HOUR,
   );
   await expect(phone.getText('Drawing the winner…').first()).toBeVisible();
-  await phone.saveScreenshot('draws-drawing');
+  await saveScreenshot(phone, 'draws-drawing');
 });
 
 test('results', async ({ phone }) => {

@@ -1,8 +1,8 @@
-import { earnXp } from '../support/arenas';
 import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
+import { earnXp } from '../support/prizes';
 import { openWallet } from '../support/redemptions';
 import { createTicket, openSupport, openTicketQueue, sendReply } from '../support/tickets';
-import { captureOffline, captureState } from './support/capture';
+import { captureOffline, captureState, saveScreenshot } from './support/capture';
 import { expect, seedContent, test } from './support/fixtures';
 import { createOperator, createPlayer, redeemReward } from './support/users';
 
@@ -35,7 +35,7 @@ test('first ticket', async ({ phone, page }) => {
 
   await phone.getButton('Try again').click();
   await expect(phone.getLabelled('Your reply')).toBeVisible();
-  await phone.saveScreenshot('support-thread-open');
+  await saveScreenshot(phone, 'support-thread-open');
 });
 
 test('threads', async ({ phone, page }) => {
@@ -68,17 +68,6 @@ test('threads', async ({ phone, page }) => {
   await captureState(phone, 'support-thread-closed', 'Reopen ticket');
 });
 
-test('loading thread', async ({ phone, page }) => {
-  const player = await createPlayer();
-  await createAnsweredTicket(player, await createOperator());
-  await openSupport(phone, player);
-  await page.route(/tickets\/.+\/messages/, () => {});
-
-  await phone.getButton(/^Missing XP/).click();
-  await expect(phone.getLabelled('Loading')).toBeVisible();
-  await phone.saveScreenshot('loading-thread');
-});
-
 test('get help', async ({ phone }) => {
   await seedContent();
   const player = await createPlayer('NovaRider', { xpBalance: 6000 });
@@ -92,7 +81,7 @@ test('get help', async ({ phone }) => {
 
 test('name report', async ({ phone }) => {
   const offender = await createPlayer('CheapXpShop');
-  await earnXp(await createOperator(), offender, 5000);
+  await earnXp(offender, 5000);
   await advanceServerClock(60);
   await phone.launchAs(await createPlayer());
   await phone.getTab('Arena').click();
@@ -100,7 +89,7 @@ test('name report', async ({ phone }) => {
   await phone.getButton(new RegExp(offender.user.displayName)).click();
   await phone.getButton('Report name').click();
   await phone.getText('Spam or advertising').click();
-  await phone.saveScreenshot('support-report');
+  await saveScreenshot(phone, 'support-report');
   await phone.getButton('Send report').click();
   await captureState(phone, 'support-report-sent', 'Player name report');
 });

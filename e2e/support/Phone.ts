@@ -11,9 +11,14 @@ export class Phone {
     await this.page.waitForFunction(() => 'devControls' in window);
   }
 
-  async launchAs(login: TestLogin) {
+  /** The next launch is signed in with `login`. */
+  async selectLogin(login: TestLogin) {
     await this.launchApp();
     await this.page.evaluate(testLogin => window.devControls.selectLogin(testLogin), login);
+  }
+
+  async launchAs(login: TestLogin) {
+    await this.selectLogin(login);
     await this.launchApp();
     await expect(this.getTab('Home')).toBeVisible();
   }
@@ -27,6 +32,10 @@ export class Phone {
       value => window.devControls.phone.network.setAirplaneMode(value),
       isEnabled,
     );
+  }
+
+  async waitForRequests() {
+    await this.page.evaluate(() => window.devControls.phone.network.waitForRequests());
   }
 
   getButton(name: string | RegExp) {
@@ -43,17 +52,5 @@ export class Phone {
 
   getLabelled(label: string | RegExp) {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
-  }
-
-  async saveScreenshot(name: string) {
-    await this.page.evaluate(() =>
-      Promise.allSettled([
-        document.fonts.ready,
-        ...[...document.images].map(image => image.decode()),
-      ]),
-    );
-    await this.page.screenshot({
-      path: `build/screenshots/${this.page.viewportSize()?.width}/${name}.png`,
-    });
   }
 }

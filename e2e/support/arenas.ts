@@ -26,16 +26,3 @@ export async function ensureArena(operator: TestUser): Promise<ArenaRecord> {
     callApi(operator, 'POST /operator/arenas', { name: 'Crystal Cup', weekStart, teamSize: 5 })
   );
 }
-
-/** A drop is the one source of earned XP whose amount a test can choose freely. */
-export async function earnXp(operator: TestUser, player: TestUser, amount: number) {
-  const drop = await callApi(operator, 'POST /operator/drops', {
-    title: 'Flash drop',
-    currency: 'xp',
-    amount,
-    quantity: 1,
-    opensAt: await getServerTime(),
-    closesAt: await getServerTime(60),
-  });
-  await callApi(player, `POST /drops/${drop.id}/grab`);
-}

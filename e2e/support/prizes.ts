@@ -19,6 +19,13 @@ export async function createDrop(overrides: Partial<DropRequest>): Promise<Publi
   });
 }
 
+/** A drop is the one source of earned XP whose amount a test can choose freely. */
+export async function earnXp(player: TestUser, amount: number) {
+  const closesAt = (await getServerTime(60)).toISOString();
+  const drop = await createDrop({ title: 'Flash drop', amount, quantity: 1, closesAt });
+  await callApi(player, `POST /drops/${drop.id}/grab`);
+}
+
 /** Creates a draw that is open for the next hour. */
 export async function createDraw(overrides: Partial<DrawRequest>): Promise<PublicDraw> {
   return callApi(await createUser({ role: 'operator' }), 'POST /operator/draws', {

@@ -10,7 +10,7 @@ export async function registerFriend(
   avatarKey = 'avatar-01',
 ): Promise<TestUser> {
   const deviceId = randomUUID();
-  const email = `${deviceId}@example.com`;
+  const email = `${displayName.toLowerCase()}@example.com`;
   await callApi(null, 'POST /auth/codes', { email, purpose: 'registration' });
   const { verificationToken } = await callApi(null, 'POST /auth/codes/verify', {
     email,

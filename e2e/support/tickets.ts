@@ -4,8 +4,14 @@ import { callApi, type TestUser } from './devServer';
 import type { Phone } from './Phone';
 import { findOrCreateReward, requestReward } from './redemptions';
 
+export const TICKET_REQUEST: TicketRequest = {
+  category: 'rewards',
+  subject: 'Missing game XP',
+  body: 'I played Gem Merge for ten minutes and got nothing.',
+};
+
 /** Returns the ticket's id. */
-export async function createTicket(player: TestUser, request: TicketRequest): Promise<string> {
+export async function createTicket(player: TestUser, request = TICKET_REQUEST): Promise<string> {
   return (await callApi(player, 'POST /tickets', request)).id;
 }
 

@@ -1,11 +1,16 @@
-import type { DevControls } from '../devControls';
-
 interface PhoneSectionProps {
-  controls: DevControls;
+  phoneWindow: Window;
 }
 
-export function PhoneSection({ controls }: PhoneSectionProps) {
+export function PhoneSection({ phoneWindow }: PhoneSectionProps) {
+  const controls = phoneWindow.devControls;
   const { backButton, network } = controls.phone;
+
+  function setLargeText(isEnabled: boolean): void {
+    controls.selectFontScale(isEnabled ? 2 : 1);
+    phoneWindow.location.reload();
+  }
+
   return (
     <section>
       <h2>Phone</h2>
@@ -17,6 +22,14 @@ export function PhoneSection({ controls }: PhoneSectionProps) {
           onChange={event => network.setAirplaneMode(event.target.checked)}
         />
         Airplane mode
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          defaultChecked={controls.getSelectedFontScale() > 1}
+          onChange={event => setLargeText(event.target.checked)}
+        />
+        200% text
       </label>
     </section>
   );

@@ -24,7 +24,7 @@ export function Preview() {
           <LoginSection phoneWindow={launch.phoneWindow} />
           <ClockSection controls={launch.phoneWindow.devControls} />
           <GameSection controls={launch.phoneWindow.devControls} />
-          <PhoneSection controls={launch.phoneWindow.devControls} />
+          <PhoneSection phoneWindow={launch.phoneWindow} />
           <NotificationSection phoneWindow={launch.phoneWindow} />
           <MailSection />
         </aside>

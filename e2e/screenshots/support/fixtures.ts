@@ -10,8 +10,18 @@ async function advanceToNextWednesday() {
   await advanceServerClock(Math.ceil((midnightMs - now.getTime()) / 1000));
 }
 
+export interface ScreenshotOptions {
+  fontScale: number;
+}
+
 /** Every test starts on a Wednesday, with an empty database. */
-export const test = baseTest.extend<{ emptyDatabase: void }>({
+export const test = baseTest.extend<ScreenshotOptions & { emptyDatabase: void }>({
+  fontScale: [1, { option: true }],
+  phone: async ({ phone, fontScale }, provide) => {
+    await phone.launchApp();
+    await phone.page.evaluate(value => window.devControls.selectFontScale(value), fontScale);
+    await provide(phone);
+  },
   emptyDatabase: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
