@@ -17,10 +17,11 @@ import {
 } from '../../../store/api/generatedApi';
 import type { Money } from '../../../utils/formatMoney';
 import { formatXp } from '../../../utils/formatNumbers';
+import { parseInteger } from '../../../utils/parseInteger';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
 import { ActiveField } from '../Fields/ActiveField';
-import { createIntegerSchema, createNameSchema, parseInteger } from '../Fields/contentSchemas';
+import { createIntegerSchema, createNameSchema } from '../Fields/contentSchemas';
 import { FieldRow } from '../Fields/FieldRow';
 import { NumberField } from '../Fields/NumberField';
 import { formatMoneyInput, parseMoney } from '../Fields/parseMoney';
@@ -126,7 +127,7 @@ export function CatalogueFormScreen({ route }: ContentScreenProps<'CatalogueForm
           inputMode="decimal"
           placeholder={formatMoneyInput({ valueCents: 0, currency })}
         />
-        <View className="w-1/3">
+        <View className="flex-1">
           <FormField
             control={control}
             name="currency"

@@ -13,13 +13,13 @@ import {
   useUpdateDrawMutation,
   useUpdateDrawSeriesMutation,
 } from '../../../store/api/generatedApi';
+import { parseInteger } from '../../../utils/parseInteger';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
 import {
   createIntegerSchema,
   createNameSchema,
   createOptionalIntegerSchema,
-  parseInteger,
   windowSchema,
 } from '../Fields/contentSchemas';
 import { FieldRow } from '../Fields/FieldRow';

@@ -15,14 +15,10 @@ import {
   useUpdateDropMutation,
   useUpdateDropSeriesMutation,
 } from '../../../store/api/generatedApi';
+import { parseInteger } from '../../../utils/parseInteger';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
-import {
-  createIntegerSchema,
-  createNameSchema,
-  parseInteger,
-  windowSchema,
-} from '../Fields/contentSchemas';
+import { createIntegerSchema, createNameSchema, windowSchema } from '../Fields/contentSchemas';
 import { FieldRow } from '../Fields/FieldRow';
 import { NumberField } from '../Fields/NumberField';
 import { WindowFields } from '../Fields/WindowFields';

@@ -15,13 +15,13 @@ import {
   useUpdateTaskMutation,
   useUpdateTaskSeriesMutation,
 } from '../../../store/api/generatedApi';
+import { parseInteger } from '../../../utils/parseInteger';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentScreenProps } from '../contentStack';
 import {
   createIntegerSchema,
   createNameSchema,
   createOptionalIntegerSchema,
-  parseInteger,
   repeatSchema,
 } from '../Fields/contentSchemas';
 import { DateField } from '../Fields/DateField';

@@ -3,15 +3,14 @@ import { z } from 'zod';
 import type { Currency, PlayerDetail } from '../../../store/api/generatedApi';
 import { reasonSchema } from '../../../utils/fieldSchemas';
 import { formatAmount, formatInteger } from '../../../utils/formatNumbers';
+import { parseInteger } from '../../../utils/parseInteger';
 
-/** `1500` or `1,500`, and never 0. */
-const POSITIVE_INTEGER = /^[1-9](\d*|\d{0,2}(,\d{3})+)$/;
+const AMOUNT_MESSAGE = 'Enter a whole number above 0.';
 
 export const amountSchema = z
   .string()
-  .trim()
-  .regex(POSITIVE_INTEGER, 'Enter a whole number above 0.')
-  .transform(text => Number(text.replaceAll(',', '')));
+  .transform(parseInteger)
+  .pipe(z.number(AMOUNT_MESSAGE).positive(AMOUNT_MESSAGE));
 
 export function getBalance(player: PlayerDetail, currency: Currency): number {
   return currency === 'xp' ? player.xpBalance : player.ticketBalance;
