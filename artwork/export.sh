@@ -49,7 +49,7 @@ export_android_images() {
 export_app_images 288 flame.svg ticket.svg xp-coin.svg
 export_app_images 312 avatar-*.svg
 export_app_images 384 logo-mark.svg
-export_app_images 480 gift.svg parachute.svg speech-bubbles.svg trophy.svg
+export_app_images 480 gift.svg parachute.svg speech-bubbles.svg cracked-gem.svg offline-cloud.svg trophy.svg
 export_app_images 720 crystal-cluster.svg
 export_app_images 1170 cover-*.svg
 

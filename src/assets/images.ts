@@ -10,10 +10,12 @@ import avatar09 from './images/avatar-09.png';
 import avatar10 from './images/avatar-10.png';
 import avatar11 from './images/avatar-11.png';
 import avatar12 from './images/avatar-12.png';
+import crackedGem from './images/cracked-gem.png';
 import crystal from './images/crystal-cluster.png';
 import flame from './images/flame.png';
 import gift from './images/gift.png';
 import logo from './images/logo-mark.png';
+import offlineCloud from './images/offline-cloud.png';
 import parachute from './images/parachute.png';
 import speechBubbles from './images/speech-bubbles.png';
 import ticket from './images/ticket.png';
@@ -21,10 +23,12 @@ import trophy from './images/trophy.png';
 import xp from './images/xp-coin.png';
 
 export const ARTWORK_IMAGES = {
+  crackedGem,
   crystal,
   flame,
   gift,
   logo,
+  offlineCloud,
   parachute,
   speechBubbles,
   ticket,

@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Whether the user has raised the system's text size. */
+/** The least window width, divided by the font scale, at which text fits beside other content. */
+const MIN_SCALED_WIDTH = 280;
+
+/** Whether the system's text size is so large for this window that text needs its whole width. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > 1;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SCALED_WIDTH;
 }

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ArenaRecord } from '../../store/api/generatedApi';
 import { formatXp } from '../../utils/formatNumbers';
 import { Badge } from '../Feedback/Badge';
+import { Decoration } from '../Layout/Decoration';
 import { Artwork } from '../Media/Artwork';
 import { Typography } from '../Text/Typography';
 import { WeekCountdown } from '../Text/WeekCountdown';
@@ -27,7 +28,9 @@ export function ArenaCard({ arena }: ArenaCardProps) {
         </Typography>
         <Typography>Everyone on the top team wins {formatXp(arena.rewardXp)}</Typography>
       </View>
-      <Artwork name="trophy" size={Math.min(MAX_TROPHY_SIZE, width * 0.3)} />
+      <Decoration>
+        <Artwork name="trophy" size={Math.min(MAX_TROPHY_SIZE, width * 0.3)} />
+      </Decoration>
     </FeatureCard>
   );
 }

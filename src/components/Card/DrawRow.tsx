@@ -9,6 +9,7 @@ import {
 import { formatAmount } from '../../utils/formatNumbers';
 import { formatCountdown } from '../../utils/formatTimes';
 import { Badge } from '../Feedback/Badge';
+import { RowLayout } from '../Layout/RowLayout';
 import { ListRow } from '../List/ListRow';
 import { Artwork } from '../Media/Artwork';
 import { Countdown } from '../Text/Countdown';
@@ -58,8 +59,14 @@ export function DrawRow({
   );
 
   return (
-    <Card className="flex-row items-center gap-2 px-3.5 py-1.5">
-      <View className="flex-1">
+    <Card className="px-3.5 py-1.5">
+      <RowLayout
+        trailing={
+          <View className="py-1.5">
+            {isDrawing ? <Badge tone="brand">Drawing…</Badge> : action}
+          </View>
+        }
+      >
         <ListRow
           title={formatTitleWithPrize(draw.prizeTitle, formatPrize(draw))}
           subtitle={subtitle}
@@ -67,8 +74,7 @@ export function DrawRow({
           trailing={false}
           onPress={onPress}
         />
-      </View>
-      {isDrawing ? <Badge tone="brand">Drawing…</Badge> : action}
+      </RowLayout>
     </Card>
   );
 }

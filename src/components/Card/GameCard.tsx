@@ -18,7 +18,7 @@ export function GameCard({ game }: GameCardProps) {
     <Card className="grow overflow-hidden">
       <GameCover coverUrl={game.coverUrl} className="aspect-[3/2] w-full" />
       <View className="grow gap-1.5 px-3 pb-3 pt-2.5">
-        <Typography variant="figure" numberOfLines={2} className="grow">
+        <Typography variant="figure" className="grow">
           {game.title}
         </Typography>
         <Amount value={game.xpPerMinute} suffix=" / min" />

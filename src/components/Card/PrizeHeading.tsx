@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ArtworkName } from '../../assets/images';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { Decoration } from '../Layout/Decoration';
 import { Artwork } from '../Media/Artwork';
 import { Typography } from '../Text/Typography';
 
@@ -26,9 +27,11 @@ export function PrizeHeading({ badge, title, prizeParts, artwork }: PrizeHeading
         <Typography variant={isNarrow ? 'title' : 'display'}>{mainPrize}</Typography>
         {extraPrize !== undefined && <Typography variant="figure">+ {extraPrize}</Typography>}
       </View>
-      <View className="-mr-2">
-        <Artwork name={artwork} size={isNarrow ? 92 : 112} />
-      </View>
+      <Decoration>
+        <View className="-mr-2">
+          <Artwork name={artwork} size={isNarrow ? 92 : 112} />
+        </View>
+      </Decoration>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { PaletteColor } from '../../theme/tokens';
-import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
+import { CompactText } from '../Text/CompactText';
+import { Typography } from '../Text/Typography';
 import { Card } from './Card';
 
 interface StatTileProps {
@@ -11,24 +12,16 @@ interface StatTileProps {
 /** One of two or three equal tiles in a row. */
 export function StatTile({ label, value, color }: StatTileProps) {
   return (
-    <Card className="flex-1 items-center justify-center gap-0.5 px-1.5 py-3.5">
-      <Typography
-        variant="caption"
-        color="contentMuted"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="text-center"
-      >
-        {label}
-      </Typography>
-      <Typography
-        variant="heading"
-        color={color}
-        isTabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="text-center"
-      >
-        {value}
-      </Typography>
-    </Card>
+    <CompactText>
+      {' '}
+      <Card className="flex-1 items-center justify-center gap-0.5 px-1.5 py-3.5">
+        <Typography variant="caption" color="contentMuted" className="text-center">
+          {label}
+        </Typography>
+        <Typography variant="heading" color={color} isTabular className="text-center">
+          {value}
+        </Typography>
+      </Card>
+    </CompactText>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ThreadMessage, TicketOwner } from '../../store/api/generatedApi';
 import { formatClockTime } from '../../utils/formatTimes';
+import { Decoration } from '../Layout/Decoration';
 import { Artwork } from '../Media/Artwork';
 import { Avatar } from '../Media/Avatar';
 import { Typography } from '../Text/Typography';
@@ -37,11 +38,13 @@ export const MessageBubble = memo(function MessageBubble({
   }
   return (
     <View className="max-w-[92%] flex-row items-end gap-2">
-      {player ? (
-        <Avatar avatarKey={player.avatarKey} size={AVATAR_SIZE} />
-      ) : (
-        <Artwork name="logo" size={AVATAR_SIZE} />
-      )}
+      <Decoration>
+        {player ? (
+          <Avatar avatarKey={player.avatarKey} size={AVATAR_SIZE} />
+        ) : (
+          <Artwork name="logo" size={AVATAR_SIZE} />
+        )}
+      </Decoration>
       <View className="shrink gap-0.5 rounded-card rounded-bl-md bg-surfaceRaised px-3.5 py-2.5">
         <Typography variant="body" selectable>
           {message.body}

@@ -7,7 +7,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   return (
     <View className="flex-1 bg-canvas px-gutter">
       <EmptyState
-        artwork="crystal"
+        artwork="crackedGem"
         title="Something broke"
         message="Your XP and tickets are safe: they are kept on our server."
         action={{ label: 'Try again', onPress: resetErrorBoundary }}

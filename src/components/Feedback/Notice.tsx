@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette } from '../../theme/tokens';
 import { Card } from '../Card/Card';
+import { RowLayout } from '../Layout/RowLayout';
 import { Typography } from '../Text/Typography';
 
 interface NoticeProps {
@@ -21,18 +21,18 @@ export function Notice({ message, tone = 'plain', icon, action }: NoticeProps) {
   const Icon = icon ?? (isDanger ? CircleAlert : Info);
   useAnnouncement(isDanger ? message : undefined);
   return (
-    <Card tone={tone} className="flex-row items-center gap-3 px-4 py-3">
-      <View>
-        <Icon size={21} color={isDanger ? palette.danger : palette.brandBright} />
-      </View>
-      <Typography
-        role={isDanger ? 'alert' : undefined}
-        color={isDanger ? 'content' : 'contentMuted'}
-        className="flex-1"
+    <Card tone={tone} className="px-4 py-3">
+      <RowLayout
+        leading={<Icon size={21} color={isDanger ? palette.danger : palette.brandBright} />}
+        trailing={action}
       >
-        {message}
-      </Typography>
-      {action}
+        <Typography
+          role={isDanger ? 'alert' : undefined}
+          color={isDanger ? 'content' : 'contentMuted'}
+        >
+          {message}
+        </Typography>
+      </RowLayout>
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
   if (!isOnline) {
     return (
       <EmptyState
-        artwork="parachute"
+        artwork="offlineCloud"
         title="No connection"
         message="This will load as soon as you're back online."
       />
@@ -38,7 +38,7 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
   if (query.error !== undefined && !query.isFetching) {
     return (
       <EmptyState
-        artwork="crystal"
+        artwork="crackedGem"
         title="That didn't load"
         message={getFailureMessage(query.error)}
         action={{ label: 'Try again', onPress: query.refetch }}

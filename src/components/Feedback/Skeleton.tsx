@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -14,9 +14,10 @@ interface SkeletonProps {
   radius?: number;
   /** Width and position. */
   className?: string;
+  children?: ReactNode;
 }
 
-export function Skeleton({ height, radius = radii.card, className }: SkeletonProps) {
+export function Skeleton({ height, radius = radii.card, className, children }: SkeletonProps) {
   const opacity = useSharedValue(0.8);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -31,7 +32,9 @@ export function Skeleton({ height, radius = radii.card, className }: SkeletonPro
           { height, borderRadius: radius, backgroundColor: palette.surfaceRaised },
           pulseStyle,
         ]}
-      />
+      >
+        {children}
+      </Animated.View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Skeleton } from './Skeleton';
+import { SkeletonCard } from './SkeletonCard';
 
 interface SkeletonListProps {
   /** The heights of the cards that the screen will show. */
@@ -11,7 +11,7 @@ export function SkeletonList({ heights }: SkeletonListProps) {
   return (
     <View className="gap-3">
       {heights.map((height, index) => (
-        <Skeleton key={index} height={height} />
+        <SkeletonCard key={index} height={height} />
       ))}
     </View>
   );

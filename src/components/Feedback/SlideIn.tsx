@@ -13,5 +13,5 @@ export function SlideIn({ children }: PropsWithChildren) {
     entryProgress.set(withSpring(1));
   }, [entryProgress]);
 
-  return <Animated.View style={[{ maxWidth: '100%' }, entryStyle]}>{children}</Animated.View>;
+  return <Animated.View style={entryStyle}>{children}</Animated.View>;
 }

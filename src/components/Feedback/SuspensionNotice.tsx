@@ -1,10 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/useHome';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
+import { RowLayout } from '../Layout/RowLayout';
 import { IconTile } from '../Media/IconTile';
 import { Typography } from '../Text/Typography';
 
@@ -17,17 +17,14 @@ export function SuspensionNotice() {
   }
   return (
     <Card tone="danger" className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
-        <IconTile icon={ShieldAlert} color="danger" />
-        <View className="flex-1 gap-0.5">
-          <Typography role="heading" variant="heading">
-            Account suspended
-          </Typography>
-          <Typography variant="caption" color="contentMuted">
-            You can't earn or redeem for now.
-          </Typography>
-        </View>
-      </View>
+      <RowLayout leading={<IconTile icon={ShieldAlert} color="danger" />}>
+        <Typography role="heading" variant="heading">
+          Account suspended
+        </Typography>
+        <Typography variant="caption" color="contentMuted">
+          You can't earn or redeem for now.
+        </Typography>
+      </RowLayout>
       {suspensionReason !== null && (
         <Card tone="inset" className="gap-0.5 px-4 py-3">
           <Typography variant="caption" color="contentMuted">

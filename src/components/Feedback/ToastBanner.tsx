@@ -1,21 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStoreDispatch } from '../../hooks/useStore';
 import { useServices } from '../../services/ServicesContext';
 import { dismissToast, type Toast } from '../../store/slices/toastSlice';
-import { palette, SCREEN_GUTTER } from '../../theme/tokens';
+import { palette } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
 import { CoinBurst } from './CoinBurst';
 import { SlideIn } from './SlideIn';
 
 const VISIBLE_DURATION_MS = 4_000;
-
-/** A short toast covers the header's whole title, and leaves the button on each side visible. */
-const HEADER_BUTTON_INSET = SCREEN_GUTTER + 50;
 
 const BORDER_CLASSES: Record<Toast['tone'], string> = {
   reward: 'border-xp/70',
@@ -30,7 +27,6 @@ interface ToastBannerProps {
 export function ToastBanner({ toast: { id, tone, message } }: ToastBannerProps) {
   const dispatch = useStoreDispatch();
   const { haptics } = useServices();
-  const minWidth = useWindowDimensions().width - 2 * HEADER_BUTTON_INSET;
   useAnnouncement(message);
 
   useEffect(() => {
@@ -42,8 +38,7 @@ export function ToastBanner({ toast: { id, tone, message } }: ToastBannerProps) 
   return (
     <SlideIn>
       <View
-        className={`min-h-12 flex-row items-center justify-center gap-2.5 rounded-feature border bg-surfaceRaised py-2 pl-3.5 pr-5 ${BORDER_CLASSES[tone]}`}
-        style={{ minWidth }}
+        className={`min-h-[52px] flex-row items-center justify-center gap-2.5 rounded-card border bg-surfaceRaised py-2 pl-3.5 pr-5 ${BORDER_CLASSES[tone]}`}
       >
         <View>
           {tone === 'reward' && <CoinBurst size={28} />}

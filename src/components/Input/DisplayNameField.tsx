@@ -9,6 +9,7 @@ import { useCheckDisplayNameQuery } from '../../store/api/generatedApi';
 import { nicknameSchema } from '../../utils/fieldSchemas';
 import { Badge } from '../Feedback/Badge';
 import { Spinner } from '../Feedback/Spinner';
+import { CompactText } from '../Text/CompactText';
 import { FormField } from './FormField';
 
 const DEBOUNCE_DELAY_MS = 300;
@@ -35,7 +36,9 @@ export function DisplayNameField({ control, ownName }: DisplayNameFieldProps) {
   );
   const isAvailable = check.currentData?.isAvailable;
   const availableBadge = isAvailable && !fieldState.invalid && (
-    <Badge tone="success">Available</Badge>
+    <CompactText isFullWidth>
+      <Badge tone="success">Available</Badge>
+    </CompactText>
   );
 
   return (

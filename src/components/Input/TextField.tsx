@@ -4,7 +4,9 @@ import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
 import { fonts, palette } from '../../theme/tokens';
+import { Decoration } from '../Layout/Decoration';
 import { SheetContext } from '../Sheet/SheetContext';
+import { MaxFontScaleContext } from '../Text/CompactText';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 const INPUT_STYLE: TextStyle = {
@@ -50,6 +52,7 @@ export function TextField({
   const Input = useContext(SheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
+  const maxFontScale = useContext(MaxFontScaleContext);
   const idleBorderClass = isFocused ? 'border-brandBright' : 'border-outlineStrong';
 
   return (
@@ -58,14 +61,16 @@ export function TextField({
         className={`flex-row items-center gap-3 rounded-input border bg-canvasDeep px-4 ${error ? 'border-danger' : idleBorderClass}`}
       >
         {Icon && (
-          <View className={inputProps.multiline ? 'self-start pt-4' : 'self-center'}>
-            <Icon size={20} color={palette.contentMuted} />
-          </View>
+          <Decoration>
+            <View className={inputProps.multiline ? 'self-start pt-4' : 'self-center'}>
+              <Icon size={20} color={palette.contentMuted} />
+            </View>
+          </Decoration>
         )}
         <Input
           aria-label={label}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={palette.contentFaint}
           selectionColor={palette.brandBright}
           style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, style]}

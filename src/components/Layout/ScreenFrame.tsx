@@ -8,6 +8,7 @@ import type { QueryState } from '../../store/api/queryState';
 import { selectIsOnline } from '../../store/slices/connectivitySlice';
 import { OfflineBanner } from '../Feedback/OfflineBanner';
 import { Glow } from '../Media/Glow';
+import { CompactText } from '../Text/CompactText';
 import { ScrollInsetContext } from './ScrollInsetContext';
 
 export interface ScreenFrameProps {
@@ -52,7 +53,11 @@ export function ScreenFrame({ children, header, footer, background, query }: Scr
           {!isOnline && <OfflineBanner updatedEpochMs={query?.fulfilledTimeStamp} />}
           {header}
           <ScrollInsetContext value={footer ? 0 : bottomInset}>{children}</ScrollInsetContext>
-          {footer && <View className="gap-2 px-gutter py-3">{footer}</View>}
+          {footer && (
+            <View className="gap-2 px-gutter py-3">
+              <CompactText>{footer}</CompactText>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../Button/IconButton';
-import { COMPACT_FONT_SCALE, Typography } from '../Text/Typography';
+import { CompactText } from '../Text/CompactText';
+import { Typography } from '../Text/Typography';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -14,22 +15,19 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, trailing }: ScreenHeaderProps) {
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-3 px-gutter pb-3.5 pt-2">
-      <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-      <View className="flex-1">
-        {title !== undefined && (
-          <Typography
-            role="heading"
-            variant="heading"
-            color="brandBright"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Typography>
-        )}
+    <CompactText isFullWidth>
+      {' '}
+      <View className="flex-row items-center gap-3 px-gutter pb-3.5 pt-2">
+        <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+        <View className="flex-1">
+          {title !== undefined && (
+            <Typography role="heading" variant="heading" color="brandBright" numberOfLines={2}>
+              {title}
+            </Typography>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </CompactText>
   );
 }

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { palette } from '../../theme/tokens';
+import { RowLayout } from '../Layout/RowLayout';
 import { Typography } from '../Text/Typography';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-2';
@@ -18,14 +18,10 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
-  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading}
-      <View className="flex-1 gap-0.5">
-        <Typography variant="smallStrong" numberOfLines={isLargeText ? undefined : 2}>
-          {title}
-        </Typography>
+      <RowLayout leading={leading} trailing={trailing} userText={title} className="flex-1">
+        <Typography variant="smallStrong">{title}</Typography>
         {typeof subtitle === 'string' ? (
           <Typography variant="caption" color="contentMuted">
             {subtitle}
@@ -33,8 +29,8 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRow
         ) : (
           subtitle
         )}
-      </View>
-      {trailing ?? (onPress && <ChevronRight size={20} color={palette.contentMuted} />)}
+      </RowLayout>
+      {onPress && trailing === undefined && <ChevronRight size={20} color={palette.contentMuted} />}
     </>
   );
   return onPress ? (

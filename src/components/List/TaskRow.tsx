@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { DailyTask } from '../../store/api/generatedApi';
 import { TaskProgressBar } from '../Feedback/TaskProgressBar';
+import { RowLayout } from '../Layout/RowLayout';
 import { TaskIcon } from '../Media/TaskIcon';
 import { TaskRewards } from '../Text/TaskRewards';
 import { Typography } from '../Text/Typography';
@@ -16,9 +17,16 @@ interface TaskRowProps {
 /** A task as a player sees it on Home. It reads only its props, so it can also show a draft. */
 export function TaskRow({ task, trailing }: TaskRowProps) {
   return (
-    <View className="min-h-14 flex-row items-center gap-3 py-1.5">
-      <TaskIcon kind={task.kind} isClaimed={task.claimed} />
-      <View className="flex-1 gap-1.5">
+    <RowLayout
+      className="min-h-14 py-1.5"
+      leading={<TaskIcon kind={task.kind} isClaimed={task.claimed} />}
+      trailing={
+        <View className="min-w-[73px] items-end gap-0.5">
+          {trailing ?? <TaskRewards task={task} />}
+        </View>
+      }
+    >
+      <View className="gap-1.5">
         <View className="flex-row items-end gap-1.5">
           <Typography
             variant="smallStrong"
@@ -33,9 +41,6 @@ export function TaskRow({ task, trailing }: TaskRowProps) {
         </View>
         <TaskProgressBar task={task} />
       </View>
-      <View className="min-w-[73px] items-end gap-0.5">
-        {trailing ?? <TaskRewards task={task} />}
-      </View>
-    </View>
+    </RowLayout>
   );
 }

@@ -5,6 +5,7 @@ import type { Role, TicketOwner, TicketSummary } from '../../store/api/generated
 import { formatAge, getElapsedSeconds } from '../../utils/formatTimes';
 import { Card } from '../Card/Card';
 import { Badge } from '../Feedback/Badge';
+import { RowLayout } from '../Layout/RowLayout';
 import { Avatar } from '../Media/Avatar';
 import { IconTile } from '../Media/IconTile';
 import { Typography } from '../Text/Typography';
@@ -28,17 +29,16 @@ export function TicketRow({ ticket, viewerRole, player, onPress }: TicketRowProp
 
   return (
     <Card className="gap-2.5 p-3.5" onPress={onPress}>
-      <View className="flex-row items-center gap-3">
-        {player ? <Avatar avatarKey={player.avatarKey} /> : <IconTile icon={category.icon} />}
-        <View className="flex-1 gap-0.5">
-          <Typography variant="smallStrong" numberOfLines={2}>
-            {ticket.subject}
-          </Typography>
-          <Typography variant="caption" color="contentMuted">
-            {player ? `${player.displayName} · ${category.label}` : category.label}
-          </Typography>
-        </View>
-      </View>
+      <RowLayout
+        leading={
+          player ? <Avatar avatarKey={player.avatarKey} /> : <IconTile icon={category.icon} />
+        }
+      >
+        <Typography variant="smallStrong">{ticket.subject}</Typography>
+        <Typography variant="caption" color="contentMuted">
+          {player ? `${player.displayName} · ${category.label}` : category.label}
+        </Typography>
+      </RowLayout>
       <Typography color="contentMuted" numberOfLines={2}>
         {authorRole === 'operator' && (
           <Typography variant="smallStrong" color="brandPale">

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { palette, type PaletteColor } from '../../theme/tokens';
+import { MaxFontScaleContext } from './CompactText';
 
 const VARIANT_CLASSES = {
   hero: 'font-display text-[52px] leading-[62px] tracking-[-1.5px]',
@@ -33,9 +35,6 @@ const MAX_FONT_SCALES: Partial<Record<TypographyVariant, number>> = {
   micro: 1.25,
 };
 
-/** The `maxFontSizeMultiplier` of text in a bar or a narrow column, where a word would break. */
-export const COMPACT_FONT_SCALE = 1.3;
-
 export interface TypographyProps extends TextProps {
   variant?: TypographyVariant;
   color?: PaletteColor;
@@ -51,10 +50,11 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
       style={[{ color: palette[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...textProps}
     />

@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
+import { Decoration } from '../../components/Layout/Decoration';
 import { IconTile } from '../../components/Media/IconTile';
 import { Typography } from '../../components/Text/Typography';
 import { getFailureMessage } from '../../store/api/failureMessages';
@@ -26,7 +27,9 @@ export function SessionFailureNotice({ failure }: SessionFailureNoticeProps) {
   const supportEmail = useGetServiceInfoQuery().data?.supportEmail;
   return (
     <Card tone="reward" className="flex-row gap-3 p-3.5">
-      <IconTile icon={FAILURE_ICONS[failure.code] ?? LogOut} color="xp" />
+      <Decoration>
+        <IconTile icon={FAILURE_ICONS[failure.code] ?? LogOut} color="xp" />
+      </Decoration>
       <View className="flex-1 justify-center gap-1">
         <Typography role="alert" variant="smallStrong">
           {getFailureMessage(failure)}

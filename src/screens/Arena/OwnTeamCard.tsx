@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { ProgressBar } from '../../components/Feedback/ProgressBar';
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { Amount } from '../../components/Text/Amount';
 import { Typography } from '../../components/Text/Typography';
 import { useAccount } from '../../hooks/useHome';
@@ -25,17 +26,14 @@ export function OwnTeamCard({ arena, team }: OwnTeamCardProps) {
 
   return (
     <Card className="gap-2.5 p-4">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Typography variant="caption" color="contentMuted">
-            Your team · {describeRank(team.rank, arena.teamCount)}
-          </Typography>
-          <Typography role="heading" variant="heading">
-            {team.name}
-          </Typography>
-        </View>
-        <Amount value={team.score} variant="subtitle" />
-      </View>
+      <RowLayout trailing={<Amount value={team.score} variant="subtitle" />} userText={team.name}>
+        <Typography variant="caption" color="contentMuted">
+          Your team · {describeRank(team.rank, arena.teamCount)}
+        </Typography>
+        <Typography role="heading" variant="heading">
+          {team.name}
+        </Typography>
+      </RowLayout>
       <ProgressBar
         label="Progress to the team ahead"
         fraction={targetScore > 0 ? team.score / targetScore : 0}

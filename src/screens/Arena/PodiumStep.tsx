@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { GradientFill } from '../../components/Media/GradientFill';
 import { Amount } from '../../components/Text/Amount';
-import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
+import { CompactText } from '../../components/Text/CompactText';
+import { Typography } from '../../components/Text/Typography';
 import { palette } from '../../theme/tokens';
 import { CompetitorButton } from './CompetitorButton';
 import { CompetitorImage } from './CompetitorImage';
@@ -26,38 +27,40 @@ interface PodiumStepProps {
 export function PodiumStep({ rank, competitor }: PodiumStepProps) {
   const { color, imageSize, blockHeight } = APPEARANCES[rank];
   return (
-    <View className="flex-1 gap-1.5">
-      {competitor && (
-        <CompetitorButton competitor={competitor} className="items-center gap-0.5">
-          {rank === 1 && <Crown size={24} color={palette.xp} />}
-          <View
-            className="mb-0.5 rounded-full border-[3px]"
-            style={{ borderColor: palette[color] }}
-          >
-            <CompetitorImage competitor={competitor} size={imageSize} />
-          </View>
-          <Typography
-            variant={competitor.name.length > LONG_NAME_LENGTH ? 'captionStrong' : 'smallStrong'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="self-stretch text-center"
-          >
-            {competitor.name}
+    <CompactText>
+      {' '}
+      <View className="flex-1 gap-1.5">
+        {competitor && (
+          <CompetitorButton competitor={competitor} className="items-center gap-0.5">
+            {rank === 1 && <Crown size={24} color={palette.xp} />}
+            <View
+              className="mb-0.5 rounded-full border-[3px]"
+              style={{ borderColor: palette[color] }}
+            >
+              <CompetitorImage competitor={competitor} size={imageSize} />
+            </View>
+            <Typography
+              variant={competitor.name.length > LONG_NAME_LENGTH ? 'captionStrong' : 'smallStrong'}
+              className="self-stretch text-center"
+            >
+              {competitor.name}
+            </Typography>
+            <Amount value={competitor.score} />
+          </CompetitorButton>
+        )}
+        <View
+          className="items-center overflow-hidden rounded-t-2xl px-1 pt-2"
+          style={{ minHeight: blockHeight }}
+        >
+          <GradientFill name="podium" direction="vertical" />
+          <Typography variant="title" color={color}>
+            {rank}
           </Typography>
-          <Amount value={competitor.score} />
-        </CompetitorButton>
-      )}
-      <View
-        className="items-center overflow-hidden rounded-t-2xl px-1 pt-2"
-        style={{ minHeight: blockHeight }}
-      >
-        <GradientFill name="podium" direction="vertical" />
-        <Typography variant="title" color={color}>
-          {rank}
-        </Typography>
-        <Typography variant="caption" color="brandPale" className="text-center">
-          {competitor?.caption}
-        </Typography>
+          <Typography variant="caption" color="brandPale" className="text-center">
+            {competitor?.caption}
+          </Typography>
+        </View>
       </View>
-    </View>
+    </CompactText>
   );
 }

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { Amount } from '../../components/Text/Amount';
 import { Typography } from '../../components/Text/Typography';
 import { formatInteger } from '../../utils/formatNumbers';
@@ -26,16 +25,19 @@ export function RankRow({ competitor }: RankRowProps) {
       >
         {formatInteger(rank)}
       </Typography>
-      <CompetitorImage competitor={competitor} />
-      <View className="flex-1">
+      <RowLayout
+        leading={<CompetitorImage competitor={competitor} />}
+        trailing={<Amount value={score} />}
+        userText={name}
+        className="flex-1"
+      >
         <Typography variant="smallStrong">{name}</Typography>
         {caption !== undefined && (
           <Typography variant="caption" color="contentMuted">
             {caption}
           </Typography>
         )}
-      </View>
-      <Amount value={score} />
+      </RowLayout>
     </CompetitorButton>
   );
 }

@@ -16,7 +16,7 @@ export function TeamsScreen({ navigation, route }: PlayerScreenProps<'Teams'>) {
   if (arena === undefined) {
     return (
       <ScrollScreen header={<ScreenHeader title="Teams" />} query={arenasQuery}>
-        <QueryContent query={arenasQuery} skeleton={<SkeletonList heights={[46, 122, 122]} />}>
+        <QueryContent query={arenasQuery} skeleton={<SkeletonList heights={[122, 122, 122]} />}>
           {() => (
             <EmptyState
               artwork="trophy"

@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Badge } from '../../components/Feedback/Badge';
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { Sheet } from '../../components/Sheet/Sheet';
-import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
+import { Typography } from '../../components/Text/Typography';
 import type { LeaderboardWeek } from '../../store/api/generatedApi';
 import { palette } from '../../theme/tokens';
 import { formatWeekRange } from '../../utils/formatWeeks';
@@ -39,11 +40,7 @@ export function WeekPicker({ weeks, selectedWeek, onChange }: WeekPickerProps) {
         onPress={() => setIsSheetOpen(true)}
         className="-ml-2 min-h-11 max-w-[37%] flex-row items-center gap-1 rounded-full border border-outline bg-surface pl-3 pr-2 active:opacity-70"
       >
-        <Typography
-          variant="captionStrong"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          className="shrink"
-        >
+        <Typography variant="captionStrong" className="shrink">
           {getWeekName(selectedWeek)}
         </Typography>
         <View>
@@ -61,10 +58,16 @@ export function WeekPicker({ weeks, selectedWeek, onChange }: WeekPickerProps) {
                 onPress={() => selectWeek(week)}
                 className={`-mx-3 min-h-12 flex-row items-center gap-3 rounded-input px-3 active:opacity-60 ${week === selectedWeek ? 'bg-surfaceRaised' : ''}`}
               >
-                <Typography variant="bodyStrong" className="flex-1">
-                  {getWeekName(week)}
-                </Typography>
-                {week.reward?.state === 'claimable' && <Badge tone="reward">Reward to claim</Badge>}
+                <RowLayout
+                  className="flex-1 py-1.5"
+                  trailing={
+                    week.reward?.state === 'claimable' && (
+                      <Badge tone="reward">Reward to claim</Badge>
+                    )
+                  }
+                >
+                  <Typography variant="bodyStrong">{getWeekName(week)}</Typography>
+                </RowLayout>
                 {week === selectedWeek && <Check size={20} color={palette.brandBright} />}
               </Pressable>
             ))}

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Avatar } from '../../components/Media/Avatar';
 import { Typography } from '../../components/Text/Typography';
 import type { AuditItem } from '../../store/api/generatedApi';
@@ -19,7 +20,9 @@ export function AuditEntryCard({ entry }: AuditEntryCardProps) {
 
   return (
     <Card className="flex-row items-center gap-3 px-3.5 py-3" onPress={openTarget}>
-      <Avatar avatarKey={operatorAvatarKey} />
+      <Decoration>
+        <Avatar avatarKey={operatorAvatarKey} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <Typography>
           <Typography variant="smallStrong">{operatorName}</Typography> {description}{' '}

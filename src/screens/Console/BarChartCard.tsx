@@ -46,7 +46,7 @@ export function BarChartCard({ metric, days, selectedDay }: BarChartCardProps) {
               {selectedValue}
             </Typography>
           </View>
-          <View className="items-end gap-1 pt-0.5">
+          <View className="grow items-end gap-1 pt-0.5">
             <Typography variant="caption" color="contentMuted">
               {days.length}-day average
             </Typography>

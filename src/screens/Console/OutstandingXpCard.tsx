@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Artwork } from '../../components/Media/Artwork';
 import { Glow } from '../../components/Media/Glow';
 import { Typography } from '../../components/Text/Typography';
@@ -25,7 +26,9 @@ export function OutstandingXpCard({ dashboard }: OutstandingXpCardProps) {
             {formatInteger(outstandingXp)}
           </Typography>
         </View>
-        <Artwork name="xp" size={48} />
+        <Decoration>
+          <Artwork name="xp" size={48} />
+        </Decoration>
       </View>
       {outstandingCosts.length > 0 ? (
         <Typography>

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
 import { IconTile } from '../../components/Media/IconTile';
-import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
+import { CompactText } from '../../components/Text/CompactText';
+import { Typography } from '../../components/Text/Typography';
 import { useOperatorNavigation } from '../../hooks/useNavigators';
 
 const SECTIONS = [
@@ -17,23 +18,22 @@ const SECTIONS = [
 export function SectionLinks() {
   const navigation = useOperatorNavigation();
   return (
-    <View className="flex-row gap-3">
-      {SECTIONS.map(({ label, icon, routeName }) => (
-        <Card
-          key={routeName}
-          className="flex-1 items-center gap-2 px-1 py-3"
-          onPress={() => navigation.navigate(routeName)}
-        >
-          <IconTile icon={icon} />
-          <Typography
-            variant="captionStrong"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            className="text-center"
+    <CompactText>
+      {' '}
+      <View className="flex-row gap-3">
+        {SECTIONS.map(({ label, icon, routeName }) => (
+          <Card
+            key={routeName}
+            className="flex-1 items-center gap-2 px-1 py-3"
+            onPress={() => navigation.navigate(routeName)}
           >
-            {label}
-          </Typography>
-        </Card>
-      ))}
-    </View>
+            <IconTile icon={icon} />
+            <Typography variant="captionStrong" className="text-center">
+              {label}
+            </Typography>
+          </Card>
+        ))}
+      </View>
+    </CompactText>
   );
 }

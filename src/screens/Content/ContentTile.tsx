@@ -13,10 +13,15 @@ interface ContentTileProps {
 }
 
 export function ContentTile({ kind, onPress }: ContentTileProps) {
-  const widthClass = useIsLargeText() ? 'basis-full' : 'basis-[40%]';
+  const isLargeText = useIsLargeText();
   return (
-    <Card className={`grow gap-2.5 p-2 ${widthClass}`} onPress={onPress}>
-      <View className="aspect-[4/3] items-center justify-center overflow-hidden rounded-input">
+    <Card
+      className={`grow gap-2.5 p-2 ${isLargeText ? 'basis-full' : 'basis-[40%]'}`}
+      onPress={onPress}
+    >
+      <View
+        className={`items-center justify-center overflow-hidden rounded-input ${isLargeText ? 'h-24' : 'aspect-[4/3]'}`}
+      >
         <GradientFill name={kind.gradient} />
         <View className="absolute -bottom-12 -right-8 h-24 w-24 rounded-full bg-content/10" />
         <Artwork name={kind.artwork} size={80} />

@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button/Button';
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { GameCover } from '../../components/Media/GameCover';
 import { GradientFill } from '../../components/Media/GradientFill';
 import { Amount } from '../../components/Text/Amount';
@@ -26,27 +27,29 @@ export function FeaturedGame({ game, isDisabled, onPlay }: FeaturedGameProps) {
         </View>
         {game.bestScore > 0 && <BestScoreChip score={game.bestScore} />}
       </View>
-      <View className="-mt-5 flex-row items-end gap-3 px-4 pb-4">
-        <View className="flex-1 gap-1">
-          <Typography role="heading" variant="subtitle" numberOfLines={2}>
-            {game.title}
+      <RowLayout
+        className="-mt-5 px-4 pb-4"
+        trailing={
+          <Button
+            label="Play"
+            accessibilityLabel={`Play ${game.title} now`}
+            icon={Play}
+            size="medium"
+            isDisabled={isDisabled}
+            onPress={() => onPlay(game.id)}
+          />
+        }
+      >
+        <Typography role="heading" variant="subtitle">
+          {game.title}
+        </Typography>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Amount value={game.xpPerMinute} suffix=" / min" />
+          <Typography variant="caption" color="contentMuted">
+            {formatCapUsage(game)}
           </Typography>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            <Amount value={game.xpPerMinute} suffix=" / min" />
-            <Typography variant="caption" color="contentMuted">
-              {formatCapUsage(game)}
-            </Typography>
-          </View>
         </View>
-        <Button
-          label="Play"
-          accessibilityLabel={`Play ${game.title} now`}
-          icon={Play}
-          size="medium"
-          isDisabled={isDisabled}
-          onPress={() => onPlay(game.id)}
-        />
-      </View>
+      </RowLayout>
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function GameCatalogue({ games, capsResetAt }: GameCatalogueProps) {
             formatText={formatCapReset}
             variant="caption"
             color="contentMuted"
-            className="shrink text-right"
+            className="shrink"
           />
         }
       />

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { GameCard } from '../../components/Card/GameCard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { GameListing } from '../../store/api/generatedApi';
 import { formatXp } from '../../utils/formatNumbers';
 import { formatCapUsage } from '../../utils/games';
@@ -12,6 +13,7 @@ interface GameGridProps {
 }
 
 export function GameGrid({ games, isDisabled, onPlay }: GameGridProps) {
+  const widthClass = useIsLargeText() ? 'w-full' : 'w-1/2';
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {games.map(game => (
@@ -22,7 +24,7 @@ export function GameGrid({ games, isDisabled, onPlay }: GameGridProps) {
           accessibilityHint={`${formatXp(game.xpPerMinute)} a minute. ${formatCapUsage(game)}.`}
           disabled={isDisabled}
           onPress={() => onPlay(game.id)}
-          className={`w-1/2 scale-100 p-1.5 active:scale-[0.97] ${isDisabled ? 'opacity-60' : 'opacity-100'}`}
+          className={`scale-100 p-1.5 active:scale-[0.97] ${widthClass} ${isDisabled ? 'opacity-60' : 'opacity-100'}`}
         >
           <GameCard game={game} />
         </Pressable>

@@ -11,7 +11,7 @@ export function GameLoadFailure({ playedSeconds, onRetry }: GameLoadFailureProps
   return (
     <ScrollContent>
       <EmptyState
-        artwork="parachute"
+        artwork="crackedGem"
         title="The game didn't load"
         message={`Check your connection and try again.${savedTimeNote}`}
         action={{ label: 'Try again', onPress: onRetry }}

@@ -35,7 +35,7 @@ export function GamePlayerScreen({ navigation, route }: PlayerScreenProps<'GameP
         <GameLoading coverUrl={coverUrl} />
       ) : (
         <EmptyState
-          artwork="crystal"
+          artwork="crackedGem"
           title="The game didn't start"
           message={getFailureMessage(error)}
           action={

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/Button/IconButton';
+import { CompactText } from '../../components/Text/CompactText';
 import { Typography } from '../../components/Text/Typography';
 
 interface PlayerBarProps {
@@ -14,15 +15,18 @@ interface PlayerBarProps {
 
 export function PlayerBar({ title, subtitle, trailing, onClose }: PlayerBarProps) {
   return (
-    <View className="flex-row items-center gap-3 px-gutter py-2">
-      <IconButton icon={X} label="Close game" onPress={onClose} />
-      <View className="flex-1">
-        <Typography role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </Typography>
-        {subtitle}
+    <CompactText isFullWidth>
+      {' '}
+      <View className="flex-row items-center gap-3 px-gutter py-2">
+        <IconButton icon={X} label="Close game" onPress={onClose} />
+        <View className="flex-1">
+          <Typography role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Typography>
+          {subtitle}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </CompactText>
   );
 }

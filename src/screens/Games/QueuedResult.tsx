@@ -34,14 +34,14 @@ export function QueuedResult({ session }: QueuedResultProps) {
   if (isRejectedSession(session)) {
     return (
       <>
-        <ResultHeadline artwork="crystal" title="Not counted" subtitle={subtitle} />
+        <ResultHeadline artwork="crackedGem" title="Not counted" subtitle={subtitle} />
         <Notice tone="danger" message={describeRejection(session)} />
       </>
     );
   }
   return (
     <>
-      <ResultHeadline artwork="parachute" title="Saved for later" subtitle={subtitle} />
+      <ResultHeadline artwork="offlineCloud" title="Saved for later" subtitle={subtitle} />
       <Card tone="inset" className="px-4 py-2.5">
         <DetailRow label="Time played" value={formatDuration(session.playedSeconds)} />
         <DetailRow label="Send by" value={formatDeadline(session.expiresAt, getServerTime())} />

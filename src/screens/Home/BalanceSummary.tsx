@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Decoration } from '../../components/Layout/Decoration';
 import { Artwork } from '../../components/Media/Artwork';
 import { AnimatedNumber } from '../../components/Text/AnimatedNumber';
 import { BalanceChip } from '../../components/Text/BalanceChip';
@@ -19,7 +20,9 @@ export function BalanceSummary() {
         aria-label={`Balance: ${formatXp(xpBalance)}`}
         className="flex-row items-center gap-2"
       >
-        <Artwork name="xp" size={38} />
+        <Decoration>
+          <Artwork name="xp" size={38} />
+        </Decoration>
         <AnimatedNumber variant="display" value={xpBalance} />
         <Typography variant="figure" color="xp" className="mt-3">
           XP

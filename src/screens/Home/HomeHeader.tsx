@@ -1,6 +1,8 @@
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '../../components/Media/Avatar';
+import { CompactText } from '../../components/Text/CompactText';
+import { hasLongWord } from '../../components/Text/hasLongWord';
 import { Typography } from '../../components/Text/Typography';
 import { useAccount } from '../../hooks/useHome';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
@@ -20,24 +22,27 @@ export function HomeHeader() {
   const { avatarKey, displayName } = useAccount();
   const greeting = useServerClock(getGreeting);
   return (
-    <View className="flex-row items-center gap-3 px-gutter pb-3 pt-2">
-      <Pressable
-        role="button"
-        aria-label="Profile"
-        onPress={() => navigation.navigate('Profile')}
-        className="flex-1 flex-row items-center gap-3 active:opacity-70"
-      >
-        <Avatar avatarKey={avatarKey} size={44} />
-        <View className="flex-1">
-          <Typography variant="caption" color="contentMuted">
-            {greeting}
-          </Typography>
-          <Typography variant="heading" numberOfLines={2}>
-            {displayName}
-          </Typography>
-        </View>
-      </Pressable>
-      <InboxBell />
-    </View>
+    <CompactText isFullWidth>
+      {' '}
+      <View className="flex-row items-center gap-3 px-gutter pb-3 pt-2">
+        <Pressable
+          role="button"
+          aria-label="Profile"
+          onPress={() => navigation.navigate('Profile')}
+          className="flex-1 flex-row items-center gap-3 active:opacity-70"
+        >
+          <Avatar avatarKey={avatarKey} size={44} />
+          <View className="flex-1">
+            <Typography variant="caption" color="contentMuted">
+              {greeting}
+            </Typography>
+            <Typography variant={hasLongWord(displayName) ? 'figure' : 'heading'}>
+              {displayName}
+            </Typography>
+          </View>
+        </Pressable>
+        <InboxBell />
+      </View>
+    </CompactText>
   );
 }

@@ -19,7 +19,8 @@ export function HomeLoadingScreen({ query }: HomeLoadingScreenProps) {
         <Skeleton height={32} radius={10} className="w-32" />
       </View>
       <Skeleton height={48} radius={12} className="w-48" />
-      <SkeletonList heights={[28, 136, 88, 68, 180]} />
+      <Skeleton height={28} />
+      <SkeletonList heights={[136, 88, 68, 180]} />
     </>
   );
   return (

@@ -4,10 +4,12 @@ import { Button } from '../../components/Button/Button';
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { Badge } from '../../components/Feedback/Badge';
 import { ProgressBar } from '../../components/Feedback/ProgressBar';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Crystal } from '../../components/Media/Crystal';
 import { MiningCountdown } from '../../components/Text/MiningCountdown';
 import { Typography } from '../../components/Text/Typography';
 import { useActionLock } from '../../hooks/useActionLock';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMining } from '../../hooks/useMining';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { formatXp } from '../../utils/formatNumbers';
@@ -18,6 +20,7 @@ export function MiningCard() {
   const { phase, run, durationSeconds, fullRunXp, accruedXp, isBusy, startRun, claimRun } =
     useMining();
   const lockReason = useActionLock();
+  const textInsetClasses = useIsLargeText() ? 'px-[18px]' : 'pl-[18px] pr-[134px]';
   const buttonProps = {
     size: 'medium',
     isBusy,
@@ -27,16 +30,18 @@ export function MiningCard() {
 
   return (
     <FeatureCard className="min-h-[140px] justify-center">
-      <View className="absolute inset-y-0 right-0 justify-center">
-        <Crystal size={138} isPulsing={phase === 'running'} />
-      </View>
+      <Decoration>
+        <View className="absolute inset-y-0 right-0 justify-center">
+          <Crystal size={138} isPulsing={phase === 'running'} />
+        </View>
+      </Decoration>
       <Pressable
         role="button"
         aria-label="Open mining"
         onPress={() => navigation.navigate('Mining')}
         className="absolute inset-0 active:bg-content/5"
       />
-      <View className="pointer-events-none gap-1 pb-1.5 pl-[18px] pr-[134px] pt-4">
+      <View className={`pointer-events-none gap-1 pb-1.5 pt-4 ${textInsetClasses}`}>
         {run && phase === 'running' ? (
           <>
             <Badge tone="live">● Mining</Badge>
@@ -72,7 +77,7 @@ export function MiningCard() {
       {phase !== 'running' && lockReason !== null && (
         <Typography
           variant="caption"
-          className="pointer-events-none -mt-2 pb-3.5 pl-[18px] pr-[134px]"
+          className={`pointer-events-none -mt-2 pb-3.5 ${textInsetClasses}`}
         >
           {lockReason}
         </Typography>

@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
+import { Decoration } from '../../components/Layout/Decoration';
 import { MessageIcon } from '../../components/Notification/MessageIcon';
 import { Typography } from '../../components/Text/Typography';
 import { useServerClock } from '../../hooks/useServerClock';
@@ -28,7 +29,9 @@ export function InboxRow({ item }: InboxRowProps) {
       className="flex-row gap-3 p-3.5"
       onPress={() => dispatch(openMessage(item))}
     >
-      <MessageIcon message={item} />
+      <Decoration>
+        <MessageIcon message={item} />
+      </Decoration>
       <View className="flex-1 gap-0.5">
         <Typography variant={item.isRead ? 'small' : 'smallStrong'}>{item.title}</Typography>
         <Typography color="contentMuted">{item.body}</Typography>

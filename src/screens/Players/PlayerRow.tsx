@@ -20,11 +20,13 @@ export function PlayerRow({ player }: PlayerRowProps) {
       leading={<Avatar avatarKey={player.avatarKey} />}
       subtitle={
         <>
-          <Typography variant="caption" color="contentMuted" numberOfLines={1}>
-            <Typography variant="captionStrong" color="xp">
-              {formatXp(player.xpBalance)}
+          {player.email !== null && (
+            <Typography variant="caption" color="contentMuted">
+              {player.email}
             </Typography>
-            {player.email !== null && ` · ${player.email}`}
+          )}
+          <Typography variant="captionStrong" color="xp">
+            {formatXp(player.xpBalance)}
           </Typography>
           {!isActivePlayer && <PlayerBadges player={player} />}
         </>

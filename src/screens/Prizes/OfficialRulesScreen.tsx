@@ -4,6 +4,7 @@ import { Card } from '../../components/Card/Card';
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { QueryContent } from '../../components/Feedback/QueryContent';
 import { SkeletonList } from '../../components/Feedback/SkeletonList';
+import { Decoration } from '../../components/Layout/Decoration';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { Artwork } from '../../components/Media/Artwork';
@@ -23,7 +24,9 @@ export function OfficialRulesScreen() {
             Draws and arenas are free. Nothing you could pay would help you win.
           </Typography>
         </View>
-        <Artwork name="gift" size={76} />
+        <Decoration>
+          <Artwork name="gift" size={76} />
+        </Decoration>
       </FeatureCard>
       <QueryContent query={serviceInfoQuery} skeleton={<SkeletonList heights={[280, 280]} />}>
         {serviceInfo =>

@@ -4,6 +4,7 @@ import { FeatureCard } from '../../components/Card/FeatureCard';
 import { Notice } from '../../components/Feedback/Notice';
 import { QueryContent } from '../../components/Feedback/QueryContent';
 import { SkeletonList } from '../../components/Feedback/SkeletonList';
+import { Decoration } from '../../components/Layout/Decoration';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { Artwork } from '../../components/Media/Artwork';
@@ -32,7 +33,9 @@ export function EarningGuideScreen() {
                 </Typography>
                 <Typography variant="caption">Every point has a receipt in your wallet.</Typography>
               </View>
-              <Artwork name="gift" size={96} />
+              <Decoration>
+                <Artwork name="gift" size={96} />
+              </Decoration>
             </FeatureCard>
             {listEarningTopics(earningRules, games).map(topic => (
               <EarningTopicCard key={topic.title} {...topic} />

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { CopyButton } from '../../components/Button/CopyButton';
 import { FeatureCard } from '../../components/Card/FeatureCard';
+import { Decoration } from '../../components/Layout/Decoration';
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { Artwork } from '../../components/Media/Artwork';
-import { COMPACT_FONT_SCALE, Typography } from '../../components/Text/Typography';
+import { Typography } from '../../components/Text/Typography';
 import { useHome } from '../../hooks/useHome';
 import { formatXp } from '../../utils/formatNumbers';
 
@@ -17,28 +19,29 @@ export function InviteCard() {
         <Typography role="heading" variant="title" className="flex-1">
           {`Give ${bonus},\nget ${bonus}`}
         </Typography>
-        <View className="-mr-2.5">
-          <Artwork name="gift" size={84} />
-        </View>
+        <Decoration>
+          <View className="-mr-2.5">
+            <Artwork name="gift" size={84} />
+          </View>
+        </Decoration>
       </View>
-      <View className="flex-row items-center gap-3 rounded-input border border-dashed border-xp/70 bg-canvasDeep/50 py-2.5 pl-4 pr-2.5">
-        <View className="flex-1">
-          <Typography variant="caption" color="brandPale">
-            Your code
-          </Typography>
-          <Typography
-            selectable
-            variant="subtitle"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            color="xp"
-            style={{ letterSpacing: 2 }}
-            aria-label={[...user.referralCode].join(' ')}
-          >
-            {user.referralCode}
-          </Typography>
-        </View>
-        <CopyButton label="Code" value={user.referralCode} />
-      </View>
+      <RowLayout
+        trailing={<CopyButton label="Code" value={user.referralCode} />}
+        className="rounded-input border border-dashed border-xp/70 bg-canvasDeep/50 py-2.5 pl-4 pr-2.5"
+      >
+        <Typography variant="caption" color="brandPale">
+          Your code
+        </Typography>
+        <Typography
+          selectable
+          variant="subtitle"
+          color="xp"
+          style={{ letterSpacing: 2 }}
+          aria-label={[...user.referralCode].join(' ')}
+        >
+          {user.referralCode}
+        </Typography>
+      </RowLayout>
     </FeatureCard>
   );
 }

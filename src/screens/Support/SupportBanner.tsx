@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Artwork } from '../../components/Media/Artwork';
 import { Typography } from '../../components/Text/Typography';
 
@@ -11,7 +12,9 @@ export function SupportBanner() {
         <Typography variant="heading">We're here to help</Typography>
         <Typography color="brandPale">Your questions and our answers, all in one place.</Typography>
       </View>
-      <Artwork name="speechBubbles" size={80} />
+      <Decoration>
+        <Artwork name="speechBubbles" size={80} />
+      </Decoration>
     </FeatureCard>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { Badge } from '../../components/Feedback/Badge';
 import { ProgressBar } from '../../components/Feedback/ProgressBar';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Artwork } from '../../components/Media/Artwork';
 import { Countdown } from '../../components/Text/Countdown';
 import { Typography } from '../../components/Text/Typography';
@@ -44,7 +45,9 @@ export function DaySummary({ tasks, resetsAt }: DaySummaryProps) {
             {isAllClaimed ? 'All done!' : `${completedCount} of ${tasks.length} done`}
           </Typography>
         </View>
-        <Artwork name={isAllClaimed ? 'trophy' : 'gift'} size={84} />
+        <Decoration>
+          <Artwork name={isAllClaimed ? 'trophy' : 'gift'} size={84} />
+        </Decoration>
       </View>
       <ProgressBar fraction={completedCount / tasks.length} label="Today's progress" />
       <Typography variant="caption">

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card/Card';
 import { TaskProgressBar } from '../../components/Feedback/TaskProgressBar';
+import { RowLayout } from '../../components/Layout/RowLayout';
 import { TaskIcon } from '../../components/Media/TaskIcon';
 import { TaskRewards } from '../../components/Text/TaskRewards';
 import { Typography } from '../../components/Text/Typography';
@@ -19,18 +20,17 @@ interface TaskCardProps {
 export function TaskCard({ task, isEarlier = false }: TaskCardProps) {
   return (
     <Card tone={getTaskPhase(task) === 'claimable' ? 'reward' : 'plain'} className="gap-3 p-3.5">
-      <View className="flex-row items-center gap-3">
-        <TaskIcon kind={task.kind} isClaimed={task.claimed} />
-        <View className="flex-1 gap-0.5">
-          <Typography variant="bodyStrong" color={task.claimed ? 'contentMuted' : 'content'}>
-            {task.title}
-          </Typography>
-          <View className="flex-row flex-wrap gap-x-3">
-            <TaskRewards task={task} />
-          </View>
+      <RowLayout
+        leading={<TaskIcon kind={task.kind} isClaimed={task.claimed} />}
+        trailing={<TaskAction task={task} />}
+      >
+        <Typography variant="bodyStrong" color={task.claimed ? 'contentMuted' : 'content'}>
+          {task.title}
+        </Typography>
+        <View className="flex-row flex-wrap gap-x-3">
+          <TaskRewards task={task} />
         </View>
-        <TaskAction task={task} />
-      </View>
+      </RowLayout>
       {!task.claimed && (
         <View className="gap-1.5">
           <TaskProgressBar task={task} />

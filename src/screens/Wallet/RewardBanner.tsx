@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { FeatureCard } from '../../components/Card/FeatureCard';
 import { REWARD_TYPES, type RewardTerms } from '../../components/Card/rewardTypes';
+import { Decoration } from '../../components/Layout/Decoration';
 import { Artwork } from '../../components/Media/Artwork';
 import { Typography } from '../../components/Text/Typography';
 import { formatMoney } from '../../utils/formatMoney';
@@ -22,9 +23,11 @@ export function RewardBanner({ reward }: RewardBannerProps) {
         <Typography variant="smallStrong">{reward.name}</Typography>
         <Typography variant={isShortValue ? 'hero' : 'title'}>{value}</Typography>
       </View>
-      <View className="justify-center">
-        <Artwork name="gift" size={isShortValue ? 132 : 96} />
-      </View>
+      <Decoration>
+        <View className="justify-center">
+          <Artwork name="gift" size={isShortValue ? 132 : 96} />
+        </View>
+      </Decoration>
     </FeatureCard>
   );
 }

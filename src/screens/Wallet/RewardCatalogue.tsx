@@ -8,6 +8,7 @@ import { formatRewardTitle } from '../../components/Card/rewardTypes';
 import { Notice } from '../../components/Feedback/Notice';
 import { useActionLock } from '../../hooks/useActionLock';
 import { useHome } from '../../hooks/useHome';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlayerNavigation } from '../../hooks/useNavigators';
 import { useToasts } from '../../hooks/useToasts';
 import { type Catalogue, type Reward, usePinGoalMutation } from '../../store/api/generatedApi';
@@ -24,6 +25,7 @@ export function RewardCatalogue({ catalogue, onSelect }: RewardCatalogueProps) {
   const { user, goal } = useHome();
   const lockReason = useActionLock({ isPlayersOnly: true });
   const { announceSuccess, announceFailure } = useToasts();
+  const widthClass = useIsLargeText() ? 'w-full' : 'w-1/2';
   const [pinGoal] = usePinGoalMutation();
 
   async function pinReward(reward: Reward): Promise<void> {
@@ -54,7 +56,7 @@ export function RewardCatalogue({ catalogue, onSelect }: RewardCatalogueProps) {
       )}
       <View className="-m-1.5 flex-row flex-wrap">
         {items.map(reward => (
-          <View key={reward.id} className="w-1/2 p-1.5">
+          <View key={reward.id} className={`p-1.5 ${widthClass}`}>
             <RewardCard
               reward={reward}
               xpBalance={user.xpBalance}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FormField, type FormFieldProps } from '../../../components/Input/FormField';
 import { Artwork } from '../../../components/Media/Artwork';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Currency } from '../../../store/api/generatedApi';
 
 interface NumberFieldProps<Values extends FieldValues, Output> extends FormFieldProps<
@@ -17,8 +18,9 @@ export function NumberField<Values extends FieldValues, Output>({
   currency,
   ...fieldProps
 }: NumberFieldProps<Values, Output>) {
+  const widthClass = useIsLargeText() ? 'w-full' : 'flex-1';
   return (
-    <View className="flex-1">
+    <View className={widthClass}>
       <FormField
         inputMode="numeric"
         selectTextOnFocus

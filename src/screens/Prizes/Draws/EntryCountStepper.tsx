@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../../components/Button/IconButton';
 import { LinkButton } from '../../../components/Button/LinkButton';
+import { CompactText } from '../../../components/Text/CompactText';
 import { Typography } from '../../../components/Text/Typography';
 import { formatEntryCount } from '../../../utils/formatDraws';
 import { formatInteger } from '../../../utils/formatNumbers';
@@ -25,35 +26,38 @@ export function EntryCountStepper({
   onChange,
 }: EntryCountStepperProps) {
   return (
-    <View className="flex-row items-center">
-      <View className="flex-1" />
-      <IconButton
-        icon={Minus}
-        label="Fewer entries"
-        isDisabled={isDisabled || value <= 1}
-        onPress={() => onChange(value - 1)}
-      />
-      <Typography
-        variant={value < 100 ? 'hero' : 'title'}
-        isTabular
-        aria-live="polite"
-        aria-label={formatEntryCount(value)}
-        className="min-w-24 text-center"
-      >
-        {formatInteger(value)}
-      </Typography>
-      <IconButton
-        icon={Plus}
-        label="More entries"
-        isDisabled={isDisabled || value >= maxValue}
-        onPress={() => onChange(value + 1)}
-      />
-      <LinkButton
-        label="Max"
-        isDisabled={isDisabled || maxAffordableValue < 1 || value === maxAffordableValue}
-        className="flex-1"
-        onPress={() => onChange(maxAffordableValue)}
-      />
-    </View>
+    <CompactText>
+      {' '}
+      <View className="flex-row items-center">
+        <View className="flex-1" />
+        <IconButton
+          icon={Minus}
+          label="Fewer entries"
+          isDisabled={isDisabled || value <= 1}
+          onPress={() => onChange(value - 1)}
+        />
+        <Typography
+          variant={value < 100 ? 'hero' : 'title'}
+          isTabular
+          aria-live="polite"
+          aria-label={formatEntryCount(value)}
+          className="min-w-24 text-center"
+        >
+          {formatInteger(value)}
+        </Typography>
+        <IconButton
+          icon={Plus}
+          label="More entries"
+          isDisabled={isDisabled || value >= maxValue}
+          onPress={() => onChange(value + 1)}
+        />
+        <LinkButton
+          label="Max"
+          isDisabled={isDisabled || maxAffordableValue < 1 || value === maxAffordableValue}
+          className="flex-1"
+          onPress={() => onChange(maxAffordableValue)}
+        />
+      </View>
+    </CompactText>
   );
 }

@@ -32,7 +32,7 @@ export function EntrySummary({ draw, entryCount, ticketBalance }: EntrySummaryPr
       <DetailRow
         label="Chance now"
         value={
-          <Typography variant="smallStrong" className="flex-1 text-right">
+          <Typography variant="smallStrong" className="text-right">
             {ownEntryCount > 0 && `${formatChance(ownEntryCount, totalEntryCount)} → `}
             <Typography variant="smallStrong" color="success">
               {formatChance(ownEntryCount + entryCount, totalEntryCount + entryCount)}

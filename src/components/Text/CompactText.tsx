@@ -1,0 +1,21 @@
+import { createContext, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+const MAX_FONT_SCALE = 2;
+const COMPACT_FONT_SCALE = 1.3;
+const MIN_WINDOW_WIDTH = 320;
+
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+interface CompactTextProps {
+  children: ReactNode;
+  /** For a bar that is already full in the narrowest window. */
+  isFullWidth?: boolean;
+}
+
+/** Limits the growth of text in a narrow column, or in a fixed area that would hide the content. */
+export function CompactText({ children, isFullWidth = false }: CompactTextProps) {
+  const widthScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
+  const maxFontScale = isFullWidth ? Math.min(widthScale, COMPACT_FONT_SCALE) : COMPACT_FONT_SCALE;
+  return <MaxFontScaleContext value={maxFontScale}>{children}</MaxFontScaleContext>;
+}
