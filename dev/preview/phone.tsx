@@ -14,6 +14,17 @@ import { createPreviewPhone } from './previewPhone';
 // BottomSheetTextInput calls this method, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A browser scrolls a View with `overflow: hidden` to reveal a focused field. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
+
 const fontScale = getSelectedFontScale();
 if (fontScale !== 1) {
   applyFontScale(fontScale);

@@ -23,7 +23,7 @@ export function listLayoutDefects(): string[] {
     const words = [];
     const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node !== null; node = walker.nextNode()) {
-      for (const match of node.textContent!.matchAll(/[^\s/–-]+/g)) {
+      for (const match of node.textContent!.matchAll(/[^\s\u200B–-]+/g)) {
         const range = new Range();
         range.setStart(node, match.index);
         range.setEnd(node, match.index + match[0].length);

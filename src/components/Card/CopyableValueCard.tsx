@@ -2,6 +2,9 @@ import { CopyButton } from '../Button/CopyButton';
 import { RowLayout } from '../Layout/RowLayout';
 import { Typography } from '../Text/Typography';
 
+/** The longest value that fits on one line in large type. */
+const MAX_LARGE_VALUE_LENGTH = 20;
+
 interface CopyableValueCardProps {
   label: string;
   value: string;
@@ -16,7 +19,10 @@ export function CopyableValueCard({ label, value }: CopyableValueCardProps) {
       <Typography variant="caption" color="contentMuted">
         {label}
       </Typography>
-      <Typography variant="heading" selectable>
+      <Typography
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'smallStrong' : 'heading'}
+        selectable
+      >
         {value}
       </Typography>
     </RowLayout>

@@ -3,10 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { fonts, palette } from '../../theme/tokens';
 import { Decoration } from '../Layout/Decoration';
 import { SheetContext } from '../Sheet/SheetContext';
-import { MaxFontScaleContext } from '../Text/CompactText';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 const INPUT_STYLE: TextStyle = {
@@ -52,7 +52,7 @@ export function TextField({
   const Input = useContext(SheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
     : TextInput;
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale();
   const idleBorderClass = isFocused ? 'border-brandBright' : 'border-outlineStrong';
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PaletteColor } from '../../theme/tokens';
 import { Typography } from '../Text/Typography';
 
@@ -12,18 +13,21 @@ interface DetailRowProps {
 
 /** A line of a receipt. A value that does not fit beside its label moves to the next line. */
 export function DetailRow({ label, value, color }: DetailRowProps) {
+  const labelWidthClass = useIsLargeText() ? 'max-w-full' : 'max-w-[70%]';
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-4 py-1.5">
-      <Typography color="contentMuted" className="max-w-full grow">
+    <View className="flex-row flex-wrap items-center gap-x-4 py-1.5">
+      <Typography color="contentMuted" className={labelWidthClass}>
         {label}
       </Typography>
-      {typeof value === 'string' ? (
-        <Typography variant="smallStrong" color={color} className="max-w-full text-right">
-          {value}
-        </Typography>
-      ) : (
-        value
-      )}
+      <View className="max-w-full grow items-end">
+        {typeof value === 'string' ? (
+          <Typography variant="smallStrong" color={color} className="text-right">
+            {value}
+          </Typography>
+        ) : (
+          value
+        )}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,10 @@
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-const MAX_FONT_SCALE = 2;
+import { MaxFontScaleContext } from '../../hooks/useMaxFontScale';
+
 const COMPACT_FONT_SCALE = 1.3;
 const MIN_WINDOW_WIDTH = 320;
-
-export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface CompactTextProps {
   children: ReactNode;

@@ -1,8 +1,7 @@
-import { useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { palette, type PaletteColor } from '../../theme/tokens';
-import { MaxFontScaleContext } from './CompactText';
 
 const VARIANT_CLASSES = {
   hero: 'font-display text-[52px] leading-[62px] tracking-[-1.5px]',
@@ -50,7 +49,7 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps) {
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale();
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}

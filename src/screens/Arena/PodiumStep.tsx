@@ -18,6 +18,11 @@ const APPEARANCES = {
 
 const LONG_NAME_LENGTH = 11;
 
+/** Inserts a zero-width space between the words of `Some_Name` or `SomeName`. */
+function addBreakOpportunities(name: string): string {
+  return name.replace(/_|[a-z](?=[A-Z])/g, '$&\u200B');
+}
+
 interface PodiumStepProps {
   rank: keyof typeof APPEARANCES;
   /** Undefined while no one holds the rank. */
@@ -26,6 +31,7 @@ interface PodiumStepProps {
 
 export function PodiumStep({ rank, competitor }: PodiumStepProps) {
   const { color, imageSize, blockHeight } = APPEARANCES[rank];
+  const isLongName = competitor !== undefined && competitor.name.length > LONG_NAME_LENGTH;
   return (
     <CompactText>
       {' '}
@@ -40,10 +46,10 @@ export function PodiumStep({ rank, competitor }: PodiumStepProps) {
               <CompetitorImage competitor={competitor} size={imageSize} />
             </View>
             <Typography
-              variant={competitor.name.length > LONG_NAME_LENGTH ? 'captionStrong' : 'smallStrong'}
+              variant={isLongName ? 'captionStrong' : 'smallStrong'}
               className="self-stretch text-center"
             >
-              {competitor.name}
+              {isLongName ? addBreakOpportunities(competitor.name) : competitor.name}
             </Typography>
             <Amount value={competitor.score} />
           </CompetitorButton>

@@ -36,7 +36,7 @@ export function HomeHeader() {
             <Typography variant="caption" color="contentMuted">
               {greeting}
             </Typography>
-            <Typography variant={hasLongWord(displayName) ? 'figure' : 'heading'}>
+            <Typography variant={hasLongWord(displayName) ? 'smallStrong' : 'heading'}>
               {displayName}
             </Typography>
           </View>

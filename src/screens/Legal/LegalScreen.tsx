@@ -1,11 +1,11 @@
 import { QueryContent } from '../../components/Feedback/QueryContent';
-import { SkeletonList } from '../../components/Feedback/SkeletonList';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useServices } from '../../services/ServicesContext';
 import { useGetServiceInfoQuery } from '../../store/api/generatedApi';
 import type { PlayerScreenProps } from '../../types/playerStack';
 import { DocumentBody } from './DocumentBody';
+import { DocumentSkeleton } from './DocumentSkeleton';
 import { buildPrivacyNotice } from './privacyNotice';
 import { buildTermsOfUse } from './termsOfUse';
 
@@ -21,7 +21,7 @@ export function LegalScreen({ route }: Pick<PlayerScreenProps<'Legal'>, 'route'>
   const infoQuery = useGetServiceInfoQuery();
   return (
     <ScrollScreen header={<ScreenHeader title={title} />} query={infoQuery}>
-      <QueryContent query={infoQuery} skeleton={<SkeletonList heights={[120, 180, 180, 180]} />}>
+      <QueryContent query={infoQuery} skeleton={<DocumentSkeleton />}>
         {info => <DocumentBody {...buildDocument(info, apiUrl)} />}
       </QueryContent>
     </ScrollScreen>

@@ -34,7 +34,9 @@ export function MiningStatus({
           <Typography variant="hero" color="xp">
             {formatXp(fullRunXp)}
           </Typography>
-          <Typography color="contentMuted">Claim it to start your next run</Typography>
+          <Typography color="contentMuted" className="text-center">
+            Claim it to start your next run
+          </Typography>
         </>
       )}
     </View>

@@ -22,7 +22,10 @@ export function PlayerCard({ player }: PlayerCardProps) {
           </View>
         }
       >
-        <Typography role="heading" variant={hasLongWord(player.displayName) ? 'figure' : 'heading'}>
+        <Typography
+          role="heading"
+          variant={hasLongWord(player.displayName) ? 'smallStrong' : 'heading'}
+        >
           {player.displayName}
         </Typography>
       </RowLayout>

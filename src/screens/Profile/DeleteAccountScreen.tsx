@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SubmitButton } from '../../components/Button/SubmitButton';
 import { Card } from '../../components/Card/Card';
 import { QueryContent } from '../../components/Feedback/QueryContent';
-import { Skeleton } from '../../components/Feedback/Skeleton';
+import { SkeletonCard } from '../../components/Feedback/SkeletonCard';
 import { TextField } from '../../components/Input/TextField';
 import { ScreenHeader } from '../../components/Layout/ScreenHeader';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
@@ -73,7 +73,7 @@ export function DeleteAccountScreen() {
           {formatXp(xpBalance)} and {formatAmount(ticketBalance, 'ticket')}
         </Typography>
       </Card>
-      <QueryContent query={serviceInfoQuery} skeleton={<Skeleton height={304} />}>
+      <QueryContent query={serviceInfoQuery} skeleton={<SkeletonCard height={304} />}>
         {info => <DeletionConsequences erasureDelayDays={info.erasureDelayDays} />}
       </QueryContent>
     </ScrollScreen>

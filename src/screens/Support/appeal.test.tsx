@@ -46,7 +46,7 @@ test('an appeal needs only a message', async () => {
 
   expect(phone.api.listRequests('POST /tickets')[0].body).toEqual({
     category: 'account',
-    subject: 'Please review my suspension',
+    subject: 'Suspension appeal',
     body: 'I played every game myself.',
   });
 });

@@ -14,7 +14,7 @@ export function getTicketTemplate(params: PlayerStackParams['NewTicket']): Ticke
     return {
       title: 'Appeal',
       category: 'account',
-      subject: 'Please review my suspension',
+      subject: 'Suspension appeal',
       bodyPlaceholder: 'Tell us why you think this is a mistake.',
     };
   }

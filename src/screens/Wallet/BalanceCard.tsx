@@ -18,7 +18,7 @@ export function BalanceCard({ days }: BalanceCardProps) {
   const { xpBalance } = useAccount();
   return (
     <FeatureCard className="min-h-[120px] flex-row flex-wrap gap-3 p-[18px]">
-      <View className="grow">
+      <View className="max-w-full grow">
         <Typography aria-hidden>Your balance</Typography>
         <View
           accessible
