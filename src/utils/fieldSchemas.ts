@@ -1,12 +1,12 @@
 /** Client-side validation of fields that several forms share. The server validates them again. */
 import { z } from 'zod';
 
-/** Looser than `z.email()`, which refuses the international addresses that the server accepts. */
+/** Printable ASCII, `@`, then any domain: `z.email()` refuses the international ones. */
 export const emailSchema = z
   .string()
   .trim()
   .regex(
-    /^[^\s@]+@[^\s@.]+([.。．｡][^\s@.。．｡]+)+$/,
+    /^[!-?A-~]+@[^\s@.]+([.。．｡][^\s@.。．｡]+)+$/,
     'Enter an e-mail address like name@example.com.',
   );
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { GameListing } from '../../store/api/generatedApi';
-import { formatCapUsage, getRemainingXp } from '../../utils/games';
+import { formatCapUsage, getRemainingXp } from '../../utils/dailyCap';
 import { ProgressBar } from '../Feedback/ProgressBar';
 import { GameCover } from '../Media/GameCover';
 import { Amount } from '../Text/Amount';

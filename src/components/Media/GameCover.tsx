@@ -4,7 +4,7 @@ import { Image, View } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import { palette } from '../../theme/tokens';
-import { resolveGameUrl } from '../../utils/games';
+import { resolveGameUrl } from '../../utils/resolveGameUrl';
 import { Glow } from './Glow';
 import { GradientFill } from './GradientFill';
 

@@ -8,7 +8,7 @@ import { GradientFill } from '../../components/Media/GradientFill';
 import { Amount } from '../../components/Text/Amount';
 import { Typography } from '../../components/Text/Typography';
 import type { GameListing } from '../../store/api/generatedApi';
-import { formatCapUsage } from '../../utils/games';
+import { formatCapUsage } from '../../utils/dailyCap';
 import { BestScoreChip } from './BestScoreChip';
 
 interface FeaturedGameProps {

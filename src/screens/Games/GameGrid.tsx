@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { GameCard } from '../../components/Card/GameCard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { GameListing } from '../../store/api/generatedApi';
+import { formatCapUsage } from '../../utils/dailyCap';
 import { formatXp } from '../../utils/formatNumbers';
-import { formatCapUsage } from '../../utils/games';
 
 interface GameGridProps {
   games: GameListing[];

@@ -6,9 +6,9 @@ import { StatTile } from '../../components/Card/StatTile';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { useServerClock } from '../../hooks/useServerClock';
 import type { GameSessionTerms } from '../../store/api/generatedApi';
+import { getRemainingXp } from '../../utils/dailyCap';
 import { formatXp } from '../../utils/formatNumbers';
 import { formatDuration } from '../../utils/formatTimes';
-import { getRemainingXp } from '../../utils/games';
 import { estimateXp } from './estimateXp';
 import type { PlayTimer } from './playTimer';
 

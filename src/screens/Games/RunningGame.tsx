@@ -10,7 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { GameSessionTerms } from '../../store/api/generatedApi';
 import { selectIsForeground } from '../../store/slices/connectivitySlice';
 import { openGameResult } from '../../store/slices/gameSessionQueueSlice';
-import { resolveGameUrl } from '../../utils/games';
+import { resolveGameUrl } from '../../utils/resolveGameUrl';
 import { GameLoadFailure } from './GameLoadFailure';
 import { GameLoading } from './GameLoading';
 import { IdleOverlay } from './IdleOverlay';

@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 
 import type { GameSessionTerms } from '../../store/api/generatedApi';
-import { getRemainingXp } from '../../utils/games';
+import { getRemainingXp } from '../../utils/dailyCap';
 
 /** For display during play; the server computes what the session pays. */
 export function estimateXp(terms: GameSessionTerms, playedSeconds: number): number {

@@ -1,5 +1,5 @@
 import type { GameListing } from '../../store/api/generatedApi';
-import { getRemainingXp } from '../../utils/games';
+import { getRemainingXp } from '../../utils/dailyCap';
 
 function hasRemainingXp(game: GameListing): boolean {
   return getRemainingXp(game) > 0;

@@ -14,8 +14,3 @@ export function formatCapUsage(usage: CapUsage): string {
     ? 'Daily cap reached'
     : `${formatInteger(usage.xpEarnedToday)} of ${formatXp(usage.dailyXpCap)} today`;
 }
-
-/** A game's `url` or `coverUrl` is an https URL, or a path on the API's origin. */
-export function resolveGameUrl(apiUrl: string, url: string): string {
-  return url.startsWith('/') ? apiUrl + url : url;
-}
