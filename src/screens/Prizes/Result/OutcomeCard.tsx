@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FeatureCard } from '../../../components/Card/FeatureCard';
 import { Confetti } from '../../../components/Feedback/Confetti';
 import { Glow } from '../../../components/Media/Glow';
+import { hasLongWord } from '../../../components/Text/hasLongWord';
 import { Typography } from '../../../components/Text/Typography';
 
 interface OutcomeCardProps {
@@ -28,7 +29,11 @@ export function OutcomeCard({
         <Glow className="-inset-16" color={isOwnWin ? 'xp' : 'brandBright'} />
         {illustration}
       </View>
-      <Typography role="heading" variant="subtitle" className="max-w-full text-center">
+      <Typography
+        role="heading"
+        variant={hasLongWord(title) ? 'heading' : 'subtitle'}
+        className="max-w-full text-center"
+      >
         {title}
       </Typography>
       {mainPrize !== undefined && (
