@@ -1,10 +1,8 @@
 import { callApi, createReturningUser } from './support/devServer';
 import { expect, test } from './support/fixtures';
-import { createMissingGames, playThroughApi } from './support/games';
+import { playThroughApi } from './support/games';
 import { createUniqueName } from './support/guestSteps';
 import { registerFriend } from './support/referrals';
-
-test.beforeAll(createMissingGames);
 
 test('acceptance 7: a referral pays both 200 XP, then the referrer 5%', async ({ phone }) => {
   const referrer = await createReturningUser();

@@ -1,12 +1,12 @@
 import { callApi, createReturningUser } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { requestGiftCard } from './support/redemptions';
 import {
   clearTicketQueue,
   createTicket,
   openSupport,
   openTicketQueue,
-  redeemGiftCard,
   sendReply,
   TICKET_REQUEST,
 } from './support/tickets';
@@ -39,35 +39,64 @@ test('acceptance 10: a reply marks a ticket answered and notifies the player', a
   await expect(phone.getButton(/^Support replied/)).toBeVisible();
   await phone.getButton('Dismiss notification').click();
   await expect(phone.getButton(/^Missing game XP/)).toContainText('Answered');
-
-  await phone.getButton('Back').click();
-  await phone.getButton('Back').click();
-  await phone.getButton('Inbox, 1 unread').click();
-  await phone.getButton(/Support replied/).click();
-  await expect(phone.getText('Which game was it?')).toBeVisible();
 });
 
-test('both threads follow replies, a close and a reopening', async ({
-  phone,
-  secondPhone: operatorPhone,
-}) => {
-  await openEmptyQueue(operatorPhone);
+test("a reply's notification opens its thread", async ({ phone }) => {
   const player = await createReturningUser();
-  await createTicket(player, TICKET_REQUEST);
-  await openSupport(phone, player);
-  await phone.getButton(/^Missing game XP/).click();
-  await operatorPhone.getButton(/^Missing game XP/).click();
+  const ticketId = await createTicket(player);
+  const operator = await createReturningUser({ role: 'operator' });
+  await phone.launchAs(player);
+  await callApi(operator, `POST /operator/tickets/${ticketId}/messages`, { body: 'Which game?' });
+  await phone.getButton('Dismiss notification').click();
 
-  await sendReply(operatorPhone, 'Which game was it?');
-  await expect(phone.getText('Which game was it?')).toBeVisible();
-  await sendReply(phone, 'It was Gem Merge.');
-  await expect(operatorPhone.getText('It was Gem Merge.')).toBeVisible();
+  await phone.getButton('Inbox, 1 unread').click();
+  await phone.getButton(/Support replied/).click();
 
-  await operatorPhone.getButton('Close ticket').click();
-  await operatorPhone.getButton('Yes, close it').click();
-  await expect(operatorPhone.getButton('Reopen ticket')).toBeVisible();
-  await phone.getButton('Reopen ticket').click();
-  await expect(operatorPhone.getLabelled('Your reply')).toBeVisible();
+  await expect(phone.getText('Which game?')).toBeVisible();
+});
+
+test.describe('with a thread open on both phones', () => {
+  test.beforeEach(async ({ phone, secondPhone: operatorPhone }) => {
+    await openEmptyQueue(operatorPhone);
+    const player = await createReturningUser();
+    await createTicket(player);
+    await openSupport(phone, player);
+    await phone.getButton(/^Missing game XP/).click();
+    await operatorPhone.getButton(/^Missing game XP/).click();
+    await phone.getLabelled('Your reply').waitFor();
+    await operatorPhone.getLabelled('Your reply').waitFor();
+  });
+
+  test("the player receives the operator's reply", async ({
+    phone,
+    secondPhone: operatorPhone,
+  }) => {
+    await sendReply(operatorPhone, 'Which game was it?');
+
+    await expect(phone.getText('Which game was it?')).toBeVisible();
+  });
+
+  test("the operator receives the player's reply", async ({
+    phone,
+    secondPhone: operatorPhone,
+  }) => {
+    await sendReply(phone, 'It was Gem Merge.');
+
+    await expect(operatorPhone.getText('It was Gem Merge.')).toBeVisible();
+  });
+
+  test('the player reopens a ticket that the operator closed', async ({
+    phone,
+    secondPhone: operatorPhone,
+  }) => {
+    await operatorPhone.getButton('Close ticket').click();
+    await operatorPhone.getButton('Yes, close it').click();
+    await operatorPhone.getButton('Reopen ticket').waitFor();
+
+    await phone.getButton('Reopen ticket').click();
+
+    await expect(operatorPhone.getLabelled('Your reply')).toBeVisible();
+  });
 });
 
 test('a long thread opens at its newest message and scrolls back to its first', async ({
@@ -75,7 +104,7 @@ test('a long thread opens at its newest message and scrolls back to its first', 
   page,
 }) => {
   const player = await createReturningUser();
-  const ticketId = await createTicket(player, TICKET_REQUEST);
+  const ticketId = await createTicket(player);
   for (let index = 1; index <= 70; index += 1) {
     await callApi(player, `POST /tickets/${ticketId}/messages`, { body: `Follow-up ${index}` });
   }
@@ -117,7 +146,7 @@ test('"Get help" leads the operator to the redemption', async ({
 }) => {
   await openEmptyQueue(operatorPhone);
   const player = await createReturningUser({ xpBalance: 6000 });
-  await redeemGiftCard(player);
+  await requestGiftCard(player);
   await phone.launchAs(player);
   await phone.getTab('Wallet').click();
   await phone.getTab('Requests').click();

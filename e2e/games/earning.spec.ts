@@ -1,7 +1,6 @@
 import { callApi, createReturningUser, type TestUser } from '../support/devServer';
 import { expect, test } from '../support/fixtures';
 import {
-  createMissingGames,
   getGameFrame,
   leaveGame,
   openGame,
@@ -18,7 +17,6 @@ async function getXpBalance(): Promise<number> {
 }
 
 test.beforeEach(async ({ phone }) => {
-  await createMissingGames();
   player = await createReturningUser();
   await phone.launchAs(player);
   await phone.getTab('Games').click();

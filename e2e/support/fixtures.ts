@@ -1,21 +1,16 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { advanceToNextNoon } from './devServer';
+import { recordPageErrors } from './pageErrors';
 import { Phone } from './Phone';
 
 /** Chromium logs every 4xx and 5xx response, also those that a test provokes. */
 const RESPONSE_STATUS_LOG = /^Failed to load resource/;
 
 async function providePhone(page: Page, provide: (phone: Phone) => Promise<void>) {
-  const errors: string[] = [];
-  page.on('pageerror', error => errors.push(error.message));
-  page.on('console', message => {
-    if (message.type() === 'error' && !RESPONSE_STATUS_LOG.test(message.text())) {
-      errors.push(message.text());
-    }
-  });
+  const errors = recordPageErrors(page);
   await provide(new Phone(page));
-  expect(errors).toEqual([]);
+  expect(errors.filter(error => !RESPONSE_STATUS_LOG.test(error))).toEqual([]);
 }
 
 export const test = baseTest.extend<{ phone: Phone; secondPhone: Phone }>({

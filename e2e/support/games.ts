@@ -1,40 +1,13 @@
 import { expect } from '@playwright/test';
 
 import type { GameListing } from '../../src/store/api/generatedApi';
-import { advanceServerClock, callApi, createUser, type TestUser } from './devServer';
+import { advanceServerClock, callApi, type TestUser } from './devServer';
 import type { Phone } from './Phone';
 
-const FIRST_PARTY_GAMES = [
-  { title: 'Gem Merge', slug: 'gem-merge', xpPerMinute: 5 },
-  { title: 'Sky Stack', slug: 'sky-stack', xpPerMinute: 5 },
-  { title: 'Neon Snake', slug: 'neon-snake', xpPerMinute: 4 },
-  { title: 'Brick Burst', slug: 'brick-burst', xpPerMinute: 4 },
-];
-
-async function findGame(user: TestUser, title: string): Promise<GameListing | undefined> {
-  const { items } = await callApi(user, 'GET /games');
-  return items.find((game: GameListing) => game.title === title);
-}
-
-/** The demo database has the first-party games; an empty one does not. */
-export async function createMissingGames() {
-  const operator = await createUser({ role: 'operator' });
-  for (const { title, slug, xpPerMinute } of FIRST_PARTY_GAMES) {
-    if ((await findGame(operator, title)) === undefined) {
-      await callApi(operator, 'POST /operator/games', {
-        title,
-        url: `/games/${slug}/index.html`,
-        coverUrl: `/games/${slug}/cover.png`,
-        xpPerMinute,
-        dailyXpCap: 50,
-      });
-    }
-  }
-}
-
 export async function playThroughApi(user: TestUser, title: string, seconds: number, score = 0) {
-  const game = await findGame(user, title);
-  const { gameSessionId } = await callApi(user, `POST /games/${game?.id}/start`);
+  const { items } = await callApi(user, 'GET /games');
+  const game = items.find((item: GameListing) => item.title === title);
+  const { gameSessionId } = await callApi(user, `POST /games/${game.id}/start`);
   await advanceServerClock(seconds);
   await callApi(user, 'POST /game-sessions', { gameSessionId, playedSeconds: seconds, score });
 }

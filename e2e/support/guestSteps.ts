@@ -11,7 +11,7 @@ export function createUniqueName(prefix: string) {
   return `${prefix}_${randomUUID().slice(0, 4)}`;
 }
 
-export function createUniqueEmail() {
+function createUniqueEmail() {
   return `${createUniqueName('nova')}@example.com`;
 }
 

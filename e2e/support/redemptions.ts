@@ -25,6 +25,17 @@ export function requestReward(
   });
 }
 
+export async function requestGiftCard(player: TestUser) {
+  const reward = await findOrCreateReward({
+    type: 'giftCard',
+    name: 'Gift card',
+    valueCents: 500,
+    currency: 'USD',
+    xpCost: 5000,
+  });
+  return requestReward(player, reward);
+}
+
 export async function openWallet(phone: Phone, player: TestUser) {
   await phone.launchAs(player);
   await phone.getTab('Wallet').click();

@@ -2,7 +2,6 @@ import type { TicketRequest } from '../../src/store/api/generatedApi';
 import { openConsole } from './console';
 import { callApi, type TestUser } from './devServer';
 import type { Phone } from './Phone';
-import { findOrCreateReward, requestReward } from './redemptions';
 
 export const TICKET_REQUEST: TicketRequest = {
   category: 'rewards',
@@ -13,17 +12,6 @@ export const TICKET_REQUEST: TicketRequest = {
 /** Returns the ticket's id. */
 export async function createTicket(player: TestUser, request = TICKET_REQUEST): Promise<string> {
   return (await callApi(player, 'POST /tickets', request)).id;
-}
-
-export async function redeemGiftCard(player: TestUser) {
-  const reward = await findOrCreateReward({
-    type: 'giftCard',
-    name: 'Gift card',
-    valueCents: 500,
-    currency: 'USD',
-    xpCost: 5000,
-  });
-  return requestReward(player, reward);
 }
 
 /** Closes the tickets of earlier tests, which would otherwise come first in the queue. */
