@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { PixelRatio, Platform, Text, type TextProps } from 'react-native';
 
 import { useMaxFontScale } from '../../hooks/useMaxFontScale';
 import { palette, type PaletteColor } from '../../theme/tokens';
@@ -49,12 +49,19 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps) {
-  const maxFontScale = useMaxFontScale();
+  const maxFontScale = Math.min(useMaxFontScale(), MAX_FONT_SCALES[variant] ?? Infinity);
+  // Android applies maxFontSizeMultiplier to the font size but not to an explicit line height.
+  const usesFontLineHeight = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SCALES[variant] ?? maxFontScale)}
-      style={[{ color: palette[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        { color: palette[color] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        usesFontLineHeight && { lineHeight: undefined },
+        style,
+      ]}
       {...textProps}
     />
   );
