@@ -9,6 +9,8 @@ const ICON_SIZES = { figure: 17, heading: 20, subtitle: 23 } as const;
 
 interface AmountProps {
   value: number;
+  /** Shown while a count to `value` is animated. Screen readers always read `value`. */
+  displayedValue?: number;
   currency?: Currency;
   variant?: keyof typeof ICON_SIZES;
   isSigned?: boolean;
@@ -19,6 +21,7 @@ interface AmountProps {
 /** A number with its currency's icon and colour. */
 export function Amount({
   value,
+  displayedValue = value,
   currency = 'xp',
   variant = 'figure',
   isSigned = false,
@@ -33,7 +36,7 @@ export function Amount({
         isTabular
         aria-label={formatAmount(value, currency)}
       >
-        {isSigned ? formatSignedInteger(value) : formatInteger(value)}
+        {isSigned ? formatSignedInteger(displayedValue) : formatInteger(displayedValue)}
         {suffix}
       </Typography>
     </View>

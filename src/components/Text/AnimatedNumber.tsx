@@ -1,7 +1,4 @@
-import { useEffect, useState } from 'react';
-import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-
+import { useAnimatedInteger } from '../../hooks/useAnimatedInteger';
 import { formatInteger } from '../../utils/formatNumbers';
 import { Typography, type TypographyProps } from './Typography';
 
@@ -11,22 +8,7 @@ interface AnimatedNumberProps extends Omit<TypographyProps, 'children'> {
 
 /** Counts from the previous value to a new one. */
 export function AnimatedNumber({ value, ...textProps }: AnimatedNumberProps) {
-  const [displayedValue, setDisplayedValue] = useState(value);
-  const animatedValue = useSharedValue(value);
-
-  useEffect(() => {
-    animatedValue.set(withTiming(value, { duration: 700, easing: Easing.out(Easing.cubic) }));
-  }, [animatedValue, value]);
-
-  useAnimatedReaction(
-    () => Math.round(animatedValue.get()),
-    (roundedValue, previousValue) => {
-      if (roundedValue !== previousValue) {
-        scheduleOnRN(setDisplayedValue, roundedValue);
-      }
-    },
-  );
-
+  const displayedValue = useAnimatedInteger(value);
   return (
     <Typography isTabular {...textProps}>
       {formatInteger(displayedValue)}
