@@ -20,6 +20,7 @@ interface RewardCardProps {
   xpBalance: number;
   isLocked?: boolean;
   isGoal?: boolean;
+  isPinning?: boolean;
   onRedeem(): void;
   /** Without it, the card has no pin. */
   onPin?: () => void;
@@ -31,6 +32,7 @@ export function RewardCard({
   xpBalance,
   isLocked = false,
   isGoal = false,
+  isPinning = false,
   onRedeem,
   onPin,
 }: RewardCardProps) {
@@ -51,7 +53,9 @@ export function RewardCard({
         <Typography variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'title'}>
           {value}
         </Typography>
-        {onPin && <GoalPin rewardTitle={title} isGoal={isGoal} onPress={onPin} />}
+        {onPin && (
+          <GoalPin rewardTitle={title} isGoal={isGoal} isBusy={isPinning} onPress={onPin} />
+        )}
       </View>
       <View className="grow justify-between gap-2 px-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-1.5">

@@ -26,7 +26,8 @@ export function RewardCatalogue({ catalogue, onSelect }: RewardCatalogueProps) {
   const lockReason = useActionLock({ isPlayersOnly: true });
   const { announceSuccess, announceFailure } = useToasts();
   const widthClass = useIsLargeText() ? 'w-full' : 'w-1/2';
-  const [pinGoal] = usePinGoalMutation();
+  const [pinGoal, pinRequest] = usePinGoalMutation();
+  const pendingGoalId = pinRequest.isLoading ? pinRequest.originalArgs?.goalRequest.itemId : null;
 
   async function pinReward(reward: Reward): Promise<void> {
     const { error } = await pinGoal({ goalRequest: { itemId: reward.id } });
@@ -62,6 +63,7 @@ export function RewardCatalogue({ catalogue, onSelect }: RewardCatalogueProps) {
               xpBalance={user.xpBalance}
               isLocked={lockReason !== null || pendingRedemption !== null}
               isGoal={reward.id === goal?.id}
+              isPinning={reward.id === pendingGoalId}
               onRedeem={() => onSelect(reward)}
               onPin={() => pinReward(reward)}
             />

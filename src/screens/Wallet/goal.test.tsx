@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildReward } from '../../../dev/memoryApi/redemptions';
+import { createPendingResponse } from '../../../dev/memoryApi/routes';
 import { launchApp, pressControl } from '../../../test/appSteps';
 import { createWalletPhone, getRedeemButton, openWallet } from '../../../test/walletSteps';
 
@@ -21,6 +22,16 @@ test('a pinned reward is marked as the goal', async () => {
   await pressControl('Goal: $5 gift card', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Goal: $5 gift card' })).toBeChecked();
+});
+
+test('a pin is busy until the server responds', async () => {
+  const phone = await createWalletPhone();
+  phone.api.handlers['PUT /goal'] = createPendingResponse;
+  await openWallet(phone);
+
+  await pressControl('Goal: $5 gift card', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Goal: $5 gift card' })).toBeBusy();
 });
 
 test("Home shows the days to the goal at the player's pace", async () => {
