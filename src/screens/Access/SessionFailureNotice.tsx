@@ -8,6 +8,7 @@ import { Card } from '../../components/Card/Card';
 import { Decoration } from '../../components/Layout/Decoration';
 import { IconTile } from '../../components/Media/IconTile';
 import { Typography } from '../../components/Text/Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getFailureMessage } from '../../store/api/failureMessages';
 import type { ApiFailure, FailureCode } from '../../store/api/failures';
 import { useGetServiceInfoQuery } from '../../store/api/generatedApi';
@@ -25,6 +26,8 @@ interface SessionFailureNoticeProps {
 /** Says why a sign-in ended or could not start, and where to ask for help. */
 export function SessionFailureNotice({ failure }: SessionFailureNoticeProps) {
   const supportEmail = useGetServiceInfoQuery().data?.supportEmail;
+  const message = getFailureMessage(failure);
+  useAnnouncement(message);
   return (
     <Card tone="reward" className="flex-row gap-3 p-3.5">
       <Decoration>
@@ -32,7 +35,7 @@ export function SessionFailureNotice({ failure }: SessionFailureNoticeProps) {
       </Decoration>
       <View className="flex-1 justify-center gap-1">
         <Typography role="alert" variant="smallStrong">
-          {getFailureMessage(failure)}
+          {message}
         </Typography>
         {failure.erasesAt && (
           <Typography variant="caption" color="contentMuted">

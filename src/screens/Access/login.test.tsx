@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse } from '../../../dev/memoryApi/routes';
 import { launchApp, pressControl } from '../../../test/appSteps';
@@ -63,6 +64,18 @@ test('a rejected refresh token returns to Welcome with a message', async () => {
   await launchApp(phone);
 
   expect(screen.getByText('You were signed out. Please sign in again.')).toBeOnTheScreen();
+});
+
+test('a screen reader announces why the sign-in ended', async () => {
+  const phone = await createSignedInPhone();
+  revokeSignIn(phone);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await launchApp(phone);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'You were signed out. Please sign in again.',
+  );
 });
 
 test('an action that finds the sign-in revoked shows no server failure', async () => {

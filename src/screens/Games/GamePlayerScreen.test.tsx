@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildTerms } from '../../../dev/memoryApi/games';
 import { createErrorResponse } from '../../../dev/memoryApi/routes';
@@ -13,6 +14,7 @@ import {
   openGame,
   playGame,
 } from '../../../test/gameSteps';
+import { sendNotification } from '../../../test/notificationSteps';
 
 let phone;
 
@@ -112,6 +114,15 @@ describe('playing', () => {
     expect(screen.getByText('Still playing?')).toBeOnTheScreen();
   });
 
+  test('a screen reader announces the idle pause', async () => {
+    await playGame(phone, 0);
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await advanceClock(phone, 60);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Still playing?');
+  });
+
   test('a touch counts as input', async () => {
     await playGame(phone, 0);
     await advanceClock(phone, 50);
@@ -184,6 +195,18 @@ describe('leaving', () => {
     await applyChange(phone.backButton.pressButton);
 
     expect(screen.getByText('Leave Gem Merge?')).toBeOnTheScreen();
+  });
+
+  test("Android Back closes the confirmation after a return from a notification's screen", async () => {
+    await playGame(phone, 120);
+    await pressControl('Close game');
+    await sendNotification(phone, { kind: 'miningDone', title: 'Mining is done' });
+    await pressControl(/Mining is done/);
+    await pressControl('Back');
+
+    await applyChange(phone.backButton.pressButton);
+
+    expect(screen.getByRole('button', { name: 'Close game' })).toBeOnTheScreen();
   });
 
   test('the time spent on the confirmation is not counted', async () => {

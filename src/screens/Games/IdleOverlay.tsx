@@ -5,10 +5,13 @@ import { Button } from '../../components/Button/Button';
 import { LinkButton } from '../../components/Button/LinkButton';
 import { Glow } from '../../components/Media/Glow';
 import { Typography } from '../../components/Text/Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServerClock } from '../../hooks/useServerClock';
 import { palette } from '../../theme/tokens';
 import { formatDuration } from '../../utils/formatTimes';
 import type { PlayTimer } from './playTimer';
+
+const TITLE = 'Still playing?';
 
 interface IdleOverlayProps {
   timer: PlayTimer;
@@ -18,6 +21,7 @@ interface IdleOverlayProps {
 /** Covers the game while the timer is paused for lack of input. */
 export function IdleOverlay({ timer, onFinish }: IdleOverlayProps) {
   const isIdle = useServerClock(timer.isIdle);
+  useAnnouncement(isIdle ? TITLE : undefined);
   if (!isIdle) {
     return null;
   }
@@ -31,7 +35,7 @@ export function IdleOverlay({ timer, onFinish }: IdleOverlayProps) {
           </View>
         </View>
         <Typography role="alert" variant="title" className="text-center">
-          Still playing?
+          {TITLE}
         </Typography>
         <Typography color="contentMuted" className="mb-4 text-center">
           We paused the timer while you were away. Your {formatDuration(timer.getPlayedSeconds())}{' '}

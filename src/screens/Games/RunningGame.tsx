@@ -50,7 +50,12 @@ export function RunningGame({ terms, coverUrl }: RunningGameProps) {
     }
   }
 
-  useBackPress(requestExit);
+  function cancelExit(): void {
+    setIsConfirmingExit(false);
+  }
+
+  // When the screen regains focus, this listener is added after the open sheet's and overrides it.
+  useBackPress(isConfirmingExit ? cancelExit : requestExit);
 
   return (
     <ScreenFrame header={<LivePlayerBar terms={terms} timer={timer} onClose={requestExit} />}>
@@ -73,12 +78,7 @@ export function RunningGame({ terms, coverUrl }: RunningGameProps) {
         </View>
       )}
       {isConfirmingExit && (
-        <LeaveGameSheet
-          terms={terms}
-          timer={timer}
-          onLeave={exitGame}
-          onClose={() => setIsConfirmingExit(false)}
-        />
+        <LeaveGameSheet terms={terms} timer={timer} onLeave={exitGame} onClose={cancelExit} />
       )}
     </ScreenFrame>
   );
