@@ -27,9 +27,9 @@ export function EntryCountStepper({
 }: EntryCountStepperProps) {
   return (
     <CompactText>
-      {' '}
       <View className="flex-row items-center">
-        <View className="flex-1" />
+        {/* Mirrors "Max". Yoga adds a flex item's minimum width to its share of the free space. */}
+        <View className="min-w-11 flex-1" />
         <IconButton
           icon={Minus}
           label="Fewer entries"
