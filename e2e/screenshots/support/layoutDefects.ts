@@ -1,6 +1,6 @@
 /**
- * Lists the text that is clipped or broken inside a word, and the controls that are too small or
- * have no name. It runs in the page, so it can refer to nothing outside its own body.
+ * Lists the text that is clipped, broken inside a word or outside a Text, and the controls that are
+ * too small or have no name. It runs in the page, so it can refer to nothing outside its own body.
  */
 export function listLayoutDefects(): string[] {
   const MIN_TARGET_SIZE = 44;
@@ -70,6 +70,10 @@ export function listLayoutDefects(): string[] {
     return false;
   }
 
+  function hasTextNode({ childNodes }: Element) {
+    return [...childNodes].some(node => node.nodeType === Node.TEXT_NODE);
+  }
+
   function isTooSmall({ offsetWidth, offsetHeight }: HTMLElement) {
     return Math.min(offsetWidth, offsetHeight) < MIN_TARGET_SIZE;
   }
@@ -80,11 +84,13 @@ export function listLayoutDefects(): string[] {
 
   // react-native-web renders each outermost Text with this attribute.
   const texts = listVisibleElements('#root :not(input, textarea)[dir=auto]');
+  const views = listVisibleElements('#root div:not([dir=auto])');
   const controls = listVisibleElements(`#root :is(${CONTROL_SELECTOR})`);
   return [
     ...texts.flatMap(listBrokenWords).map(word => `broken word: ${word.text}`),
     ...texts.filter(isTruncated).map(text => `truncated text: ${text.textContent}`),
     ...texts.filter(isClipped).map(text => `clipped text: ${text.textContent}`),
+    ...views.filter(hasTextNode).map(view => `string outside a Text: ${view.textContent}`),
     ...controls.filter(isTooSmall).map(control => `small target: ${getName(control)}`),
     ...controls.filter(control => !getName(control)).map(({ role }) => `unnamed control: ${role}`),
   ];

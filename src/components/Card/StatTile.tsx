@@ -13,7 +13,6 @@ interface StatTileProps {
 export function StatTile({ label, value, color }: StatTileProps) {
   return (
     <CompactText>
-      {' '}
       <Card className="flex-1 items-center justify-center gap-0.5 px-1.5 py-3.5">
         <Typography variant="caption" color="contentMuted" className="text-center">
           {label}

@@ -20,7 +20,6 @@ export function OfflineBanner({ updatedEpochMs }: OfflineBannerProps) {
   );
   return (
     <CompactText>
-      {' '}
       <View
         aria-live="polite"
         className="mx-gutter mb-1 mt-2 flex-row flex-wrap items-center gap-x-2 rounded-input bg-surfaceRaised px-3 py-2.5"

@@ -14,7 +14,6 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <CompactText>
-      {' '}
       <View className="absolute inset-x-0 px-2.5" style={[styles.overlay, { top: insets.top }]}>
         <MessageBanner />
         <View className="pointer-events-none gap-2 pt-1">

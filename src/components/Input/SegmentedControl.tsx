@@ -15,7 +15,6 @@ export function SegmentedControl<Value>({ options, value, onChange }: ChoiceProp
   const widthClass = useIsLargeText() ? 'grow' : 'flex-1';
   return (
     <CompactText>
-      {' '}
       <View role="tablist" className="flex-row rounded-full border border-outline bg-surface px-1">
         {options.map((option, index) => {
           const isSelected = option.value === value;

@@ -54,9 +54,9 @@ export function ScreenFrame({ children, header, footer, background, query }: Scr
           {header}
           <ScrollInsetContext value={footer ? 0 : bottomInset}>{children}</ScrollInsetContext>
           {footer && (
-            <View className="gap-2 px-gutter py-3">
-              <CompactText>{footer}</CompactText>
-            </View>
+            <CompactText>
+              <View className="gap-2 px-gutter py-3">{footer}</View>
+            </CompactText>
           )}
         </View>
       </KeyboardAvoidingView>

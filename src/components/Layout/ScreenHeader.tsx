@@ -16,7 +16,6 @@ export function ScreenHeader({ title, trailing }: ScreenHeaderProps) {
   const navigation = useNavigation();
   return (
     <CompactText isFullWidth={trailing !== undefined}>
-      {' '}
       <View className="flex-row items-center gap-3 px-gutter pb-3.5 pt-2">
         <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
         <View className="flex-1">

@@ -15,7 +15,6 @@ export function TabHeader({ title, isXpHidden = false }: TabHeaderProps) {
   const { xpBalance, ticketBalance } = useAccount();
   return (
     <CompactText isFullWidth>
-      {' '}
       <View className="min-h-[66px] flex-row flex-wrap content-center items-center gap-1.5 px-gutter pb-3.5 pt-2">
         <Typography role="heading" variant="title" className="grow">
           {title}

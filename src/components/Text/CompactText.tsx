@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MaxFontScaleContext } from '../../hooks/useMaxFontScale';
@@ -7,7 +7,7 @@ const COMPACT_FONT_SCALE = 1.3;
 const MIN_WINDOW_WIDTH = 320;
 
 interface CompactTextProps {
-  children: ReactNode;
+  children: ReactElement;
   /** For a bar that is already full in the narrowest window. */
   isFullWidth?: boolean;
 }

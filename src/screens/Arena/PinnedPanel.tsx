@@ -9,7 +9,6 @@ export function PinnedPanel({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   return (
     <CompactText>
-      {' '}
       <View
         role="region"
         aria-label="Your rank"

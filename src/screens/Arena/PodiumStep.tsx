@@ -34,7 +34,6 @@ export function PodiumStep({ rank, competitor }: PodiumStepProps) {
   const isLongName = competitor !== undefined && competitor.name.length > LONG_NAME_LENGTH;
   return (
     <CompactText>
-      {' '}
       <View className="flex-1 gap-1.5">
         {competitor && (
           <CompetitorButton competitor={competitor} className="items-center gap-0.5">

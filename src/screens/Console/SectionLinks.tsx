@@ -19,7 +19,6 @@ export function SectionLinks() {
   const navigation = useOperatorNavigation();
   return (
     <CompactText>
-      {' '}
       <View className="flex-row gap-3">
         {SECTIONS.map(({ label, icon, routeName }) => (
           <Card

@@ -13,7 +13,6 @@ interface BestScoreChipProps {
 export function BestScoreChip({ score }: BestScoreChipProps) {
   return (
     <CompactText>
-      {' '}
       <View className="absolute left-3 top-3 flex-row items-center gap-1.5 rounded-full bg-canvasDeep/75 py-1.5 pl-2 pr-3">
         <Artwork name="trophy" size={18} />
         <Typography variant="captionStrong">Your best {formatInteger(score)}</Typography>

@@ -16,7 +16,6 @@ interface PlayerBarProps {
 export function PlayerBar({ title, subtitle, trailing, onClose }: PlayerBarProps) {
   return (
     <CompactText isFullWidth>
-      {' '}
       <View className="flex-row items-center gap-3 px-gutter py-2">
         <IconButton icon={X} label="Close game" onPress={onClose} />
         <View className="flex-1">

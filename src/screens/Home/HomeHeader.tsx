@@ -23,7 +23,6 @@ export function HomeHeader() {
   const greeting = useServerClock(getGreeting);
   return (
     <CompactText isFullWidth>
-      {' '}
       <View className="flex-row items-center gap-3 px-gutter pb-3 pt-2">
         <Pressable
           role="button"
