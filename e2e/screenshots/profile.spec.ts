@@ -3,7 +3,7 @@ import { API_URL } from '../support/environment';
 import { playThroughApi } from '../support/games';
 import { getMailedCode } from '../support/guestSteps';
 import { captureSection, captureState } from './support/capture';
-import { seedContent, test } from './support/fixtures';
+import { expect, seedContent, test } from './support/fixtures';
 import { createOperator, createPlayer } from './support/users';
 
 async function earnForDays(player: TestUser, dayCount: number) {
@@ -28,7 +28,11 @@ test('profile and deletion', async ({ phone }) => {
 
   await phone.getButton('Edit name and avatar').click();
   await captureState(phone, 'profile-edit', 'Display name');
+  await phone.getLabelled('Display name').fill('StarMiner');
+  await expect(phone.getText('Available')).toBeVisible();
   await phone.getButton('Back').click();
+  await captureState(phone, 'profile-edit-discard', 'Leave without saving?');
+  await phone.getButton('Discard').click();
 
   await phone.getButton('How earning works').click();
   await captureState(phone, 'profile-guide', 'Rewards start from');
@@ -42,6 +46,10 @@ test('profile and deletion', async ({ phone }) => {
   await phone.getButton('Privacy notice').click();
   await captureState(phone, 'profile-privacy', 'In short');
   await phone.getButton('Back').click();
+
+  await phone.getButton('Sign out').click();
+  await captureState(phone, 'profile-sign-out', 'Sign out?');
+  await phone.getButton('Stay signed in').click();
 
   await phone.getButton('Delete my account').click();
   await phone.getLabelled('Type DELETE to confirm').fill('DELETE');
