@@ -30,6 +30,8 @@ const screenGroupZones = readdirSync('src/screens').map(group => ({
   except: [group],
 }));
 
+const NON_TEXT_ELEMENT = 'JSXElement:not([openingElement.name.name=/^(Typography|Text|Badge)$/])';
+
 const TEST_FILES = ['**/*.test.{js,ts,tsx}', 'test/**'];
 
 export default typescriptEslint.config(
@@ -67,6 +69,13 @@ export default typescriptEslint.config(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S|^ +$/], ${NON_TEXT_ELEMENT} > JSXExpressionContainer > Literal`,
+          message: 'A phone renders a string only inside a Text, although the preview accepts it.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
