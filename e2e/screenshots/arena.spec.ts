@@ -1,4 +1,4 @@
-import { advanceToNextWeek, ensureArena } from '../support/arenas';
+import { advanceToNextWeek, ensureArena, getSecondsToMondayNoon } from '../support/arenas';
 import { advanceServerClock, callApi, type TestUser } from '../support/devServer';
 import type { Phone } from '../support/Phone';
 import { earnXp } from '../support/prizes';
@@ -103,6 +103,17 @@ test('a week from choosing a team to the reward', async ({ phone, page }) => {
   await captureOffline(phone, 'leaderboard-offline');
   await phone.getButton('Claim weekly reward').click();
   await captureState(phone, 'leaderboard-claimed', 'You claimed 300 XP');
+});
+
+test('a team list that outlasts its arena', async ({ phone }) => {
+  const { id: arenaId } = await ensureArena(await createOperator());
+  await callApi(await createPlayer('Amara'), 'POST /teams', { arenaId, name: 'Night Owls' });
+  const player = await createPlayer();
+  await phone.launchAs(player);
+  await phone.getTab('Arena').click();
+  await phone.getButton('Join a team').click();
+  await phone.advanceClocks(await getSecondsToMondayNoon(player));
+  await captureState(phone, 'teams-ended', 'This arena has ended');
 });
 
 test('an expired reward', async ({ phone, page }) => {
