@@ -47,7 +47,10 @@ def run_deployment(log_directory: Path) -> Iterator[Deployment]:
         postgres = exit_stack.enter_context(run_postgres_cluster())
         redis_port = find_free_port()
         settings = DevSettings(
-            database_url=postgres.database_url, redis_url=f"redis://127.0.0.1:{redis_port}/0"
+            database_url=postgres.database_url,
+            redis_url=f"redis://127.0.0.1:{redis_port}/0",
+            # Every client of the load has the same address.
+            auth_rate_limit="1000000/minute",
         )
         create_database_if_missing(settings)
         migrate_database(settings)
